@@ -1,0 +1,117 @@
+import Big from 'big.js';
+import { z } from 'zod';
+
+import { roundToHundredths } from './decimal';
+import { DomainError } from './errors';
+import {
+  createDecimalField,
+  createTextField,
+  idField,
+  latitudeField,
+  longitudeField,
+  NAME_MAX_LENGTH,
+  REASON_MAX_LENGTH,
+  timestampField,
+} from './fields';
+import { gradeField, ratePerKgField } from './gradeRate';
+import { type Actor, hasPermission } from './permissions';
+import { defineOperation, type PayloadOf } from './sync/operation';
+
+export const collectionStatuses = ['recorded', 'in_warehouse', 'dispatched', 'void'] as const;
+export type CollectionStatus = (typeof collectionStatuses)[number];
+
+export const MAX_BAG_COUNT = 1000;
+const MAX_GROSS_KG = '20000';
+const RECEIPT_NUMBER_MAX_LENGTH = 40;
+
+export const bagCountField = z
+  .int('bags_out_of_range')
+  .min(1, 'bags_out_of_range')
+  .max(MAX_BAG_COUNT, 'bags_out_of_range');
+
+export const weightField = createDecimalField({
+  minimum: '0.01',
+  maximum: MAX_GROSS_KG,
+  rangeMessage: 'weight_out_of_range',
+});
+
+export const tareField = createDecimalField({
+  minimum: '0',
+  maximum: MAX_GROSS_KG,
+  rangeMessage: 'tare_not_below_gross',
+});
+
+/** Adds an issue on `tare_kg` unless the net weight is greater than 0. */
+export function checkNetWeight(
+  weights: { gross_kg: string; tare_kg: string },
+  context: z.RefinementCtx,
+): void {
+  if (context.issues.length === 0 && new Big(weights.tare_kg).gte(weights.gross_kg)) {
+    context.addIssue({ code: 'custom', path: ['tare_kg'], message: 'tare_not_below_gross' });
+  }
+}
+
+export function calculateNetWeight({ grossKg, tareKg }: { grossKg: string; tareKg: string }): string {
+  return roundToHundredths(new Big(grossKg).minus(tareKg));
+}
+
+export function calculateCollectionAmount(input: { grossKg: string; tareKg: string; ratePerKg: string }): {
+  netKg: string;
+  amount: string;
+} {
+  const netKg = calculateNetWeight(input);
+  return { netKg, amount: roundToHundredths(new Big(netKg).times(input.ratePerKg)) };
+}
+
+export const recordCollectionOperation = defineOperation({
+  table: 'collections',
+  op: 'upsert',
+  action: 'record',
+  permission: 'recordCollections',
+  payloadSchema: z
+    .object({
+      id: idField,
+      receipt_no: createTextField(RECEIPT_NUMBER_MAX_LENGTH),
+      farmer_id: idField,
+      commodity_id: idField,
+      commodity: createTextField(NAME_MAX_LENGTH),
+      collection_point_id: idField,
+      point_name: createTextField(NAME_MAX_LENGTH),
+      bags: bagCountField,
+      gross_kg: weightField,
+      tare_kg: tareField,
+      net_kg: weightField,
+      grade: gradeField,
+      grade_rate_id: idField,
+      rate_per_kg: ratePerKgField,
+      amount: createDecimalField({ minimum: '0', maximum: '9999999999.99', rangeMessage: 'invalid_number' }),
+      collected_at: timestampField,
+      lat: latitudeField.nullable(),
+      lng: longitudeField.nullable(),
+    })
+    .superRefine(checkNetWeight),
+});
+export type RecordCollectionPayload = PayloadOf<typeof recordCollectionOperation>;
+
+export const voidFieldsSchema = z.object({ void_reason: createTextField(REASON_MAX_LENGTH) });
+
+export const voidCollectionOperation = defineOperation({
+  table: 'collections',
+  op: 'upsert',
+  action: 'void',
+  permission: 'recordCollections',
+  payloadSchema: voidFieldsSchema.extend({ id: idField }),
+});
+
+/** Returns the reason why `actor` cannot void `collection`, or null when the void is allowed. */
+export function getVoidError(
+  collection: { status: CollectionStatus; agent_id: string },
+  actor: Actor,
+): DomainError | null {
+  const permission = collection.agent_id === actor.id ? 'recordCollections' : 'voidAnyCollection';
+  if (!hasPermission(actor, permission)) return new DomainError('permission_denied');
+  if (collection.status !== 'recorded') {
+    return new DomainError('collection_not_voidable', { status: collection.status });
+  }
+  return null;
+}
