@@ -1,0 +1,93 @@
+import {
+  calculateCollectionAmount,
+  recordCollectionOperation,
+  type RecordCollectionPayload,
+} from '../../../domain/collection';
+import { getBusinessDate } from '../../../domain/date';
+import { DomainError } from '../../../domain/errors';
+import { findApplicableRate } from '../../../domain/gradeRate';
+import { formatReceiptNumber, parseReceiptNumber } from '../../../domain/receiptNumber';
+import { type ReviewReason, reviewReasons } from '../../../domain/reviewFlag';
+import type { MemberContext } from '../auth/authenticateMember';
+import { findRow, insertRow } from '../database/rows';
+import type { Transaction } from '../database/transaction';
+import { type GradeRate, listCandidateRates } from '../referenceData/gradeRatesTable';
+import { flagForReview } from '../review/reviewFlagsTable';
+import { defineHandler } from '../sync/syncTable';
+
+const CLOCK_TOLERANCE_MS = 60 * 60 * 1000;
+
+function assertAmountMatches(payload: RecordCollectionPayload): void {
+  const { netKg, amount } = calculateCollectionAmount({
+    grossKg: payload.gross_kg,
+    tareKg: payload.tare_kg,
+    ratePerKg: payload.rate_per_kg,
+  });
+  if (netKg !== payload.net_kg || amount !== payload.amount) throw new DomainError('amount_mismatch');
+}
+
+async function assertRateWasSet(transaction: Transaction, payload: RecordCollectionPayload): Promise<void> {
+  const rate = await findRow<GradeRate>(transaction, 'grade_rates', payload.grade_rate_id);
+  const isMatch =
+    rate?.commodity_id === payload.commodity_id &&
+    rate.grade === payload.grade &&
+    rate.rate_per_kg === payload.rate_per_kg;
+  if (!isMatch) throw new DomainError('rate_mismatch');
+}
+
+/** The short id may be that of any sign-in of the member, because queued receipts outlive a sign-out. */
+async function assertReceiptNumberMatches(
+  { transaction, member }: MemberContext,
+  payload: RecordCollectionPayload,
+): Promise<void> {
+  const parts = parseReceiptNumber(payload.receipt_no);
+  const { rows } = await transaction.query<{ code: string }>(
+    'SELECT code FROM organisations, devices WHERE member_id = $1 AND agent_short_id = $2',
+    [member.id, parts?.agentShortId],
+  );
+  const organisationCode = rows[0]?.code;
+  const collectedAt = new Date(payload.collected_at);
+  if (
+    !parts ||
+    !organisationCode ||
+    formatReceiptNumber({ ...parts, organisationCode, collectedAt }) !== payload.receipt_no
+  ) {
+    throw new DomainError('invalid_receipt_number');
+  }
+}
+
+/** Lists what changed while the agent was offline. The farmer holds the receipt, so none of it rejects the item. */
+async function listReviewReasons(
+  { transaction, getCurrentTime }: MemberContext,
+  payload: RecordCollectionPayload,
+): Promise<ReviewReason[]> {
+  const collectedAt = new Date(payload.collected_at);
+  const businessDate = getBusinessDate(collectedAt);
+  const rate = findApplicableRate(await listCandidateRates(transaction, payload, businessDate), businessDate);
+  const { rows } = await transaction.query<Partial<Record<ReviewReason, boolean>>>(
+    `SELECT (SELECT deleted FROM farmers WHERE id = $1) AS farmer_deleted,
+            (SELECT archived FROM commodities WHERE id = $2) AS commodity_archived,
+            (SELECT archived FROM collection_points WHERE id = $3) AS collection_point_archived`,
+    [payload.farmer_id, payload.commodity_id, payload.collection_point_id],
+  );
+  const conditions: Partial<Record<ReviewReason, boolean>> = {
+    ...rows[0],
+    rate_superseded: rate?.rate_per_kg !== payload.rate_per_kg,
+    future_timestamp: collectedAt.getTime() > getCurrentTime().getTime() + CLOCK_TOLERANCE_MS,
+  };
+  return reviewReasons.filter((reason) => conditions[reason]);
+}
+
+export const recordCollectionHandler = defineHandler({
+  operation: recordCollectionOperation,
+  keepsRejectedPayload: true,
+  async apply(context, payload) {
+    const { transaction, getCurrentTime } = context;
+    assertAmountMatches(payload);
+    await assertRateWasSet(transaction, payload);
+    await assertReceiptNumberMatches(context, payload);
+    await insertRow(transaction, 'collections', { ...payload, updated_at: getCurrentTime() });
+    await flagForReview(transaction, 'collections', payload.id, await listReviewReasons(context, payload));
+    return 'applied';
+  },
+});

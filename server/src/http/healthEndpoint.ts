@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { definePublicEndpoint, emptyObjectSchema } from './endpoint';
+
+export const healthEndpoint = definePublicEndpoint(
+  {
+    method: 'get',
+    path: '/health',
+    summary: 'Check that the server can reach PostgreSQL',
+    inputSchema: emptyObjectSchema,
+    outputSchema: z.object({ status: z.literal('ok') }),
+  },
+  async ({ pool }) => {
+    await pool.query('SELECT 1');
+    return { status: 'ok' as const };
+  },
+);

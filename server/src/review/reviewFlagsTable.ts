@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { type ReviewReason, reviewReasons } from '../../../domain/reviewFlag';
+import { insertRow } from '../database/rows';
+import type { Transaction } from '../database/transaction';
+import type { SyncTable } from '../sync/syncTable';
+
+const reviewFlagSchema = z
+  .object({
+    id: z.uuid(),
+    table_name: z.string(),
+    row_id: z.uuid(),
+    reason: z.enum(reviewReasons),
+    created_at: z.iso.datetime(),
+  })
+  .meta({ id: 'ReviewFlag' });
+
+export const reviewFlagsTable: SyncTable = {
+  name: 'review_flags',
+  rowSchema: reviewFlagSchema,
+  handlers: [],
+};
+
+export async function flagForReview(
+  transaction: Transaction,
+  table: string,
+  rowId: string,
+  reasons: ReviewReason[],
+): Promise<void> {
+  for (const reason of reasons) {
+    await insertRow(transaction, 'review_flags', { table_name: table, row_id: rowId, reason });
+  }
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+const positionSchema = z.object({
+  table: z.string(),
+  /** The last row that was delivered from `table`. */
+  lastRow: z.object({ changeVersion: z.int(), id: z.uuid() }),
+});
+export type TablePosition = z.output<typeof positionSchema>;
+
+const cursorSchema = z.object({
+  /** Identifies what the member could read. A cursor of another scope is not resumed. */
+  scope: z.string(),
+  /** Every readable row up to this change_version was delivered by a completed cycle. */
+  completedVersion: z.int(),
+  /** Present while a cycle is incomplete. `version` is the organisation's version at its start. */
+  cycle: z.object({ version: z.int(), position: positionSchema }).optional(),
+});
+export type Cursor = z.output<typeof cursorSchema>;
+
+export function encodeCursor(cursor: Cursor): string {
+  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
+}
+
+function decodeJson(encodedText: string): unknown {
+  try {
+    return JSON.parse(Buffer.from(encodedText, 'base64url').toString());
+  } catch {
+    return null;
+  }
+}
+
+export const encodedCursorSchema = z.string().max(1000).transform(decodeJson).pipe(cursorSchema);

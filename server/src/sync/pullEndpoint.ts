@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+import { MAX_PULL_ROW_COUNT } from '../../../domain/sync/operation';
+import type { MemberContext } from '../auth/authenticateMember';
+import { defineMemberEndpoint } from '../http/endpoint';
+import { type Cursor, encodeCursor, encodedCursorSchema } from './cursor';
+import { type ChangePage, readChangePage, readChangeVersion } from './readChanges';
+import { requiredTables, syncTables } from './syncTables';
+
+const querySchema = z.object({
+  since: encodedCursorSchema.optional().meta({ description: 'The cursor of the previous response' }),
+  limit: z.coerce.number().int().min(1).max(MAX_PULL_ROW_COUNT).default(MAX_PULL_ROW_COUNT),
+});
+
+const rowSchemasByTable = Object.fromEntries(
+  syncTables.map((table) => [table.name, z.array(table.rowSchema).optional()]),
+);
+
+const responseSchema = z
+  .object({
+    tables: z.object(rowSchemasByTable) as z.ZodType<ChangePage['rowsByTable']>,
+    cursor: z.string(),
+    version: z.int().meta({ description: "The organisation's version when this cycle started" }),
+    is_reset: z.boolean().meta({ description: 'The cycle starts from nothing: drop rows of earlier pulls' }),
+    has_more: z.boolean(),
+    has_more_required: z
+      .boolean()
+      .meta({ description: 'Reference data, rates or farmers remain in this cycle' }),
+    server_time: z.iso.datetime(),
+  })
+  .meta({ id: 'PullResponse' });
+
+async function pullChanges(
+  { transaction, member, getCurrentTime }: MemberContext,
+  { since, limit }: z.output<typeof querySchema>,
+): Promise<z.output<typeof responseSchema>> {
+  const scope = member.roles.toSorted().join(',');
+  const cursor: Cursor = since?.scope === scope ? since : { scope, completedVersion: 0 };
+  const version = cursor.cycle?.version ?? (await readChangeVersion(transaction));
+
+  const { rowsByTable, nextPosition }: ChangePage =
+    version === cursor.completedVersion
+      ? { rowsByTable: {} }
+      : await readChangePage(transaction, {
+          sinceVersion: cursor.completedVersion,
+          position: cursor.cycle?.position,
+          limit,
+        });
+
+  return {
+    tables: rowsByTable,
+    cursor: encodeCursor(
+      nextPosition
+        ? { ...cursor, cycle: { version, position: nextPosition } }
+        : { scope, completedVersion: version },
+    ),
+    version,
+    is_reset: cursor !== since,
+    has_more: nextPosition !== undefined,
+    has_more_required: requiredTables.some((table) => table.name === nextPosition?.table),
+    server_time: getCurrentTime().toISOString(),
+  };
+}
+
+export const pullEndpoint = defineMemberEndpoint(
+  {
+    method: 'get',
+    path: '/changes',
+    summary: 'Read one page of the changed rows that the member may read',
+    inputSchema: querySchema,
+    outputSchema: responseSchema,
+  },
+  pullChanges,
+);

@@ -1,0 +1,100 @@
+import { z } from 'zod';
+
+import { DomainError } from '../../../domain/errors';
+import { MAX_PUSH_ITEM_COUNT } from '../../../domain/sync/operation';
+import type { MemberContext } from '../auth/authenticateMember';
+import type { Transaction } from '../database/transaction';
+import { defineMemberEndpoint } from '../http/endpoint';
+import { createErrorBody, errorSchema } from '../http/errorResponse';
+import { applyItem } from './applyItem';
+import { readChangeVersion } from './readChanges';
+
+const itemIdSchema = z.string().regex(/^[\w-]{1,64}$/);
+
+/** Only the fields that order the batch are validated here, so that one bad item cannot fail the others. */
+const itemSchema = z
+  .looseObject({
+    id: itemIdSchema,
+    depends_on: z
+      .array(itemIdSchema)
+      .optional()
+      .meta({ description: 'Ids of earlier items in this request' }),
+  })
+  .meta({ id: 'SyncItem', description: 'The other fields are those of one SyncOperation.' });
+type Item = z.output<typeof itemSchema>;
+
+const resultSchema = z
+  .discriminatedUnion('status', [
+    z.object({ id: z.string(), status: z.enum(['applied', 'superseded']) }),
+    z.object({ id: z.string(), status: z.literal('rejected'), error: errorSchema }),
+  ])
+  .meta({ id: 'SyncResult' });
+type Result = z.output<typeof resultSchema>;
+
+function createRejection(item: Item, error: DomainError): Result {
+  return { id: item.id, status: 'rejected', error: createErrorBody(error) };
+}
+
+async function resolveItem(context: MemberContext, item: Item): Promise<Result> {
+  try {
+    return { id: item.id, status: await applyItem(context, item) };
+  } catch (error) {
+    if (!(error instanceof DomainError)) throw error;
+    return createRejection(item, error);
+  }
+}
+
+async function loadRecordedResults(transaction: Transaction, items: Item[]): Promise<Map<string, Result>> {
+  const { rows } = await transaction.query<{ result: Result }>(
+    'SELECT result FROM sync_results WHERE item_id = ANY($1)',
+    [items.map((item) => item.id)],
+  );
+  return new Map(rows.map(({ result }) => [result.id, result]));
+}
+
+async function recordResults(transaction: Transaction, results: Result[]): Promise<void> {
+  await transaction.query(
+    'INSERT INTO sync_results (item_id, result) SELECT * FROM unnest($1::text[], $2::json[])',
+    [results.map((result) => result.id), results.map((result) => JSON.stringify(result))],
+  );
+}
+
+async function pushItems(context: MemberContext, items: Item[]): Promise<Result[]> {
+  const resultsById = await loadRecordedResults(context.transaction, items);
+  const newResults: Result[] = [];
+
+  for (const item of items) {
+    if (resultsById.has(item.id)) continue;
+    if (item.depends_on?.some((id) => resultsById.get(id)?.status === 'rejected')) {
+      // Not recorded: the item was never tried, and is sent again once its dependency is corrected.
+      resultsById.set(item.id, createRejection(item, new DomainError('dependency_rejected')));
+    } else {
+      const result = await resolveItem(context, item);
+      resultsById.set(item.id, result);
+      newResults.push(result);
+    }
+  }
+
+  await recordResults(context.transaction, newResults);
+  return items.flatMap((item) => resultsById.get(item.id) ?? []);
+}
+
+export const pushEndpoint = defineMemberEndpoint(
+  {
+    method: 'post',
+    path: '/sync',
+    summary: 'Apply queued items in order',
+    writesSyncedRows: true,
+    inputSchema: z.object({ items: z.array(itemSchema).max(MAX_PUSH_ITEM_COUNT) }),
+    outputSchema: z
+      .object({
+        results: z.array(resultSchema),
+        version: z.int().meta({ description: 'A pull cycle at this version or later includes the effects' }),
+      })
+      .meta({ id: 'PushResponse' }),
+  },
+  async (context, { items }) => ({
+    results: await pushItems(context, items),
+    version: await readChangeVersion(context.transaction),
+  }),
+);

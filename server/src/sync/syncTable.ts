@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import type { ErrorCode } from '../../../domain/errors';
+import type { SyncOperation } from '../../../domain/sync/operation';
+import type { MemberContext } from '../auth/authenticateMember';
+
+export type HandlerOutcome = 'applied' | 'superseded';
+
+export interface SyncHandler<Payload extends { id: string } = { id: string }> {
+  operation: SyncOperation<Payload>;
+  /** Receives a validated payload from a permitted member. Throws a DomainError to reject the item. */
+  apply(context: MemberContext, payload: Payload): Promise<HandlerOutcome>;
+  /** Whether a rejected payload is kept in rejected_records for the admin. */
+  keepsRejectedPayload?: boolean;
+}
+
+export function defineHandler<Payload extends { id: string }>(handler: SyncHandler<Payload>): SyncHandler {
+  return handler;
+}
+
+export interface SyncTable {
+  name: string;
+  /** Its keys are the columns that GET /changes selects, and it becomes the app's row type. */
+  rowSchema: z.ZodObject;
+  handlers: SyncHandler[];
+  /** Maps the names of unique constraints to the error codes that reject an item. */
+  uniqueConstraintErrors?: Record<string, ErrorCode>;
+}
+
+export const decimalSchema = z
+  .string()
+  .meta({ id: 'Decimal', description: 'A decimal number', example: '25.50' });

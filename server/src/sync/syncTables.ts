@@ -1,0 +1,20 @@
+import { collectionsTable } from '../collections/collectionsTable';
+import { farmersTable } from '../farmers/farmersTable';
+import { membersTable, organisationsTable } from '../organisations/organisationTables';
+import { gradeRatesTable } from '../referenceData/gradeRatesTable';
+import { collectionPointsTable, commoditiesTable } from '../referenceData/referenceTables';
+import { reviewFlagsTable } from '../review/reviewFlagsTable';
+import type { SyncTable } from './syncTable';
+
+/** The tables that a device needs before it can record a collection. */
+export const requiredTables: SyncTable[] = [
+  organisationsTable,
+  membersTable,
+  commoditiesTable,
+  collectionPointsTable,
+  gradeRatesTable,
+  farmersTable,
+];
+
+/** Every synced table, in the order in which a pull cycle reads them. */
+export const syncTables: SyncTable[] = [...requiredTables, collectionsTable, reviewFlagsTable];
