@@ -1,0 +1,56 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqliteConnection } from '../device/deviceAdapters';
+import { runMigrations } from './migrations/runMigrations';
+
+/** Runs queries. It is valid only inside the `read` or `write` callback that received it. */
+export type Db = SqliteRemoteDatabase;
+
+/** `user`: a queued write or a retry. `sync`: a push result or pulled rows. `silent`: nothing that a screen shows. */
+export type WriteSource = 'user' | 'sync' | 'silent';
+
+/** One member's SQLite file. A mutex gives each callback the connection to itself. */
+export class LocalDatabase {
+  private readonly mutex = new Mutex();
+  private readonly listeners = new Set<(source: WriteSource) => void>();
+  private readonly db: Db;
+
+  private constructor(private readonly connection: SqliteConnection) {
+    this.db = drizzle(async (statement, params, method) => {
+      const rows = await connection.executeStatement(statement, params);
+      // For `get`, drizzle expects the row itself, or undefined, although its type does not say so.
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    });
+  }
+
+  static async open(connection: SqliteConnection): Promise<LocalDatabase> {
+    // synchronous = FULL: a committed receipt must survive a dead battery.
+    await connection.executeScript(
+      'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
+    );
+    await runMigrations(connection);
+    return new LocalDatabase(connection);
+  }
+
+  read<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(() => work(this.db));
+  }
+
+  /** Runs `work` in one transaction, then notifies the listeners. */
+  async write<Result>(source: WriteSource, work: (db: Db) => Promise<Result>): Promise<Result> {
+    const result = await this.mutex.runExclusive(() => this.db.transaction(() => work(this.db)));
+    if (source !== 'silent') this.listeners.forEach((listener) => listener(source));
+    return result;
+  }
+
+  /** Calls `listener` after each committed write. Returns a function that unsubscribes. */
+  subscribe(listener: (source: WriteSource) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.mutex.runExclusive(() => this.connection.close());
+  }
+}

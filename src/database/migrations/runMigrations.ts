@@ -1,0 +1,32 @@
+import type { SqliteConnection } from '../../device/deviceAdapters';
+import { foundationMigration } from './0001_foundation';
+import { collectionsMigration } from './0002_collections';
+
+/** A file's `user_version` is the number of these that it has received. A released migration never changes. */
+export const migrations = [foundationMigration, collectionsMigration];
+
+export async function runMigrations(connection: SqliteConnection): Promise<void> {
+  const [versionRow] = await connection.executeStatement('PRAGMA user_version', []);
+  const appliedCount = Number(versionRow?.[0]);
+  if (appliedCount > migrations.length) {
+    throw new Error(
+      `Database version ${appliedCount} is newer than the supported version ${migrations.length}`,
+    );
+  }
+  if (appliedCount === migrations.length) return;
+
+  try {
+    // The cursor is dropped because earlier pulls skipped the tables and columns that did not exist yet.
+    await connection.executeScript(`
+      BEGIN;
+      ${migrations.slice(appliedCount).join('\n')}
+      DELETE FROM stored_values WHERE key = 'pullCursor';
+      PRAGMA user_version = ${migrations.length};
+      COMMIT;
+    `);
+  } catch (error) {
+    // Closing rolls the open transaction back and releases its lock for the next attempt.
+    await connection.close();
+    throw error;
+  }
+}

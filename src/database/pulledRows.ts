@@ -1,0 +1,78 @@
+import { and, eq, not } from 'drizzle-orm';
+
+import type { PullResponse, TableName } from '../services/api/apiTypes';
+import type { Db } from './LocalDatabase';
+import { releaseAppliedItems } from './queue/pushQueue';
+import { rebuildRows } from './queue/rebuildRows';
+import { isInList, replaceRows } from './sqlHelpers';
+import { defineStoredValue } from './storedValues';
+import { type Row, serverCopies } from './tables/queueTables';
+import { type SyncedTable, syncedTables, tableNames } from './tables/syncedTables';
+
+/**
+ * How far the first pull cycle has come. `required`: reference data, rates or farmers are missing.
+ * `history`: collections can be recorded, but totals are incomplete.
+ */
+export type InitialPullPhase = 'required' | 'history' | 'complete';
+
+export const pullCursor = defineStoredValue<string>('pullCursor');
+export const lastSyncedAt = defineStoredValue<string>('lastSyncedAt');
+const initialPullPhase = defineStoredValue<InitialPullPhase>('initialPullPhase');
+
+export async function getInitialPullPhase(db: Db): Promise<InitialPullPhase> {
+  return (await initialPullPhase.get(db)) ?? 'required';
+}
+
+/** Stores rows of the server. A row with local changes takes them as its new server copy. */
+export async function storeServerRows(db: Db, tableName: TableName, rows: readonly Row[]): Promise<void> {
+  if (rows.length === 0) return;
+  await replaceRows(
+    db,
+    syncedTables[tableName],
+    rows.map((row) => ({ ...row, sync_state: 'synced' })),
+  );
+
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  const copyKeys = await db
+    .select({ table: serverCopies.table, row_id: serverCopies.row_id })
+    .from(serverCopies)
+    .where(and(eq(serverCopies.table, tableName), isInList(serverCopies.row_id, [...rowsById.keys()])));
+  await replaceRows(
+    db,
+    serverCopies,
+    copyKeys.map((key) => ({ ...key, row: rowsById.get(key.row_id) })),
+  );
+  await rebuildRows(db, copyKeys);
+}
+
+/** Deletes the cursor and every pulled row except `retainedRowIds`. Queued items and the rows that they create stay. */
+export async function clearPulledRows(db: Db, retainedRowIds: string[]): Promise<void> {
+  for (const tableName of tableNames) {
+    const table: SyncedTable = syncedTables[tableName];
+    await db.delete(table).where(not(isInList(table.id, retainedRowIds)));
+  }
+  await db
+    .update(serverCopies)
+    .set({ row: null })
+    .where(not(isInList(serverCopies.row_id, retainedRowIds)));
+  await rebuildRows(
+    db,
+    await db.select({ table: serverCopies.table, row_id: serverCopies.row_id }).from(serverCopies),
+  );
+  for (const value of [pullCursor, lastSyncedAt, initialPullPhase]) await value.remove(db);
+}
+
+/** Stores a page with its cursor. `profileRowIds` are the member's own rows, which the app needs during a reset. */
+export async function storePulledPage(db: Db, page: PullResponse, profileRowIds: string[]): Promise<void> {
+  if (page.is_reset) await clearPulledRows(db, profileRowIds);
+  for (const tableName of tableNames) await storeServerRows(db, tableName, page.tables[tableName] ?? []);
+  await pullCursor.set(db, page.cursor);
+
+  if (!page.has_more) {
+    await releaseAppliedItems(db, page.version);
+    await initialPullPhase.set(db, 'complete');
+    await lastSyncedAt.set(db, page.server_time);
+  } else if (!page.has_more_required && (await getInitialPullPhase(db)) === 'required') {
+    await initialPullPhase.set(db, 'history');
+  }
+}

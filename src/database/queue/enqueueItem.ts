@@ -1,0 +1,107 @@
+import { eq, sql } from 'drizzle-orm';
+
+import { parseInput } from '../../../domain/fields';
+import type { SyncOperation } from '../../../domain/sync/operation';
+import type { ServerRow, TableName } from '../../services/api/apiTypes';
+import type { Db } from '../LocalDatabase';
+import { findRow } from '../rows';
+import { replaceRows } from '../sqlHelpers';
+import {
+  localChanges,
+  type RowFields,
+  serverCopies,
+  syncItemDependencies,
+  syncItems,
+} from '../tables/queueTables';
+import { syncedTables } from '../tables/syncedTables';
+import type { WriteContext } from '../writeContext';
+import { listDependentItems, listPrerequisiteIds } from './dependencies';
+import { deleteItems, rebuildRows, type RowKey } from './rebuildRows';
+
+export interface LocalChange extends RowKey {
+  kind: 'create' | 'update';
+  fields: RowFields;
+}
+
+export function buildCreateChange<Name extends TableName>(table: Name, row: ServerRow<Name>): LocalChange {
+  return { table, row_id: row.id, kind: 'create', fields: row };
+}
+
+export function buildUpdateChange<Name extends TableName>(
+  table: Name,
+  fields: Partial<ServerRow<Name>> & { id: string },
+): LocalChange {
+  return { table, row_id: fields.id, kind: 'update', fields };
+}
+
+export interface NewItem<Payload extends { id: string }> {
+  operation: SyncOperation<Payload>;
+  payload: Payload;
+  /** What the server will do with the payload, side effects included. At most one change for each row. */
+  changes: LocalChange[];
+  /** Ids of other rows that must exist on the server before this item is applied. */
+  referencedRowIds?: string[];
+  /** A rejected item that this one corrects. Its dependents then depend on this item. */
+  replacedItemId?: string;
+}
+
+const nextPosition = sql`(SELECT coalesce(max(position), 0) + 1 FROM sync_items)`;
+
+/** A row without a server copy has no local changes, so its current state is the server's. */
+async function saveServerCopy(db: Db, key: RowKey): Promise<void> {
+  const row = await findRow(db, syncedTables[key.table], key.row_id);
+  await db
+    .insert(serverCopies)
+    .values({ table: key.table, row_id: key.row_id, row: row ?? null })
+    .onConflictDoNothing();
+}
+
+/** Validates a write, appends it to the queue and applies its changes to the local rows. */
+export async function enqueueItem<Payload extends { id: string }>(
+  { db, now, createUuid }: WriteContext,
+  { operation, payload, changes, referencedRowIds = [], replacedItemId }: NewItem<Payload>,
+): Promise<void> {
+  const id = createUuid();
+  const dependents = replacedItemId ? await listDependentItems(db, replacedItemId) : [];
+  const excludedIds = new Set([replacedItemId, ...dependents.map((item) => item.id)]);
+  const changedRowIds = changes.map((change) => change.row_id);
+  const prerequisiteIds = await listPrerequisiteIds(db, changedRowIds, referencedRowIds);
+
+  await db.insert(syncItems).values({
+    id,
+    position: nextPosition,
+    table: operation.table as TableName,
+    op: operation.op,
+    action: operation.action,
+    row_id: payload.id,
+    payload: parseInput(operation.payloadSchema, payload),
+    status: 'pending',
+    attempts: 0,
+    created_at: now.toISOString(),
+  });
+  await replaceRows(
+    db,
+    syncItemDependencies,
+    prerequisiteIds
+      .filter((itemId) => !excludedIds.has(itemId))
+      .map((itemId) => ({ item_id: id, depends_on_id: itemId })),
+  );
+  for (const change of changes) await saveServerCopy(db, change);
+  await replaceRows(
+    db,
+    localChanges,
+    changes.map((change) => ({ ...change, item_id: id })),
+  );
+
+  if (replacedItemId) {
+    await db
+      .update(syncItemDependencies)
+      .set({ depends_on_id: id })
+      .where(eq(syncItemDependencies.depends_on_id, replacedItemId));
+    for (const dependent of dependents) {
+      await db.update(syncItems).set({ position: nextPosition }).where(eq(syncItems.id, dependent.id));
+    }
+    await deleteItems(db, [replacedItemId]);
+  }
+  await rebuildRows(db, changes);
+}

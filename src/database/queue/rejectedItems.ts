@@ -1,0 +1,67 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { SyncOperation } from '../../../domain/sync/operation';
+import type { TableName } from '../../services/api/apiTypes';
+import type { Db } from '../LocalDatabase';
+import { type SyncItem, syncItems } from '../tables/queueTables';
+import type { WriteContext } from '../writeContext';
+import { listDependentItems } from './dependencies';
+import { deleteItems, listChangedRows, rebuildRows } from './rebuildRows';
+
+export type RejectedItem<Payload> = Omit<SyncItem, 'payload'> & { payload: Payload };
+
+export async function findRejectedItem<Payload extends { id: string }>(
+  db: Db,
+  operation: SyncOperation<Payload>,
+  rowId: string,
+): Promise<RejectedItem<Payload> | undefined> {
+  const item = await db
+    .select()
+    .from(syncItems)
+    .where(
+      and(
+        eq(syncItems.row_id, rowId),
+        eq(syncItems.table, operation.table as TableName),
+        eq(syncItems.action, operation.action),
+        eq(syncItems.status, 'rejected'),
+      ),
+    )
+    .get();
+  return item as RejectedItem<Payload> | undefined;
+}
+
+/** Queues a rejected item again. It takes a new id, because the server answers the old one from its record. */
+export async function retryRejectedItem({ db, createUuid }: WriteContext, itemId: string): Promise<void> {
+  const newItemId = createUuid();
+  await db
+    .update(syncItems)
+    .set({ id: newItemId, status: 'pending', attempts: 0, last_error: null })
+    .where(and(eq(syncItems.id, itemId), eq(syncItems.status, 'rejected')));
+  await rebuildRows(db, await listChangedRows(db, [newItemId]));
+}
+
+export interface DiscardImpact {
+  dependentCount: number;
+  /** Dependent receipts are in farmers' hands and were never offered to the server, so they forbid the discard. */
+  dependentReceiptCount: number;
+}
+
+function getImpactOnDependents(dependents: SyncItem[]): DiscardImpact {
+  const receipts = dependents.filter((item) => item.table === 'collections' && item.action === 'record');
+  return { dependentCount: dependents.length, dependentReceiptCount: receipts.length };
+}
+
+export async function getDiscardImpact(db: Db, itemId: string): Promise<DiscardImpact> {
+  return getImpactOnDependents(await listDependentItems(db, itemId));
+}
+
+/** Discards a rejected item with the items that depend on it. */
+export async function discardRejectedItem({ db }: WriteContext, itemId: string): Promise<void> {
+  const item = await db.select().from(syncItems).where(eq(syncItems.id, itemId)).get();
+  if (item?.status !== 'rejected')
+    throw new Error(`Item ${itemId} is not rejected, so the server may have applied it`);
+  const dependents = await listDependentItems(db, itemId);
+  if (getImpactOnDependents(dependents).dependentReceiptCount > 0)
+    throw new Error(`Receipts depend on item ${itemId}`);
+  await deleteItems(db, [itemId, ...dependents.map((dependent) => dependent.id)]);
+}

@@ -1,0 +1,123 @@
+import { and, between, count, desc, eq, ne, or, type SQL, sql } from 'drizzle-orm';
+
+import type { CollectionStatus } from '../../../domain/collection';
+import type { ReviewReason } from '../../../domain/reviewFlag';
+import { convertToAsciiDigits, normalizeText } from '../../../domain/text';
+import type { Db } from '../LocalDatabase';
+import { findRow } from '../rows';
+import { isInList, isOnBusinessDate, type Page, sumHundredths } from '../sqlHelpers';
+import { type Collection, collections } from '../tables/collections';
+import { type Farmer, farmers } from '../tables/farmers';
+import { members } from '../tables/organisationTables';
+import { commodities } from '../tables/referenceTables';
+import { reviewFlags } from '../tables/reviewFlags';
+import { matchesFarmerSearch } from './farmerRepository';
+
+export interface CollectionFilter {
+  searchText?: string;
+  status?: CollectionStatus;
+  farmerId?: string;
+  agentId?: string;
+  businessDate?: string;
+}
+
+/** The farmer and commodity are null while a pull has not delivered them. */
+export interface CollectionListItem {
+  collection: Collection;
+  farmerName: string | null;
+  commodityIcon: string | null;
+}
+
+export interface CollectionTotals {
+  receiptCount: number;
+  netKg: string;
+  amount: string;
+}
+
+export interface Receipt {
+  collection: Collection;
+  farmer: Pick<Farmer, 'name' | 'village' | 'member_code'> | undefined;
+  agentName: string | undefined;
+  commodityIcon: string | undefined;
+  reviewReasons: ReviewReason[];
+}
+
+/** Void and rejected collections count in no total. */
+export const countsInTotals = and(ne(collections.status, 'void'), ne(collections.sync_state, 'rejected'));
+
+/** With more matching farmers than this, reading the newest collections first fills a page sooner than sorting theirs. */
+const MAX_INDEXED_FARMER_COUNT = 50;
+
+/** Matches the farmer, the start of a receipt number, or its final sequence number. */
+async function buildSearchCondition(db: Db, searchText: string): Promise<SQL | undefined> {
+  const receiptText = convertToAsciiDigits(normalizeText(searchText)).toUpperCase();
+  if (receiptText === '') return undefined;
+
+  const matchingFarmers = await db
+    .select({ id: farmers.id })
+    .from(farmers)
+    .where(matchesFarmerSearch(searchText));
+  const matchesFarmer = isInList(
+    collections.farmer_id,
+    matchingFarmers.map((farmer) => farmer.id),
+  );
+  return or(
+    // A unary plus stops SQLite from using the column's index.
+    matchingFarmers.length > MAX_INDEXED_FARMER_COUNT ? sql`+${matchesFarmer}` : matchesFarmer,
+    receiptText.includes('-') ? between(collections.receipt_no, receiptText, `${receiptText}~`) : undefined,
+    /^\d{1,9}$/.test(receiptText) ? sql`receipt_sequence = ${Number(receiptText)}` : undefined,
+  );
+}
+
+async function buildFilterCondition(db: Db, filter: CollectionFilter): Promise<SQL | undefined> {
+  return and(
+    await buildSearchCondition(db, filter.searchText ?? ''),
+    filter.status && eq(collections.status, filter.status),
+    filter.farmerId ? eq(collections.farmer_id, filter.farmerId) : undefined,
+    filter.agentId ? eq(collections.agent_id, filter.agentId) : undefined,
+    filter.businessDate ? isOnBusinessDate(collections.collected_at, filter.businessDate) : undefined,
+  );
+}
+
+/** Lists collections, newest first. */
+export async function listCollections(
+  db: Db,
+  filter: CollectionFilter,
+  page: Page,
+): Promise<CollectionListItem[]> {
+  return db
+    .select({ collection: collections, farmerName: farmers.name, commodityIcon: commodities.icon })
+    .from(collections)
+    .leftJoin(farmers, eq(farmers.id, collections.farmer_id))
+    .leftJoin(commodities, eq(commodities.id, collections.commodity_id))
+    .where(await buildFilterCondition(db, filter))
+    .orderBy(desc(collections.collected_at), desc(collections.receipt_no))
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+export async function getCollectionTotals(db: Db, filter: CollectionFilter): Promise<CollectionTotals> {
+  const totals = await db
+    .select({
+      receiptCount: count(),
+      netKg: sumHundredths(collections.net_kg),
+      amount: sumHundredths(collections.amount),
+    })
+    .from(collections)
+    .where(and(await buildFilterCondition(db, filter), countsInTotals))
+    .get();
+  return totals as CollectionTotals;
+}
+
+export async function findReceipt(db: Db, collectionId: string): Promise<Receipt | undefined> {
+  const collection = await findRow(db, collections, collectionId);
+  if (!collection) return undefined;
+  const flags = await db.select().from(reviewFlags).where(eq(reviewFlags.row_id, collectionId));
+  return {
+    collection,
+    farmer: await findRow(db, farmers, collection.farmer_id),
+    agentName: (await findRow(db, members, collection.agent_id))?.name,
+    commodityIcon: (await findRow(db, commodities, collection.commodity_id))?.icon,
+    reviewReasons: flags.map((flag) => flag.reason),
+  };
+}

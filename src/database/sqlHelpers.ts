@@ -1,0 +1,69 @@
+import { and, getTableColumns, gte, lt, or, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import { addBusinessDays, getBusinessDayStart } from '../../domain/date';
+import { convertFromIntegerHundredths } from '../../domain/decimal';
+import { convertToAsciiDigits, normalizeText } from '../../domain/text';
+import type { Db } from './LocalDatabase';
+
+export interface Page {
+  offset: number;
+  limit: number;
+}
+
+const MAX_SEARCH_TERM_COUNT = 8;
+
+/** Like drizzle's `inArray`, but binds one parameter, so the list has no size limit. */
+export function isInList(column: SQLiteColumn, values: readonly string[]): SQL {
+  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/** Matches the timestamps that fall on `businessDate` in Asia/Kolkata, as a range that can use an index. */
+export function isOnBusinessDate(column: SQLiteColumn, businessDate: string): SQL | undefined {
+  return and(
+    gte(column, getBusinessDayStart(businessDate).toISOString()),
+    lt(column, getBusinessDayStart(addBusinessDays(businessDate, 1)).toISOString()),
+  );
+}
+
+/** Sums a `hundredths` column into a decimal string. */
+export function sumHundredths(column: SQLiteColumn | SQL): SQL<string> {
+  return sql`coalesce(sum(${column}), 0)`.mapWith(convertFromIntegerHundredths);
+}
+
+/** Matches `text` literally, ignoring ASCII case. */
+export function containsText(column: SQLiteColumn, text: string): SQL {
+  return sql`${column} LIKE ${`%${text.replace(/[\\%_]/g, '\\$&')}%`} ESCAPE '\\'`;
+}
+
+/** Requires each word of `searchText`, as typed or with ASCII digits, in at least one of `columns`. */
+export function matchesSearch(columns: SQLiteColumn[], searchText: string): SQL | undefined {
+  const terms = normalizeText(searchText).split(' ').filter(Boolean).slice(0, MAX_SEARCH_TERM_COUNT);
+  return and(
+    ...terms.map((term) => {
+      const spellings = [...new Set([term, convertToAsciiDigits(term)])];
+      return or(...columns.flatMap((column) => spellings.map((spelling) => containsText(column, spelling))));
+    }),
+  );
+}
+
+/** Inserts or replaces `rows` in one statement, because each statement is a round trip to native code. */
+export async function replaceRows(
+  db: Db,
+  table: SQLiteTable,
+  rows: readonly Record<string, unknown>[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = Object.values(getTableColumns(table));
+  const valueLists = rows.map((row) =>
+    columns.map((column) => {
+      const value = row[column.name] ?? null;
+      return value === null ? null : column.mapToDriverValue(value);
+    }),
+  );
+  const columnNames = sql.raw(columns.map((column) => `"${column.name}"`).join(', '));
+  const columnValues = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+  await db.run(
+    sql`INSERT OR REPLACE INTO ${table} (${columnNames}) SELECT ${columnValues} FROM json_each(${JSON.stringify(valueLists)})`,
+  );
+}

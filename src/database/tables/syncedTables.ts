@@ -1,0 +1,24 @@
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { ServerRow, TableName } from '../../services/api/apiTypes';
+import { collections } from './collections';
+import { farmers } from './farmers';
+import { members, organisations } from './organisationTables';
+import { collectionPoints, commodities, gradeRates } from './referenceTables';
+import { reviewFlags } from './reviewFlags';
+
+export type SyncedTable = SQLiteTable & { id: SQLiteColumn; sync_state: SQLiteColumn };
+
+/** Type-checking fails here when a table or column of the server's OpenAPI file has no local counterpart. */
+export const syncedTables = {
+  organisations,
+  members,
+  commodities,
+  collection_points: collectionPoints,
+  grade_rates: gradeRates,
+  farmers,
+  collections,
+  review_flags: reviewFlags,
+} satisfies { [Name in TableName]: SyncedTable & { $inferSelect: ServerRow<Name> } };
+
+export const tableNames = Object.keys(syncedTables) as TableName[];

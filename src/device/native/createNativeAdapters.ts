@@ -1,0 +1,42 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { Linking } from 'react-native';
+import { z } from 'zod';
+
+import type { DeviceAdapters } from '../deviceAdapters';
+import { documentOutput } from './documentOutput';
+import { locationProvider } from './locationProvider';
+import { NativeDatePicker } from './NativeDatePicker';
+import { networkMonitor } from './networkMonitor';
+import { openDatabase } from './openDatabase';
+import { secureStorage } from './secureStorage';
+
+const appConfigSchema = z.object({
+  version: z.string(),
+  extra: z.object({ apiUrl: z.string('Set KOTHAR_API_URL when building or starting the app') }),
+});
+
+export function createNativeAdapters(): DeviceAdapters {
+  const appConfig = appConfigSchema.parse(Constants.expoConfig);
+  return {
+    httpDefaults: { baseURL: appConfig.extra.apiUrl },
+    appVersion: appConfig.version,
+    openDatabase,
+    secureStorage,
+    createUuid: randomUUID,
+    getDeviceTimeMs: Date.now,
+    getPreferredLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+    network: networkMonitor,
+    location: locationProvider,
+    documents: documentOutput,
+    DatePicker: NativeDatePicker,
+    openSystemSettings: () => Linking.openSettings(),
+    // A device without a vibrator must not turn a successful save into an error.
+    playSuccessHaptic: () =>
+      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(() => undefined),
+    hideSplashScreen: SplashScreen.hide,
+  };
+}

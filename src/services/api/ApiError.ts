@@ -1,0 +1,36 @@
+import { AxiosError, isAxiosError } from 'axios';
+import { z } from 'zod';
+
+import { DomainError, type ErrorCode, type ErrorParams } from '../../../domain/errors';
+import type { Failure } from './apiTypes';
+
+const errorBodySchema = z.object({
+  code: z.string(),
+  params: z.record(z.string(), z.union([z.string(), z.number()])),
+});
+
+export class ApiError extends Error implements Failure {
+  constructor(
+    readonly code: Failure['code'],
+    readonly params: ErrorParams = {},
+  ) {
+    super(`API request failed with ${code}`);
+    this.name = 'ApiError';
+  }
+}
+
+/** A response without the API's error body, such as a proxy's 401, is never taken for the server's decision. */
+export function convertToApiError(error: unknown): ApiError {
+  if (!isAxiosError(error)) return new ApiError('device_error');
+  if (error.code === AxiosError.ETIMEDOUT) return new ApiError('timeout');
+  if (!error.response) return new ApiError('network_error');
+  const body = errorBodySchema.safeParse(error.response.data);
+  if (body.success) return new ApiError(body.data.code as ErrorCode, body.data.params);
+  return new ApiError(error.response.status === 413 ? 'request_too_large' : 'unexpected_response');
+}
+
+/** Describes any thrown value. One that is neither a rule nor a request failure comes from the device, usually its storage. */
+export function convertToFailure(error: unknown): Failure {
+  const isKnownError = error instanceof ApiError || error instanceof DomainError;
+  return isKnownError ? { code: error.code, params: error.params } : { code: 'device_error', params: {} };
+}

@@ -1,0 +1,71 @@
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+
+import { ApiError } from './ApiError';
+import type { Schemas } from './apiTypes';
+
+const sessionEndCodes = ['token_invalid', 'device_revoked', 'member_deactivated'] as const;
+export type SessionEndCode = (typeof sessionEndCodes)[number];
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+interface MemberApiListener {
+  onAccessTokenRefresh(accessToken: string): Promise<void>;
+  /** Called only for the server's own refusal, never for a network failure. */
+  onSessionEnd(code: SessionEndCode): void;
+}
+
+/** Sends requests as the signed-in member, and refreshes the access token silently. */
+export class MemberApi {
+  private readonly abortController = new AbortController();
+  private pendingRefresh: Promise<void> | null = null;
+
+  constructor(
+    private readonly http: AxiosInstance,
+    private tokens: Tokens,
+    private readonly listener: MemberApiListener,
+  ) {}
+
+  async request<Body>(config: AxiosRequestConfig): Promise<Body> {
+    try {
+      return await this.sendWithRefresh<Body>(config);
+    } catch (error) {
+      const endCode = sessionEndCodes.find((code) => error instanceof ApiError && error.code === code);
+      if (endCode) this.listener.onSessionEnd(endCode);
+      throw error;
+    }
+  }
+
+  /** Fails the requests in progress and all later ones. */
+  abortRequests(): void {
+    this.abortController.abort();
+  }
+
+  private async sendWithRefresh<Body>(config: AxiosRequestConfig): Promise<Body> {
+    try {
+      return await this.send<Body>(config);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'token_invalid')) throw error;
+      this.pendingRefresh ??= this.refreshAccessToken().finally(() => (this.pendingRefresh = null));
+      await this.pendingRefresh;
+      return this.send<Body>(config);
+    }
+  }
+
+  private async send<Body>(config: AxiosRequestConfig): Promise<Body> {
+    const headers = { ...config.headers, Authorization: `Bearer ${this.tokens.accessToken}` };
+    return (await this.http.request<Body>({ ...config, headers, signal: this.abortController.signal })).data;
+  }
+
+  private async refreshAccessToken(): Promise<void> {
+    const { data } = await this.http.post<Schemas['AccessToken']>(
+      '/auth/refresh',
+      { refresh_token: this.tokens.refreshToken },
+      { signal: this.abortController.signal },
+    );
+    this.tokens = { ...this.tokens, accessToken: data.access_token };
+    await this.listener.onAccessTokenRefresh(data.access_token);
+  }
+}

@@ -1,0 +1,133 @@
+import { MAX_PULL_ROW_COUNT, MAX_PUSH_ITEM_COUNT } from '../../../domain/sync/operation';
+import type { LocalDatabase } from '../../database/LocalDatabase';
+import { pullCursor, storePulledPage } from '../../database/pulledRows';
+import { listNextBatch, recordFailedAttempt, storePushResults } from '../../database/queue/pushQueue';
+import { convertToFailure } from '../api/ApiError';
+import type { Failure, PullResponse } from '../api/apiTypes';
+import type { MemberApi } from '../api/MemberApi';
+import { pullChanges, pushItems } from '../api/syncRequests';
+import type { CorrectedClock } from '../session/CorrectedClock';
+import { AdaptiveBatchSize } from './AdaptiveBatchSize';
+
+export interface SyncActivity {
+  isOnline: boolean;
+  isSyncing: boolean;
+  /** Rows received by the current run. */
+  pulledRowCount: number;
+  /** Why the latest run failed; null after a successful one. */
+  failure: Failure | null;
+}
+
+export const initialSyncActivity: SyncActivity = {
+  isOnline: true,
+  isSyncing: false,
+  pulledRowCount: 0,
+  failure: null,
+};
+
+interface SyncServiceOptions {
+  database: LocalDatabase;
+  api: MemberApi;
+  clock: CorrectedClock;
+  /** Ids of the member's own row and of the organisation. */
+  profileRowIds: string[];
+}
+
+/** Pushes the queue and pulls changes, one run at a time. `startSyncScheduler` decides when. */
+export class SyncService {
+  activity = initialSyncActivity;
+
+  private readonly listeners = new Set<(activity: SyncActivity) => void>();
+  private readonly pushSize = new AdaptiveBatchSize(MAX_PUSH_ITEM_COUNT);
+  private readonly pullSize = new AdaptiveBatchSize(MAX_PULL_ROW_COUNT);
+  private currentRun: Promise<void> | null = null;
+  private isRunRequested = false;
+  private isStopped = false;
+
+  constructor(private readonly options: SyncServiceOptions) {}
+
+  /** Resolves when everything queued before the call has been synced, or with `activity.failure` set. Never rejects. */
+  synchronize(): Promise<void> {
+    if (this.isStopped || !this.activity.isOnline) return Promise.resolve();
+    this.isRunRequested = true;
+    this.currentRun ??= this.runUntilIdle();
+    return this.currentRun;
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.updateActivity({ isOnline });
+  }
+
+  /** Ends syncing for good, and resolves when nothing more will be written. */
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    this.options.api.abortRequests();
+    await this.currentRun;
+  }
+
+  subscribe(listener: (activity: SyncActivity) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private updateActivity(changes: Partial<SyncActivity>): void {
+    this.activity = { ...this.activity, ...changes };
+    this.listeners.forEach((listener) => listener(this.activity));
+  }
+
+  private async runUntilIdle(): Promise<void> {
+    this.updateActivity({ isSyncing: true, pulledRowCount: 0 });
+    let failure: Failure | null = null;
+    try {
+      let pushedVersion = 0;
+      // The queue is pushed between pages, so that a long pull does not delay a new receipt.
+      while (this.isRunRequested) {
+        this.isRunRequested = false;
+        pushedVersion = (await this.pushQueue()) ?? pushedVersion;
+        const page = await this.pullPage();
+        // A cycle that started before the push lacks its effects, so one more cycle follows.
+        if (page.has_more || page.version < pushedVersion) this.isRunRequested = true;
+        if (!page.has_more) pushedVersion = 0;
+      }
+    } catch (error) {
+      failure = convertToFailure(error);
+    }
+    this.currentRun = null;
+    this.updateActivity({ isSyncing: false, failure });
+  }
+
+  /** Sends every ready item. Returns the server's version after the last batch, if there was one. */
+  private async pushQueue(): Promise<number | undefined> {
+    const { database, api } = this.options;
+    let version: number | undefined;
+    for (;;) {
+      const items = await database.read((db) => listNextBatch(db, this.pushSize.value));
+      if (items.length === 0) return version;
+      const response = await this.pushSize
+        .measureRequest(items.length, () => pushItems(api, items))
+        .catch(async (error: unknown) => {
+          if (this.activity.isOnline && !this.isStopped) {
+            await database.write('sync', (db) => recordFailedAttempt(db, convertToFailure(error)));
+          }
+          throw error;
+        });
+      await database.write('sync', (db) => storePushResults(db, response));
+      version = response.version;
+    }
+  }
+
+  private async pullPage(): Promise<PullResponse> {
+    const { database, api, clock, profileRowIds } = this.options;
+    const since = await database.read((db) => pullCursor.get(db));
+    const limit = this.pullSize.value;
+    const page = await this.pullSize.measureRequest(limit, () => pullChanges(api, { since, limit }));
+
+    await database.write('sync', async (db) => {
+      await clock.recordServerTime(db, page.server_time);
+      await storePulledPage(db, page, profileRowIds);
+    });
+    const rowCount = Object.values(page.tables).reduce((total, rows) => total + rows.length, 0);
+    this.updateActivity({ pulledRowCount: this.activity.pulledRowCount + rowCount });
+    return page;
+  }
+}
