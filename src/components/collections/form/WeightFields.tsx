@@ -1,0 +1,84 @@
+import { type ReactNode, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { sumDecimals } from '../../../../domain/decimal';
+import { Button } from '../../common/Button';
+import { FieldErrorText } from '../../common/form/FieldFrame';
+import { TextField } from '../../common/form/TextField';
+import { FullScreenModal } from '../../common/FullScreenModal';
+import { BagWeightsPage } from './BagWeightsPage';
+import type { CollectionForm } from './collectionFormSchema';
+
+const fieldNames = ['bags', 'gross_kg', 'tare_kg'] as const;
+
+export function WeightFields({ form }: { form: CollectionForm }): ReactNode {
+  const { t } = useTranslation();
+  const { control, setFocus, setValue } = form;
+  const { errors, isSubmitted } = useFormState({ control, name: fieldNames });
+  const bagWeights = useWatch({ control, name: 'bagWeights' });
+  const [isWeighingByBag, setIsWeighingByBag] = useState(false);
+  const hasBagWeights = bagWeights.length > 0;
+  const closeBagWeights = (): void => setIsWeighingByBag(false);
+
+  function applyBagWeights(weights: string[]): void {
+    const options = { shouldValidate: isSubmitted };
+    setValue('bagWeights', weights);
+    setValue('bags', weights.length > 0 ? String(weights.length) : '', options);
+    setValue('gross_kg', weights.length > 0 ? sumDecimals(weights) : '', options);
+  }
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row flex-wrap items-end gap-2">
+        <TextField
+          control={control}
+          name="bags"
+          kind="integer"
+          label={t('fields.bags')}
+          onNext={() => setFocus('gross_kg')}
+          inputProps={{ autoFocus: !hasBagWeights, readOnly: hasBagWeights }}
+          hidesErrorText
+          className="grow basis-[80px]"
+        />
+        <TextField
+          control={control}
+          name="gross_kg"
+          kind="decimal"
+          label={t('fields.gross_kg')}
+          suffix={t('units.kgSymbol')}
+          onNext={() => setFocus('tare_kg')}
+          inputProps={{ readOnly: hasBagWeights }}
+          hidesErrorText
+          className="grow basis-[136px]"
+        />
+        <TextField
+          control={control}
+          name="tare_kg"
+          kind="decimal"
+          label={t('fields.tare_kg')}
+          suffix={t('units.kgSymbol')}
+          inputProps={{ placeholder: '0' }}
+          hidesErrorText
+          className="grow basis-[104px]"
+        />
+      </View>
+      {fieldNames.map((name) => (
+        <FieldErrorText key={name} error={errors[name]} label={t(`fields.${name}`)} />
+      ))}
+      <Button
+        variant="link"
+        icon="format-list-numbered"
+        label={hasBagWeights ? t('collections.bagWeights.edit') : t('collections.bagWeights.title')}
+        onPress={() => setIsWeighingByBag(true)}
+        className="-mb-2 self-start"
+      />
+      {isWeighingByBag && (
+        <FullScreenModal onClose={closeBagWeights}>
+          <BagWeightsPage weights={bagWeights} onChange={applyBagWeights} onClose={closeBagWeights} />
+        </FullScreenModal>
+      )}
+    </View>
+  );
+}

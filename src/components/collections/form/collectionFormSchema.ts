@@ -1,0 +1,37 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { bagCountField, checkNetWeight, tareField, weightField } from '../../../../domain/collection';
+import { createOptionalField, idField, numberField } from '../../../../domain/fields';
+import { gradeField } from '../../../../domain/gradeRate';
+import { defineStoredValue } from '../../../database/storedValues';
+
+const weightsShape = {
+  gross_kg: weightField,
+  tare_kg: createOptionalField(tareField).transform((tareKg) => tareKg ?? '0.00'),
+};
+
+/** Parses the weights alone, for the running totals. */
+export const weightsSchema = z.object(weightsShape).superRefine(checkNetWeight);
+
+export const collectionFormSchema = z
+  .object({
+    farmer_id: idField,
+    commodity_id: idField,
+    collection_point_id: idField,
+    grade: gradeField,
+    bags: numberField.transform(Number).pipe(bagCountField),
+    ...weightsShape,
+    /** When not empty, `bags` and `gross_kg` are its length and sum. It is not stored with the collection. */
+    bagWeights: z.array(z.string()),
+  })
+  .superRefine(checkNetWeight);
+
+export type CollectionFormValues = z.input<typeof collectionFormSchema>;
+export type CollectionForm = UseFormReturn<
+  CollectionFormValues,
+  unknown,
+  z.output<typeof collectionFormSchema>
+>;
+
+export const collectionDraft = defineStoredValue<CollectionFormValues>('collectionDraft');

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const ROW_CLASSES = 'min-h-[72px] flex-row items-center gap-3 border-b border-border py-2.5';
+
+interface ListRowProps {
+  leading?: ReactNode;
+  title: string;
+  subtitle?: string;
+  /** A figure, a badge or both. A pressable row without it shows a chevron. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ leading, title, subtitle, trailing, onPress }: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </View>
+      {trailing ? (
+        <View className="items-end gap-0.5">{trailing}</View>
+      ) : (
+        onPress && <Icon name="chevron-right" color="text-muted" />
+      )}
+    </>
+  );
+  if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
+  return (
+    <Pressable role="button" onPress={onPress} className={`${ROW_CLASSES} active:opacity-60`}>
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** The position that was saved with a record, or "No location". */
+export function LocationStamp({ lat, lng }: { lat: number | null; lng: number | null }): ReactNode {
+  const { t } = useTranslation();
+  const hasLocation = lat !== null && lng !== null;
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon
+        name={hasLocation ? 'map-marker-outline' : 'map-marker-off-outline'}
+        size={18}
+        color="text-muted"
+      />
+      <Text variant="secondary">
+        {hasLocation ? `${lat.toFixed(5)}, ${lng.toFixed(5)}` : t('location.none')}
+      </Text>
+    </View>
+  );
+}

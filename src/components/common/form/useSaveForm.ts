@@ -1,0 +1,117 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+  useWatch,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { z } from 'zod';
+
+import type { StoredValue } from '../../../database/storedValues';
+import type { WriteContext } from '../../../database/writeContext';
+import { getFailureMessage } from '../../../i18n/errorMessages';
+import type { Failure } from '../../../services/api/apiTypes';
+import { useConfirmation } from '../ConfirmationProvider';
+import { useAction } from '../hooks/useAction';
+import { useAdapters } from '../hooks/useAdapters';
+import { useMemberSession } from '../hooks/useSession';
+import { TRANSLATED_ERROR_TYPE } from './FieldFrame';
+import { useDraft } from './useDraft';
+
+interface SaveFormOptions<Values extends FieldValues, Output> {
+  schema: z.ZodType<Output, Values>;
+  defaultValues: NoInfer<Values>;
+  /** Runs in one transaction. A DomainError with a `field` parameter is shown under that field. */
+  save: (context: WriteContext, output: Output) => Promise<void>;
+  onSaved: (output: Output) => void;
+  /** Runs between validation and saving. Resolving with false returns to the form. */
+  confirmSave?: (output: Output) => Promise<boolean>;
+  /** Whether leaving would lose input. The default is whether any value differs from `defaultValues`. */
+  hasInput?: (values: Values) => boolean;
+  /** Where the input is kept until it is saved or discarded. The caller restores it through `defaultValues`. */
+  draft?: StoredValue<NoInfer<Values>>;
+}
+
+export interface SaveForm<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  submit: () => void;
+  isSaving: boolean;
+  /** A failed save that belongs to no field. The input is kept. */
+  failure: Failure | null;
+}
+
+/** A form that validates with a schema, saves once to SQLite, and asks before its input is lost. */
+export function useSaveForm<Values extends FieldValues, Output>(
+  options: SaveFormOptions<Values, Output>,
+): SaveForm<Values, Output> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const session = useMemberSession();
+  const { playSuccessHaptic } = useAdapters();
+  const requestConfirmation = useConfirmation();
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const isSavedRef = useRef(false);
+
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(options.schema),
+    defaultValues: options.defaultValues as DefaultValues<Values>,
+  });
+  const customHasInput = useWatch({
+    control: form.control,
+    compute: (values: Values) => options.hasInput?.(values),
+  });
+  const hasInput = customHasInput ?? form.formState.isDirty;
+  const closeDraft = useDraft(form, options.draft, hasInput);
+
+  usePreventRemove(hasInput, async ({ data }) => {
+    const mayLeave =
+      isSavedRef.current ||
+      (await requestConfirmation({
+        title: t('common.discardInput.title'),
+        message: t('common.discardInput.message'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.discardInput.keepEditing'),
+        isDestructive: true,
+      }));
+    if (!mayLeave) return;
+    void closeDraft();
+    navigation.dispatch(data.action);
+  });
+
+  async function saveOutput(output: Output): Promise<void> {
+    if (options.confirmSave && !(await options.confirmSave(output))) return;
+    await session.write(async (context) => {
+      await options.save(context, output);
+      await options.draft?.remove(context.db);
+    });
+    isSavedRef.current = true;
+    void closeDraft();
+    playSuccessHaptic();
+    Keyboard.dismiss();
+    options.onSaved(output);
+  }
+
+  function showFailure(saveFailure: Failure): void {
+    const fieldName = String(saveFailure.params.field);
+    if (fieldName in form.getValues()) {
+      const error = { type: TRANSLATED_ERROR_TYPE, message: getFailureMessage(saveFailure) };
+      form.setError(fieldName as FieldPath<Values>, error, { shouldFocus: true });
+    } else {
+      setFailure(saveFailure);
+    }
+  }
+
+  const saving = useAction(async () => {
+    if (isSavedRef.current) return;
+    setFailure(null);
+    await form.handleSubmit(saveOutput)();
+  }, showFailure);
+
+  return { form, submit: saving.run, isSaving: saving.isRunning, failure };
+}

@@ -1,0 +1,23 @@
+import { keepPreviousData, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Db } from '../../../database/LocalDatabase';
+import { useMemberSession } from './useSession';
+
+/**
+ * Reads from SQLite, and again after every write. `queryKey` holds a name and each value that `read` uses.
+ * A missing row is null. `keepsPreviousData` shows the last result while a changed key loads.
+ */
+export function useLocalQuery<Data>(
+  queryKey: QueryKey,
+  read: (db: Db) => Promise<Data | undefined>,
+  { keepsPreviousData = false } = {},
+): UseQueryResult<Data | null> {
+  const { database } = useMemberSession();
+  const { i18n } = useTranslation();
+  return useQuery({
+    queryKey: [...queryKey, i18n.language],
+    queryFn: async () => (await database.read(read)) ?? null,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}

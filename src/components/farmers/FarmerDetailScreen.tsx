@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getCollectionTotals } from '../../database/repositories/collectionQueries';
+import { findRow } from '../../database/rows';
+import { type Farmer, farmers } from '../../database/tables/farmers';
+import { formatQuintals } from '../../i18n/format';
+import { formatPhoneNumber, formatRupees } from '../../i18n/numberFormat';
+import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
+import { CollectionList, useCollectionListQuery } from '../collections/CollectionList';
+import { Card } from '../common/Card';
+import { DetailRow } from '../common/DetailRow';
+import { EmptyState } from '../common/EmptyState';
+import { Figure } from '../common/Figure';
+import { useLocalQuery } from '../common/hooks/useLocalQuery';
+import { usePermission } from '../common/hooks/useSession';
+import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
+import { ListScreen } from '../common/ListScreen';
+import { QueryScreen } from '../common/QueryScreen';
+import { SyncBadge } from '../common/SyncBadge';
+import { FarmerCard } from './FarmerCard';
+
+function SupplyTotalsCard({ farmerId }: { farmerId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { data: totals } = useLocalQuery(['farmerTotals', farmerId], (db) =>
+    getCollectionTotals(db, { farmerId }),
+  );
+  if (!totals || totals.receiptCount === 0) return null;
+  return (
+    <Card className="flex-row flex-wrap gap-x-4">
+      <Figure label={t('farmers.supplied')} value={formatQuintals(totals.netKg)} />
+      <Figure
+        label={t('farmers.suppliedValue')}
+        value={formatRupees(totals.amount)}
+        color="accent"
+        align="end"
+      />
+    </Card>
+  );
+}
+
+function FarmerDetail({ farmer }: { farmer: Farmer }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
+  const canCollect = usePermission('recordCollections');
+  const farmerId = farmer.id;
+  const collectionQuery = useCollectionListQuery({ farmerId });
+  const collectAction = {
+    label: t('collections.new'),
+    onPress: () => navigation.push('CollectionForm', { farmerId }),
+  };
+
+  return (
+    <ListScreen
+      title={t('fields.farmer_id')}
+      action={{
+        icon: 'pencil-outline',
+        label: t('farmers.edit'),
+        onPress: () => navigation.navigate('FarmerForm', { farmerId }),
+      }}
+      floatingAction={canCollect ? collectAction : undefined}
+    >
+      <CollectionList
+        query={collectionQuery}
+        filter={{ farmerId }}
+        header={
+          <>
+            <FarmerCard farmer={farmer} trailing={<SyncBadge state={farmer.sync_state} />}>
+              <View className="border-t border-border pt-2">
+                <DetailRow
+                  label={t('fields.phone')}
+                  value={farmer.phone ? formatPhoneNumber(farmer.phone) : t('common.notGiven')}
+                />
+                <DetailRow
+                  label={t('farmers.bankAccount')}
+                  value={farmer.bank_last4 ? `•••• ${farmer.bank_last4}` : t('common.notGiven')}
+                />
+              </View>
+            </FarmerCard>
+            <IncompleteDataBanner />
+            <SupplyTotalsCard farmerId={farmerId} />
+          </>
+        }
+        emptyState={
+          <EmptyState art="scale" title={t('collections.empty.title')} message={t('farmers.noCollections')} />
+        }
+      />
+    </ListScreen>
+  );
+}
+
+export function FarmerDetailScreen({ route }: ScreenProps<'FarmerDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { farmerId } = route.params;
+  const query = useLocalQuery(['farmer', farmerId], (db) => findRow(db, farmers, farmerId));
+  return (
+    <QueryScreen title={t('fields.farmer_id')} skeleton="detail" query={query}>
+      {(farmer) => <FarmerDetail farmer={farmer} />}
+    </QueryScreen>
+  );
+}

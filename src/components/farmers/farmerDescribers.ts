@@ -1,0 +1,16 @@
+import { t } from 'i18next';
+
+import { saveFarmerOperation } from '../../../domain/farmer';
+import { joinDetails } from '../../i18n/format';
+import { formatPhoneNumber } from '../../i18n/numberFormat';
+import { defineItemDescriber, type ItemDescriber } from '../sync/itemDescriber';
+
+export const farmerDescribers: ItemDescriber[] = [
+  defineItemDescriber(saveFarmerOperation, (_db, farmer) => ({
+    art: 'farmer',
+    title: t('fields.farmer_id'),
+    summary: joinDetails(farmer.name, farmer.village),
+    details: joinDetails(farmer.member_code, farmer.phone && formatPhoneNumber(farmer.phone)),
+    openEditor: (navigation) => navigation.navigate('FarmerForm', { farmerId: farmer.id }),
+  })),
+];

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CollectionSummaryCard } from '../collections/CollectionSummaryCard';
+import { RecentCollections } from '../collections/RecentCollections';
+import { Avatar } from '../common/Avatar';
+import { usePermission, useProfile } from '../common/hooks/useSession';
+import { useSyncRefreshControl } from '../common/hooks/useSyncRefreshControl';
+import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
+import { RoleBadges } from '../common/RoleBadges';
+import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+import { SyncBanner } from './SyncBanner';
+import { TileGrid } from './TileGrid';
+
+export function HomeScreen(): ReactNode {
+  const { member, organisation } = useProfile();
+  const refreshControl = useSyncRefreshControl();
+  const canCollect = usePermission('recordCollections');
+  const isAdmin = member.roles.includes('admin');
+
+  return (
+    <Screen refreshControl={refreshControl}>
+      <View className="mt-3 flex-row items-center gap-3">
+        <Avatar name={member.name} />
+        <View className="flex-1">
+          <Text role="heading" variant="title">
+            {organisation.name}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text variant="secondary">{member.name}</Text>
+            <RoleBadges roles={member.roles} />
+          </View>
+        </View>
+      </View>
+      <SyncBanner />
+      <IncompleteDataBanner />
+      {canCollect && <CollectionSummaryCard agentId={isAdmin ? undefined : member.id} />}
+      <TileGrid />
+      {canCollect && !isAdmin && <RecentCollections agentId={member.id} />}
+    </Screen>
+  );
+}

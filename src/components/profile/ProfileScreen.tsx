@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getQueueCounts } from '../../database/queue/queueStatus';
+import { formatPhoneNumber } from '../../i18n/numberFormat';
+import { Avatar } from '../common/Avatar';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { useConfirmation } from '../common/ConfirmationProvider';
+import { DetailRow } from '../common/DetailRow';
+import { useAction } from '../common/hooks/useAction';
+import { useAdapters } from '../common/hooks/useAdapters';
+import { useMemberSession, useProfile, useSessionManager } from '../common/hooks/useSession';
+import { LanguageChips } from '../common/LanguageChips';
+import { RoleBadges } from '../common/RoleBadges';
+import { Screen } from '../common/Screen';
+import { SectionHeader } from '../common/SectionHeader';
+import { Text } from '../common/Text';
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { appVersion } = useAdapters();
+  const { member, organisation } = useProfile();
+  const { database } = useMemberSession();
+  const sessionManager = useSessionManager();
+  const requestConfirmation = useConfirmation();
+
+  const signOut = useAction(async () => {
+    const { waitingCount, rejectedCount } = await database.read(getQueueCounts);
+    const count = waitingCount + rejectedCount;
+    const isConfirmed = await requestConfirmation({
+      title: count > 0 ? t('profile.unsyncedTitle', { count }) : t('profile.signOutTitle'),
+      message: count > 0 ? t('profile.unsyncedMessage') : t('profile.signOutMessage'),
+      confirmLabel: count > 0 ? t('profile.signOutAnyway') : t('profile.signOut'),
+      isDestructive: count > 0,
+    });
+    if (isConfirmed) await sessionManager.signOut();
+  });
+
+  return (
+    <Screen title={t('tabs.Profile')}>
+      <View className="items-center gap-1 pb-2">
+        <Avatar name={member.name} size={84} />
+        <Text variant="figure" className="mt-1 text-center">
+          {member.name}
+        </Text>
+        <View className="flex-row flex-wrap justify-center gap-2">
+          <RoleBadges roles={member.roles} />
+        </View>
+      </View>
+      <Card className="gap-1">
+        <DetailRow label={t('fields.phone')} value={formatPhoneNumber(member.phone)} />
+        {member.email ? <DetailRow label={t('fields.email')} value={member.email} /> : null}
+        <DetailRow label={t('profile.organisation')} value={organisation.name} />
+        <DetailRow label={t('fields.district')} value={`${organisation.district}, ${organisation.state}`} />
+      </Card>
+      <View>
+        <SectionHeader title={t('profile.language')} />
+        <LanguageChips />
+      </View>
+      <View className="grow justify-end gap-3">
+        <Button variant="outline" icon="logout" label={t('profile.signOut')} onPress={signOut.run} />
+        <Text variant="secondary" className="text-center">
+          {t('profile.version', { version: appVersion })}
+        </Text>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ScreenProps } from '../../navigation/routeTypes';
+import { ArtDisc } from '../common/Art';
+import { ListRow } from '../common/ListRow';
+import { Screen } from '../common/Screen';
+
+const entries = [
+  { route: 'CommodityList', art: 'wheat', textKey: 'settings.commodities' },
+  { route: 'RateList', art: 'priceTag', textKey: 'settings.rates' },
+  { route: 'CollectionPointList', art: 'pushpin', textKey: 'settings.points' },
+] as const;
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.title')}>
+      <View>
+        {entries.map(({ route, art, textKey }) => (
+          <ListRow
+            key={route}
+            leading={<ArtDisc name={art} />}
+            title={t(`${textKey}.title`)}
+            subtitle={t(`${textKey}.description`)}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { t } from 'i18next';
+
+import { addGradeRateOperation } from '../../../domain/gradeRate';
+import {
+  archiveCollectionPointOperation,
+  archiveCommodityOperation,
+  saveCollectionPointOperation,
+  saveCommodityOperation,
+} from '../../../domain/referenceData';
+import type { ArchiveOperation, ReferenceTable } from '../../database/repositories/referenceRepository';
+import { findRow } from '../../database/rows';
+import { collectionPoints, commodities } from '../../database/tables/referenceTables';
+import { formatDate, formatRatePerKg, joinDetails } from '../../i18n/format';
+import type { ArtName } from '../common/Art';
+import { getCommodityArt } from '../common/commodityArt';
+import { defineItemDescriber, type ItemDescriber } from '../sync/itemDescriber';
+
+export function defineArchiveDescriber(
+  operation: ArchiveOperation,
+  table: ReferenceTable,
+  art: ArtName,
+): ItemDescriber {
+  return defineItemDescriber(operation, async (db, { id, archived }) => ({
+    art,
+    title: archived ? t('settings.archive') : t('settings.restore'),
+    summary: String((await findRow(db, table, id))?.name ?? ''),
+  }));
+}
+
+export const settingsDescribers: ItemDescriber[] = [
+  defineItemDescriber(saveCommodityOperation, (_db, { id, name, icon }) => ({
+    art: getCommodityArt(icon),
+    title: t('fields.commodity_id'),
+    summary: name,
+    openEditor: (navigation) => navigation.navigate('CommodityForm', { id }),
+  })),
+  defineArchiveDescriber(archiveCommodityOperation, commodities, 'sack'),
+  defineItemDescriber(saveCollectionPointOperation, (_db, { id, name }) => ({
+    art: 'pushpin',
+    title: t('fields.collection_point_id'),
+    summary: name,
+    openEditor: (navigation) => navigation.navigate('CollectionPointForm', { id }),
+  })),
+  defineArchiveDescriber(archiveCollectionPointOperation, collectionPoints, 'pushpin'),
+  defineItemDescriber(addGradeRateOperation, async (db, rate) => ({
+    art: 'priceTag',
+    title: t('fields.rate_per_kg'),
+    summary: joinDetails(
+      (await findRow(db, commodities, rate.commodity_id))?.name,
+      t('common.gradeName', { grade: rate.grade }),
+      formatRatePerKg(rate.rate_per_kg),
+    ),
+    details: t('settings.rates.from', { date: formatDate(rate.valid_from) }),
+  })),
+];

@@ -1,0 +1,31 @@
+import type { RouteDefinitions } from '../../navigation/routeTypes';
+import { CollectionPointFormScreen, CollectionPointListScreen } from './CollectionPointScreens';
+import { CommodityFormScreen, CommodityListScreen } from './CommodityScreens';
+import { RateFormScreen } from './RateFormScreen';
+import { RateHistoryScreen } from './RateHistoryScreen';
+import { RateListScreen } from './RateListScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export type SettingsParamList = {
+  Settings: undefined;
+  CommodityList: undefined;
+  CommodityForm: { id?: string } | undefined;
+  CollectionPointList: undefined;
+  CollectionPointForm: { id?: string } | undefined;
+  RateList: undefined;
+  RateHistory: { commodityId: string };
+  RateForm: { commodityId: string };
+};
+
+const permission = 'manageSettings';
+
+export const settingsRoutes: RouteDefinitions<keyof SettingsParamList> = {
+  Settings: { component: SettingsScreen, path: 'settings', permission },
+  CommodityList: { component: CommodityListScreen, path: 'settings/commodities', permission },
+  CommodityForm: { component: CommodityFormScreen, path: 'settings/commodities/form', permission },
+  CollectionPointList: { component: CollectionPointListScreen, path: 'settings/points', permission },
+  CollectionPointForm: { component: CollectionPointFormScreen, path: 'settings/points/form', permission },
+  RateList: { component: RateListScreen, path: 'settings/rates', permission },
+  RateHistory: { component: RateHistoryScreen, path: 'settings/rates/:commodityId', permission },
+  RateForm: { component: RateFormScreen, path: 'settings/rates/:commodityId/form', permission },
+};

@@ -1,0 +1,11 @@
+import { collectionDescribers } from '../collections/collectionDescribers';
+import { farmerDescribers } from '../farmers/farmerDescribers';
+import { settingsDescribers } from '../settings/settingsDescribers';
+import type { ItemDescriber } from './itemDescriber';
+
+/** One for each operation that the app can queue. */
+export const itemDescribers: ItemDescriber[] = [
+  ...farmerDescribers,
+  ...collectionDescribers,
+  ...settingsDescribers,
+];

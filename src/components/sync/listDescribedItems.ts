@@ -1,0 +1,22 @@
+import { getOperationKey } from '../../../domain/sync/operation';
+import type { Db } from '../../database/LocalDatabase';
+import { listUnsyncedItems, type UnsyncedItem } from '../../database/queue/queueStatus';
+import type { Page } from '../../database/sqlHelpers';
+import type { ItemDescription } from './itemDescriber';
+import { itemDescribers } from './itemDescribers';
+
+export interface DescribedItem {
+  item: UnsyncedItem;
+  description: ItemDescription;
+}
+
+export async function listDescribedItems(db: Db, page: Page): Promise<DescribedItem[]> {
+  const describedItems: DescribedItem[] = [];
+  for (const item of await listUnsyncedItems(db, page)) {
+    const operationKey = getOperationKey(item);
+    const describer = itemDescribers.find((candidate) => candidate.operationKey === operationKey);
+    if (!describer) throw new Error(`No item describer is registered for ${operationKey}`);
+    describedItems.push({ item, description: await describer.describe(db, item.payload) });
+  }
+  return describedItems;
+}

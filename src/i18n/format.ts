@@ -1,0 +1,52 @@
+/** Formats values in the current language. A component that calls these also calls `useTranslation`, which renders it again on a change. */
+import Big from 'big.js';
+import { t } from 'i18next';
+
+import { addBusinessDays, getBusinessDate, getBusinessTime } from '../../domain/date';
+import { KG_PER_QUINTAL } from '../../domain/decimal';
+import { convertToRatePerQuintal } from '../../domain/gradeRate';
+import { formatNumber, formatRupees } from './numberFormat';
+
+export function formatKg(weightKg: Big.BigSource, decimalPlaces?: number): string {
+  return t('units.kg', { value: formatNumber(weightKg, decimalPlaces) });
+}
+
+export function formatQuintals(weightKg: Big.BigSource): string {
+  return t('units.quintal', { value: formatNumber(new Big(weightKg).div(KG_PER_QUINTAL).round(2)) });
+}
+
+export function formatRatePerKg(ratePerKg: string): string {
+  return t('units.ratePerKg', { value: formatRupees(ratePerKg) });
+}
+
+export function formatRatePerQuintal(ratePerKg: string): string {
+  return t('units.ratePerQuintal', { value: formatRupees(convertToRatePerQuintal(ratePerKg), 0) });
+}
+
+/** Formats a `yyyy-MM-dd` date as 10 Jan 2027. */
+export function formatDate(date: string): string {
+  const [year, month, day] = date.split('-').map(Number);
+  const monthNames = t('dates.months', { returnObjects: true });
+  return `${day} ${monthNames[Number(month) - 1]} ${year}`;
+}
+
+export function formatRelativeDate(date: string, today: string): string {
+  if (date === today) return t('dates.today');
+  if (date === addBusinessDays(today, -1)) return t('dates.yesterday');
+  return formatDate(date);
+}
+
+export function formatTime(timestamp: string): string {
+  return getBusinessTime(new Date(timestamp));
+}
+
+/** Formats a timestamp in Asia/Kolkata. With `today`, recent dates read "Today" or "Yesterday". */
+export function formatDateTime(timestamp: string, today?: string): string {
+  const date = getBusinessDate(new Date(timestamp));
+  return `${today ? formatRelativeDate(date, today) : formatDate(date)}, ${formatTime(timestamp)}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

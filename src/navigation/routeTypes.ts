@@ -1,0 +1,36 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { ComponentType } from 'react';
+
+import type { Permission } from '../../domain/permissions';
+import type { CollectionParamList } from '../components/collections/collectionRoutes';
+import type { FarmerParamList } from '../components/farmers/farmerRoutes';
+import type { SettingsParamList } from '../components/settings/settingsRoutes';
+
+export type TabParamList = { Home: undefined; Sync: undefined; Profile: undefined };
+
+export type MainParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  TripList: undefined;
+  NotFound: undefined;
+} & FarmerParamList &
+  CollectionParamList &
+  SettingsParamList;
+
+export type RouteName = keyof MainParamList;
+export type ScreenProps<Name extends RouteName> = StackScreenProps<MainParamList, Name>;
+export type MainNavigation = StackNavigationProp<MainParamList>;
+
+export interface RouteDefinition<Name extends RouteName> {
+  component: ComponentType<ScreenProps<Name>>;
+  /** The deep link, after `kothar://`. */
+  path: string;
+  /** What the route guard requires; null opens the route to every member. */
+  permission: Permission | null;
+}
+
+export type RouteDefinitions<Names extends RouteName> = { [Name in Names]: RouteDefinition<Name> };
+
+export function useMainNavigation(): MainNavigation {
+  return useNavigation<MainNavigation>();
+}

@@ -1,0 +1,15 @@
+import { collectionRoutes } from '../components/collections/collectionRoutes';
+import { farmerRoutes } from '../components/farmers/farmerRoutes';
+import { settingsRoutes } from '../components/settings/settingsRoutes';
+import { NotFoundScreen } from './ErrorScreens';
+import type { RouteDefinitions, RouteName } from './routeTypes';
+
+/** Every screen above the tabs. */
+export const routes: RouteDefinitions<Exclude<RouteName, 'Tabs'>> = {
+  ...farmerRoutes,
+  ...collectionRoutes,
+  ...settingsRoutes,
+  // This version has no trip screens, but the link is guarded like any other.
+  TripList: { component: NotFoundScreen, path: 'trips', permission: 'manageTrips' },
+  NotFound: { component: NotFoundScreen, path: '*', permission: null },
+};
