@@ -1,0 +1,115 @@
+import { type ChildProcess, execFile, spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getConfiguredDatabaseUrl,
+  replaceDatabaseName,
+} from './databases';
+import { SERVER_DIRECTORY } from './paths';
+import { findFreePort, LOOPBACK_HOST, waitUntilResponding } from './ports';
+import { SmtpInbox } from './SmtpInbox';
+
+const runFile = promisify(execFile);
+
+interface BackendOptions {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  /** Runs the server from its source and restarts it on a change, instead of running its build. */
+  watchesSource: boolean;
+}
+
+/** Builds the server and its operator command. Run it once before starting any backend. */
+export async function buildServer(): Promise<void> {
+  if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules'))) {
+    throw new Error("The server's packages are missing. Run: npm ci --prefix server");
+  }
+  await runFile('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY, shell: process.platform === 'win32' });
+}
+
+/** The real server as a child process, with its database and a local SMTP inbox. */
+export class Backend {
+  readonly inbox = new SmtpInbox();
+  readonly databaseUrl: string;
+  readonly apiUrl: string;
+  private serverProcess: ChildProcess | undefined;
+
+  private constructor(private readonly options: BackendOptions) {
+    this.databaseUrl = options.databaseUrl;
+    this.apiUrl = `http://${LOOPBACK_HOST}:${options.port}`;
+  }
+
+  static async start(options: BackendOptions): Promise<Backend> {
+    const backend = new Backend(options);
+    await createDatabaseIfMissing(options.databaseUrl);
+    await backend.runOperatorCommand(['migrate']);
+    await backend.startServer(await backend.inbox.start());
+    return backend;
+  }
+
+  /** Starts a backend on a free port and a new database, which `destroy` drops. */
+  static async startTemporary(): Promise<Backend> {
+    const databaseUrl = replaceDatabaseName(
+      getConfiguredDatabaseUrl(),
+      `kothar_test_${randomBytes(6).toString('hex')}`,
+    );
+    return Backend.start({
+      databaseUrl,
+      host: LOOPBACK_HOST,
+      port: await findFreePort(),
+      watchesSource: false,
+    });
+  }
+
+  /** Returns the command's standard output. */
+  async runOperatorCommand(args: string[]): Promise<string> {
+    const environment = { ...process.env, DATABASE_URL: this.databaseUrl };
+    return (
+      await runFile(process.execPath, ['dist/operator.js', ...args], {
+        cwd: SERVER_DIRECTORY,
+        env: environment,
+      })
+    ).stdout;
+  }
+
+  async stop(): Promise<void> {
+    if (this.serverProcess?.kill()) await once(this.serverProcess, 'exit');
+    await this.inbox.stop();
+  }
+
+  async destroy(): Promise<void> {
+    await this.stop();
+    await dropDatabase(this.databaseUrl);
+  }
+
+  private async startServer(smtpUrl: string): Promise<void> {
+    const { host, port, watchesSource } = this.options;
+    const args = watchesSource
+      ? ['node_modules/tsx/dist/cli.mjs', 'watch', '--clear-screen=false', 'src/main.ts']
+      : ['dist/main.js'];
+    this.serverProcess = spawn(process.execPath, args, {
+      cwd: SERVER_DIRECTORY,
+      stdio: ['ignore', 'inherit', 'inherit'],
+      env: {
+        ...process.env,
+        DATABASE_URL: this.databaseUrl,
+        HOST: host,
+        PORT: String(port),
+        // A new secret ends no session: refresh tokens do not depend on it.
+        AUTH_SECRET: randomBytes(32).toString('hex'),
+        SMTP_URL: smtpUrl,
+        MAIL_FROM: 'kothar@example.org',
+        SMS_GATEWAY_ADDRESS: '{phone}@sms.example.org',
+        OTP_HOURLY_LIMIT: '1000',
+        LOG_LEVEL: 'warn',
+      },
+    });
+    await waitUntilResponding(`${this.apiUrl}/health`);
+  }
+}

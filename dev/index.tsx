@@ -1,0 +1,10 @@
+/** Entry point of the browser preview: the same app, with browser stand-ins for the device. */
+import '../global.css';
+import './preview/preview.css';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '../src/App';
+import { browserAdapters } from './preview/browserAdapters';
+
+registerRootComponent(() => <App adapters={browserAdapters} />);

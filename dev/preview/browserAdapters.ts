@@ -1,0 +1,30 @@
+import { randomUUID } from 'expo-crypto';
+
+import { version } from '../../package.json';
+import type { DeviceAdapters } from '../../src/device/deviceAdapters';
+import { openDatabase } from '../../src/device/native/openDatabase';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserDocuments } from './browserDocuments';
+import { browserLocation } from './browserLocation';
+import { browserNetwork, httpDefaults } from './browserNetwork';
+
+export const browserAdapters: DeviceAdapters = {
+  httpDefaults,
+  appVersion: version,
+  openDatabase,
+  secureStorage: {
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    deleteItem: async (key) => localStorage.removeItem(key),
+  },
+  createUuid: randomUUID,
+  getDeviceTimeMs: () => Date.now(),
+  getPreferredLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
+  network: browserNetwork,
+  location: browserLocation,
+  documents: browserDocuments,
+  DatePicker: BrowserDatePicker,
+  openSystemSettings: async () => alert("Change this permission in the browser's site settings."),
+  playSuccessHaptic: () => undefined,
+  hideSplashScreen: () => undefined,
+};
