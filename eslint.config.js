@@ -65,5 +65,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*', 'axios', 'pg'] }] },
   },
+  // Playwright requires a destructured first parameter in a fixture, even an empty one.
+  { files: ['e2e/support/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -7,6 +7,9 @@ import { assertRowSecurityActive } from './database/transaction';
 import { exitWithError } from './exitWithError';
 import { createLogger } from './logger';
 
+/** Longer than the app's sync interval and a proxy's usual 60 s, so that neither reuses a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
 async function startServer(): Promise<void> {
   const config = loadServerConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
@@ -16,6 +19,7 @@ async function startServer(): Promise<void> {
 
   const app = createApp({ config, pool, logger, getCurrentTime: () => new Date() });
   const server = app.listen(config.PORT, config.HOST);
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening');
   logger.info({ address: server.address() }, 'Listening');
 

@@ -16,7 +16,7 @@ beforeEach(async () => {
 const listFlagReasons = async () => (await admin.listRows('review_flags')).map((flag) => flag.reason);
 
 describe('recording', () => {
-  it('stores 100.35 kg at 25.50 as 2558.93 (N1)', async () => {
+  it('stores 100.35 kg at 25.50 as 2558.93', async () => {
     await collector.push(
       buildCollectionItem({ gross_kg: '100.35', tare_kg: '0', net_kg: '100.35', amount: '2558.93' }),
     );
@@ -25,7 +25,7 @@ describe('recording', () => {
     ]);
   });
 
-  it('stores one row for an item that is sent twice at once (S1)', async () => {
+  it('stores one row for an item that is sent twice at once', async () => {
     const item = buildCollectionItem();
     const results = await Promise.all([collector.push(item), collector.push(item)]);
     expect(results.flat()).toMatchObject([{ status: 'applied' }, { status: 'applied' }]);
@@ -70,7 +70,7 @@ describe('recording', () => {
 });
 
 describe('review flags', () => {
-  it('accepts the new rate at 00:10 IST on its first day, unflagged (N5)', async () => {
+  it('accepts the new rate at 00:10 IST on its first day, unflagged', async () => {
     const rate = buildRateItem(commodityId, { rate_per_kg: '26.00', valid_from: '2026-04-01' });
     await admin.push(rate);
     const ratedFields = { grade_rate_id: rate.payload.id, rate_per_kg: '26.00', amount: '13390.00' };
@@ -79,7 +79,7 @@ describe('review flags', () => {
     expect(await listFlagReasons()).toEqual([]);
   });
 
-  it('accepts and flags a receipt at a superseded rate (S11)', async () => {
+  it('accepts and flags a receipt at a superseded rate', async () => {
     const oldRate = buildRateItem(commodityId, { rate_per_kg: '48.00', valid_from: '2026-02-01' });
     await admin.push(oldRate, buildRateItem(commodityId, { rate_per_kg: '46.00', valid_from: '2026-03-01' }));
     const weights = { gross_kg: '1000', tare_kg: '0', net_kg: '1000' };
@@ -114,7 +114,7 @@ describe('review flags', () => {
 });
 
 describe('rates', () => {
-  it('keeps the order of two same-day rates from a fast clock (N8)', async () => {
+  it('keeps the order of two same-day rates from a fast clock', async () => {
     await admin.push(
       buildRateItem(commodityId, { grade: 'B', rate_per_kg: '255', created_at: '2099-01-01T00:00:00.000Z' }),
       buildRateItem(commodityId, {

@@ -102,7 +102,7 @@ describe('POST /auth/otp/verify', () => {
     expect((await api.get('/changes').auth(body.access_token, { type: 'bearer' })).status).toBe(200);
   });
 
-  it('allocates a new agent short id for each sign-in (S9)', async () => {
+  it('allocates a new agent short id for each sign-in', async () => {
     const firstResponse = await verifyCode(await receiveCode());
     const secondResponse = await verifyCode(await receiveCode());
     expect([firstResponse.body.agent_short_id, secondResponse.body.agent_short_id]).toEqual(['AC', 'AD']);

@@ -14,7 +14,7 @@ const listFarmerIds = (pages) =>
   pages.flatMap((page) => page.tables.farmers ?? []).map((farmer) => farmer.id);
 const listPayloadIds = (items) => items.map((item) => item.payload.id);
 
-it('delivers 3 rows of one version in pages of 2 (S6)', async () => {
+it('delivers 3 rows of one version in pages of 2', async () => {
   const admin = await createAdmin();
   const { cursor } = await admin.pull();
   const items = [buildFarmerItem(), buildFarmerItem(), buildFarmerItem()];

@@ -45,7 +45,7 @@ describe('a batch', () => {
 });
 
 describe('a resent item', () => {
-  it('does not undo a later edit (S13)', async () => {
+  it('does not undo a later edit', async () => {
     const item = buildFarmerItem({ name: 'First' });
     await admin.push(item, buildFarmerItem({ ...item.payload, name: 'Second' }));
     await admin.push(item);
@@ -73,7 +73,7 @@ describe('last-write-wins', () => {
     expect(await listFarmerNames()).toEqual(['Newer']);
   });
 
-  it('lets a later edit win over one dated next year (S8)', async () => {
+  it('lets a later edit win over one dated next year', async () => {
     const nextYear = new Date(Date.now() + 365 * 24 * 60 * 60 * 1000).toISOString();
     const item = buildFarmerItem({ name: 'Fast clock', updated_at: nextYear });
     await admin.push(item);

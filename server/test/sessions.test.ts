@@ -23,7 +23,7 @@ it('refuses an access token after 15 minutes', async () => {
   expect(await member.get('/changes')).toMatchObject({ status: 401, body: { code: 'token_invalid' } });
 });
 
-it('accepts one refresh token repeatedly and concurrently (S3)', async () => {
+it('accepts one refresh token repeatedly and concurrently', async () => {
   await refreshToken();
   const responses = await Promise.all([refreshToken(), refreshToken()]);
   expect(responses.map((response) => response.status)).toEqual([200, 200]);

@@ -10,6 +10,13 @@ export type Db = SqliteRemoteDatabase;
 /** `user`: a queued write or a retry. `sync`: a push result or pulled rows. `silent`: nothing that a screen shows. */
 export type WriteSource = 'user' | 'sync' | 'silent';
 
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL; -- A committed receipt must survive a dead battery.
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -16000; -- KiB. It holds the index pages that one pulled page changes.
+`;
+
 /** One member's SQLite file. A mutex gives each callback the connection to itself. */
 export class LocalDatabase {
   private readonly mutex = new Mutex();
@@ -25,10 +32,7 @@ export class LocalDatabase {
   }
 
   static async open(connection: SqliteConnection): Promise<LocalDatabase> {
-    // synchronous = FULL: a committed receipt must survive a dead battery.
-    await connection.executeScript(
-      'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
-    );
+    await connection.executeScript(CONNECTION_SETTINGS);
     await runMigrations(connection);
     return new LocalDatabase(connection);
   }

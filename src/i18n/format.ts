@@ -46,6 +46,13 @@ export function formatDateTime(timestamp: string, today?: string): string {
   return `${today ? formatRelativeDate(date, today) : formatDate(date)}, ${formatTime(timestamp)}`;
 }
 
+/** Formats a timestamp as its time alone when it is from `today`. */
+export function formatShortDateTime(timestamp: string, today: string): string {
+  return getBusinessDate(new Date(timestamp)) === today
+    ? formatTime(timestamp)
+    : formatDateTime(timestamp, today);
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -60,7 +60,7 @@ export function CollectionList({ filter, ...listProps }: CollectionListProps): R
           {(!previousItem || getItemDate(previousItem) !== getItemDate(item)) && (
             <DayHeading date={getItemDate(item)} filter={filter} />
           )}
-          <CollectionRow {...item} />
+          <CollectionRow {...item} hidesFarmer={filter.farmerId !== undefined} />
         </>
       )}
     />

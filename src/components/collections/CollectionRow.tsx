@@ -11,16 +11,27 @@ import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
 import { CollectionBadge } from './CollectionBadge';
 
-export function CollectionRow({ collection, farmerName, commodityIcon }: CollectionListItem): ReactNode {
+interface CollectionRowProps extends CollectionListItem {
+  /** In one farmer's list, the commodity takes the place of the name. */
+  hidesFarmer?: boolean;
+}
+
+export function CollectionRow({
+  collection,
+  farmerName,
+  commodityIcon,
+  hidesFarmer,
+}: CollectionRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const isVoid = collection.status === 'void';
+  const commodityText = `${collection.commodity} ${collection.grade}`;
   return (
     <ListRow
       leading={<ArtDisc name={getCommodityArt(commodityIcon)} />}
-      title={farmerName ?? t('collections.unknownFarmer')}
+      title={hidesFarmer ? commodityText : (farmerName ?? t('collections.unknownFarmer'))}
       subtitle={joinDetails(
-        `${collection.commodity} ${collection.grade}`,
+        !hidesFarmer && commodityText,
         formatKg(collection.net_kg),
         formatTime(collection.collected_at),
       )}

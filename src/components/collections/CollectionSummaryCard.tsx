@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { addBusinessDays } from '../../../domain/date';
 import type { Db } from '../../database/LocalDatabase';
@@ -12,6 +12,7 @@ import { useToday } from '../common/hooks/useToday';
 import { Text } from '../common/Text';
 
 const DAY_COUNT = 7;
+const MIN_WIDTH_FOR_DISPLAY_TEXT = 380;
 const BAR_HEIGHT = { minimum: 6, maximum: 58 };
 
 /** Totals of the last 7 days, today last. */
@@ -49,6 +50,7 @@ function WeightBars({ dailyTotals }: { dailyTotals: CollectionTotals[] }): React
 export function CollectionSummaryCard({ agentId }: { agentId?: string }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
   const { data: dailyTotals } = useLocalQuery(['dailyTotals', today, agentId], (db) =>
     listDailyTotals(db, today, agentId),
   );
@@ -62,7 +64,10 @@ export function CollectionSummaryCard({ agentId }: { agentId?: string }): ReactN
         </Text>
         {totals && (
           <>
-            <Text variant="display" color="white">
+            <Text
+              variant={width / fontScale < MIN_WIDTH_FOR_DISPLAY_TEXT ? 'figure' : 'display'}
+              color="white"
+            >
               {formatQuintals(totals.netKg)}
             </Text>
             <Text variant="label" color="white">

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getFailureMessage } from '../../i18n/errorMessages';
-import { formatDateTime, joinDetails } from '../../i18n/format';
+import { formatShortDateTime, joinDetails } from '../../i18n/format';
 import { ArtDisc } from '../common/Art';
 import { useToday } from '../common/hooks/useToday';
 import { ListRow } from '../common/ListRow';
@@ -17,9 +17,9 @@ export function UnsyncedItemRow({
   const { t } = useTranslation();
   const today = useToday();
   const lines = [
-    joinDetails(description.summary, formatDateTime(item.created_at, today)),
+    joinDetails(description.summary, formatShortDateTime(item.created_at, today)),
     showsDetails && description.details,
-    item.state === 'held' && t('sync.heldMessage'),
+    !showsDetails && item.state === 'held' && t('sync.heldMessage'),
     item.state === 'failed' && item.last_error && getFailureMessage(item.last_error),
   ];
   return (

@@ -1,4 +1,4 @@
-import { and, between, count, desc, eq, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { CollectionStatus } from '../../../domain/collection';
 import type { ReviewReason } from '../../../domain/reviewFlag';
@@ -48,6 +48,16 @@ export const countsInTotals = and(ne(collections.status, 'void'), ne(collections
 /** With more matching farmers than this, reading the newest collections first fills a page sooner than sorting theirs. */
 const MAX_INDEXED_FARMER_COUNT = 50;
 
+/** A short prefix matches most receipts. The limit keeps its search from slowing as they accumulate. */
+const MAX_PREFIX_MATCH_COUNT = 500;
+
+function matchesReceiptPrefix(prefix: string): SQL {
+  return sql`${collections}.rowid IN (
+    SELECT rowid FROM collections WHERE receipt_no BETWEEN ${prefix} AND ${`${prefix}~`}
+    ORDER BY receipt_no DESC LIMIT ${MAX_PREFIX_MATCH_COUNT}
+  )`;
+}
+
 /** Matches the farmer, the start of a receipt number, or its final sequence number. */
 async function buildSearchCondition(db: Db, searchText: string): Promise<SQL | undefined> {
   const receiptText = convertToAsciiDigits(normalizeText(searchText)).toUpperCase();
@@ -64,7 +74,7 @@ async function buildSearchCondition(db: Db, searchText: string): Promise<SQL | u
   return or(
     // A unary plus stops SQLite from using the column's index.
     matchingFarmers.length > MAX_INDEXED_FARMER_COUNT ? sql`+${matchesFarmer}` : matchesFarmer,
-    receiptText.includes('-') ? between(collections.receipt_no, receiptText, `${receiptText}~`) : undefined,
+    receiptText.includes('-') ? matchesReceiptPrefix(receiptText) : undefined,
     /^\d{1,9}$/.test(receiptText) ? sql`receipt_sequence = ${Number(receiptText)}` : undefined,
   );
 }

@@ -56,7 +56,16 @@ export function CollectionEntry({ data, collectionId, farmerId }: CollectionEntr
     bagWeights: [],
   };
   const saveForm = useSaveForm({
-    schema: collectionFormSchema,
+    // A draft's commodity or point may have been archived since it was chosen.
+    schema: collectionFormSchema
+      .refine((values) => data.commodities.some(({ id }) => id === values.commodity_id), {
+        path: ['commodity_id'],
+        error: 'required',
+      })
+      .refine((values) => data.points.some(({ id }) => id === values.collection_point_id), {
+        path: ['collection_point_id'],
+        error: 'required',
+      }),
     defaultValues: { ...blankValues, ...data.draft },
     draft: collectionDraft,
     hasInput: (values) => Boolean(values.bags || values.gross_kg || values.tare_kg),

@@ -61,7 +61,12 @@ export function TextField<Values extends FieldValues, Output>({
           placeholderTextColor={colors['text-muted']}
           className={`min-w-0 flex-1 text-text ${typeClasses} ${kind === 'sentence' ? 'min-h-24 py-3' : 'min-h-touch py-0'}`}
           {...inputKinds[kind]}
-          {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
+          {...(onNext && {
+            returnKeyType: 'next',
+            submitBehavior: 'submit',
+            blurOnSubmit: false,
+            onSubmitEditing: onNext,
+          })}
           {...inputProps}
         />
         {suffix ? <Text variant="secondary">{suffix}</Text> : null}
