@@ -1,3 +1,5 @@
+import { importErrorMessages } from './farmerImport/importErrorMessages';
+
 /** Every error that the API or a local write can report. The app translates each code. */
 export const errorMessages = {
   // Requests
@@ -20,6 +22,12 @@ export const errorMessages = {
   device_revoked: 'The device is revoked',
   member_deactivated: 'The member is deactivated',
   permission_denied: 'Not permitted',
+
+  // Weather
+  weather_unavailable: 'The store has no current forecast near lat and lng',
+
+  // Farmer import
+  ...importErrorMessages,
 
   // Sync items
   unknown_operation: 'No handler matches the table, op and action of the item',

@@ -7,10 +7,18 @@ export type Role = (typeof roles)[number];
  */
 const rolesByPermission = {
   manageFarmers: ['field'],
+  manageFarms: ['field'],
+  assignFarms: [],
+  importFarmers: [],
   recordCollections: ['collector'],
   voidAnyCollection: [],
+  manageStock: ['warehouse'],
+  readStock: ['warehouse', 'logistics'],
+  readTrips: ['warehouse', 'logistics'],
   manageTrips: ['logistics'],
   manageSettings: [],
+  manageMembers: [],
+  reviewRecords: [],
 } satisfies Record<string, Role[]>;
 
 export type Permission = keyof typeof rolesByPermission;

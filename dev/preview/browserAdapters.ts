@@ -5,10 +5,14 @@ import type { DeviceAdapters } from '../../src/device/deviceAdapters';
 import { openDatabase } from '../../src/device/native/openDatabase';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDocuments } from './browserDocuments';
+import { browserFileAdapters } from './browserFileAdapters';
 import { browserLocation } from './browserLocation';
+import { browserMapAdapters } from './browserMapAdapters';
 import { browserNetwork, httpDefaults } from './browserNetwork';
 
 export const browserAdapters: DeviceAdapters = {
+  ...browserFileAdapters,
+  ...browserMapAdapters,
   httpDefaults,
   appVersion: version,
   openDatabase,

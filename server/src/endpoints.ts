@@ -1,7 +1,16 @@
 import { authEndpoints } from './auth/authEndpoints';
+import { importEndpoints } from './farmerImport/importEndpoints';
 import type { Endpoint } from './http/endpoint';
 import { healthEndpoint } from './http/healthEndpoint';
 import { pullEndpoint } from './sync/pullEndpoint';
 import { pushEndpoint } from './sync/pushEndpoint';
+import { weatherEndpoints } from './weather/weatherEndpoints';
 
-export const endpoints: Endpoint[] = [healthEndpoint, ...authEndpoints, pushEndpoint, pullEndpoint];
+export const endpoints: Endpoint[] = [
+  healthEndpoint,
+  ...authEndpoints,
+  pushEndpoint,
+  pullEndpoint,
+  ...weatherEndpoints,
+  ...importEndpoints,
+];

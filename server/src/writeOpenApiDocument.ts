@@ -1,19 +1,42 @@
 /** Writes openapi.json from the schemas that validate requests. */
 import { writeFileSync } from 'node:fs';
 
-import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
+import {
+  OpenApiGeneratorV31,
+  OpenAPIRegistry,
+  type RouteConfig,
+  type ZodContentObject,
+} from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 
 import { endpoints } from './endpoints';
-import type { Endpoint } from './http/endpoint';
+import { type Endpoint, hasJsonBody } from './http/endpoint';
 import { errorSchema } from './http/errorResponse';
 import { GZIP_MEDIA_TYPE } from './http/parseJsonBody';
 import { syncTables } from './sync/syncTables';
 
-function describeRequest({ method, inputSchema }: Endpoint): RouteConfig['request'] {
-  if (method === 'get') return { query: inputSchema as z.ZodObject };
-  const content = { 'application/json': { schema: inputSchema } };
-  return { body: { required: true, description: `JSON, or gzipped JSON as ${GZIP_MEDIA_TYPE}`, content } };
+const binarySchema = { type: 'string', format: 'binary' } as const;
+
+function describeRequest(endpoint: Endpoint): RouteConfig['request'] {
+  const { path, inputSchema, upload } = endpoint;
+  if (hasJsonBody(endpoint)) {
+    const content = { 'application/json': { schema: inputSchema } };
+    return { body: { required: true, description: `JSON, or gzipped JSON as ${GZIP_MEDIA_TYPE}`, content } };
+  }
+  const parameters = Object.entries((inputSchema as z.ZodObject).shape);
+  const pickParameters = (isInPath: boolean): z.ZodObject =>
+    z.object(Object.fromEntries(parameters.filter(([name]) => path.includes(`{${name}}`) === isInPath)));
+  return {
+    params: pickParameters(true),
+    query: pickParameters(false),
+    body: upload && { required: true, content: { [upload.mediaType]: { schema: binarySchema } } },
+  };
+}
+
+function describeOutput({ outputMediaType, outputSchema }: Endpoint): ZodContentObject {
+  return outputMediaType
+    ? { [outputMediaType]: { schema: binarySchema } }
+    : { 'application/json': { schema: outputSchema } };
 }
 
 const registry = new OpenAPIRegistry();
@@ -26,7 +49,7 @@ for (const endpoint of endpoints) {
     security: endpoint.requiresAccessToken ? [{ accessToken: [] }] : [],
     request: describeRequest(endpoint),
     responses: {
-      200: { description: 'Success', content: { 'application/json': { schema: endpoint.outputSchema } } },
+      200: { description: 'Success', content: describeOutput(endpoint) },
       default: { description: 'Error', content: { 'application/json': { schema: errorSchema } } },
     },
   });

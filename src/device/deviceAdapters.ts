@@ -2,6 +2,9 @@ import type { CreateAxiosDefaults } from 'axios';
 import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
+import type { FileAdapters } from './fileAdapters';
+import type { MapAdapters } from './mapAdapters';
+
 export type SqlValue = string | number | null;
 
 export interface SqliteConnection {
@@ -64,7 +67,7 @@ export interface CoreAdapters {
   getDeviceTimeMs(): number;
 }
 
-export interface DeviceAdapters extends CoreAdapters {
+export interface DeviceAdapters extends CoreAdapters, FileAdapters, MapAdapters {
   appVersion: string;
   /** ISO 639 codes, most preferred first. */
   getPreferredLanguages(): string[];

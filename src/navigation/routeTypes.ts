@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 
 import type { Permission } from '../../domain/permissions';
 import type { CollectionParamList } from '../components/collections/collectionRoutes';
+import type { ImportParamList } from '../components/farmerImport/importRoutes';
 import type { FarmerParamList } from '../components/farmers/farmerRoutes';
 import type { SettingsParamList } from '../components/settings/settingsRoutes';
 
@@ -14,6 +15,7 @@ export type MainParamList = {
   TripList: undefined;
   NotFound: undefined;
 } & FarmerParamList &
+  ImportParamList &
   CollectionParamList &
   SettingsParamList;
 

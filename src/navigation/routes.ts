@@ -1,4 +1,5 @@
 import { collectionRoutes } from '../components/collections/collectionRoutes';
+import { importRoutes } from '../components/farmerImport/importRoutes';
 import { farmerRoutes } from '../components/farmers/farmerRoutes';
 import { settingsRoutes } from '../components/settings/settingsRoutes';
 import { NotFoundScreen } from './ErrorScreens';
@@ -7,6 +8,7 @@ import type { RouteDefinitions, RouteName } from './routeTypes';
 /** Every screen above the tabs. */
 export const routes: RouteDefinitions<Exclude<RouteName, 'Tabs'>> = {
   ...farmerRoutes,
+  ...importRoutes,
   ...collectionRoutes,
   ...settingsRoutes,
   // This version has no trip screens, but the link is guarded like any other.

@@ -2,6 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '../../src/App';
+import { createFakeFileAdapters } from './createFakeFileAdapters';
+import { createFakeMapAdapters } from './createFakeMapAdapters';
 import { createCoreAdapters, createOfflineSession } from './createOfflineSession';
 import { FakeServer } from './FakeServer';
 import { addReferenceData } from './records';
@@ -10,6 +12,8 @@ function createFakeAdapters(coreAdapters, overrides) {
   const networkListeners = new Set();
   const adapters = {
     ...coreAdapters,
+    ...createFakeFileAdapters(),
+    ...createFakeMapAdapters(),
     appVersion: '0.1.0',
     getPreferredLanguages: () => ['en'],
     network: {

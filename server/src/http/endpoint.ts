@@ -1,6 +1,9 @@
-import type { Request, RequestHandler } from 'express';
+import { promisify } from 'node:util';
+
+import express, { type Request, type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
 
+import { DomainError } from '../../../domain/errors';
 import { parseInput } from '../../../domain/fields';
 import { authenticateMember, type MemberContext } from '../auth/authenticateMember';
 import { verifyAccessToken } from '../auth/tokens';
@@ -12,9 +15,13 @@ interface EndpointSpec<Input, Output> {
   /** OpenAPI form, such as `/photos/{observationId}`. */
   path: string;
   summary: string;
-  /** Validates the query of a GET, and the JSON body otherwise. */
+  /** Validates the JSON body. For a GET or an upload it validates the path and query parameters. */
   inputSchema: z.ZodType<Input>;
+  /** The body is a file of this media type, which the handler receives as `uploadedFile`. */
+  upload?: { mediaType: string; maxByteCount: number };
   outputSchema: z.ZodType<Output>;
+  /** The handler returns a Buffer, which is sent as this media type. Use `fileSchema` as `outputSchema`. */
+  outputMediaType?: string;
 }
 
 export interface Endpoint extends EndpointSpec<unknown, unknown> {
@@ -24,8 +31,33 @@ export interface Endpoint extends EndpointSpec<unknown, unknown> {
 
 export const emptyObjectSchema = z.object({});
 
+export const fileSchema = z.instanceof(Buffer);
+
+export function hasJsonBody(spec: Pick<Endpoint, 'method' | 'upload'>): boolean {
+  return spec.method !== 'get' && !spec.upload;
+}
+
 function parseRequest<Input>(spec: EndpointSpec<Input, unknown>, request: Request): Input {
-  return parseInput(spec.inputSchema, spec.method === 'get' ? request.query : request.body);
+  return parseInput(
+    spec.inputSchema,
+    hasJsonBody(spec) ? request.body : { ...request.query, ...request.params },
+  );
+}
+
+async function readUploadedFile(
+  { upload }: Pick<Endpoint, 'upload'>,
+  request: Request,
+  response: Response,
+): Promise<Buffer> {
+  if (!upload) return Buffer.alloc(0);
+  await promisify(express.raw({ type: upload.mediaType, limit: upload.maxByteCount }))(request, response);
+  if (!Buffer.isBuffer(request.body)) {
+    throw new DomainError('invalid_field', {
+      field: 'body',
+      reason: `Expected Content-Type ${upload.mediaType}`,
+    });
+  }
+  return request.body;
 }
 
 export function definePublicEndpoint<Input, Output>(
@@ -47,7 +79,7 @@ export function definePublicEndpoint<Input, Output>(
  */
 export function defineMemberEndpoint<Input, Output>(
   spec: EndpointSpec<Input, Output> & { writesSyncedRows?: boolean },
-  handle: (context: MemberContext, input: Input) => Promise<Output>,
+  handle: (context: MemberContext, input: Input, uploadedFile: Buffer) => Promise<Output>,
 ): Endpoint {
   return {
     ...spec,
@@ -55,15 +87,17 @@ export function defineMemberEndpoint<Input, Output>(
     createHandler: (dependencies) => async (request, response) => {
       const identity = await verifyAccessToken(dependencies, request.headers.authorization);
       const input = parseRequest(spec, request);
+      const uploadedFile = await readUploadedFile(spec, request, response);
       const output = await runTransaction(
         dependencies.pool,
         { org_id: identity.orgId },
         async (transaction) => {
           if (spec.writesSyncedRows) await lockNextChangeVersion(transaction);
-          return handle(await authenticateMember(dependencies, transaction, identity), input);
+          return handle(await authenticateMember(dependencies, transaction, identity), input, uploadedFile);
         },
       );
-      response.json(output);
+      if (spec.outputMediaType) response.type(spec.outputMediaType).send(output);
+      else response.json(output);
     },
   };
 }

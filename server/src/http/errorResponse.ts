@@ -21,6 +21,7 @@ const statusByErrorCode: Partial<Record<ErrorCode, number>> = {
   phone_not_registered: 404,
   route_not_found: 404,
   row_not_found: 404,
+  weather_unavailable: 404,
   request_too_large: 413,
   otp_resend_too_soon: 429,
   otp_rate_limited: 429,

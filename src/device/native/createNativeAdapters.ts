@@ -7,6 +7,8 @@ import { Linking } from 'react-native';
 import { z } from 'zod';
 
 import type { DeviceAdapters } from '../deviceAdapters';
+import { createFileAdapters } from './createFileAdapters';
+import { createMapAdapters } from './createMapAdapters';
 import { documentOutput } from './documentOutput';
 import { locationProvider } from './locationProvider';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -22,6 +24,8 @@ const appConfigSchema = z.object({
 export function createNativeAdapters(): DeviceAdapters {
   const appConfig = appConfigSchema.parse(Constants.expoConfig);
   return {
+    ...createFileAdapters(),
+    ...createMapAdapters(),
     httpDefaults: { baseURL: appConfig.extra.apiUrl },
     appVersion: appConfig.version,
     openDatabase,

@@ -9,15 +9,42 @@ import collectionsMr from './collections/mr.json';
 import commonEn from './common/en.json';
 import commonHi from './common/hi.json';
 import commonMr from './common/mr.json';
+import farmerImportEn from './farmerImport/en.json';
+import farmerImportHi from './farmerImport/hi.json';
+import farmerImportMr from './farmerImport/mr.json';
 import farmersEn from './farmers/en.json';
 import farmersHi from './farmers/hi.json';
 import farmersMr from './farmers/mr.json';
+import farmsEn from './farms/en.json';
+import farmsHi from './farms/hi.json';
+import farmsMr from './farms/mr.json';
+import mapsEn from './maps/en.json';
+import mapsHi from './maps/hi.json';
+import mapsMr from './maps/mr.json';
+import membersEn from './members/en.json';
+import membersHi from './members/hi.json';
+import membersMr from './members/mr.json';
+import observationsEn from './observations/en.json';
+import observationsHi from './observations/hi.json';
+import observationsMr from './observations/mr.json';
+import reviewEn from './review/en.json';
+import reviewHi from './review/hi.json';
+import reviewMr from './review/mr.json';
 import settingsEn from './settings/en.json';
 import settingsHi from './settings/hi.json';
 import settingsMr from './settings/mr.json';
+import stockEn from './stock/en.json';
+import stockHi from './stock/hi.json';
+import stockMr from './stock/mr.json';
 import syncEn from './sync/en.json';
 import syncHi from './sync/hi.json';
 import syncMr from './sync/mr.json';
+import tripsEn from './trips/en.json';
+import tripsHi from './trips/hi.json';
+import tripsMr from './trips/mr.json';
+import weatherEn from './weather/en.json';
+import weatherHi from './weather/hi.json';
+import weatherMr from './weather/mr.json';
 
 type Intersection<Union> = (Union extends unknown ? (value: Union) => void : never) extends (
   value: infer Result,
@@ -31,7 +58,55 @@ function mergeFeatures<Feature extends object>(features: Feature[]): Intersectio
 }
 
 export const translations = {
-  en: mergeFeatures([authEn, collectionsEn, commonEn, farmersEn, settingsEn, syncEn]),
-  hi: mergeFeatures([authHi, collectionsHi, commonHi, farmersHi, settingsHi, syncHi]),
-  mr: mergeFeatures([authMr, collectionsMr, commonMr, farmersMr, settingsMr, syncMr]),
+  en: mergeFeatures([
+    authEn,
+    collectionsEn,
+    commonEn,
+    farmerImportEn,
+    farmersEn,
+    farmsEn,
+    mapsEn,
+    membersEn,
+    observationsEn,
+    reviewEn,
+    settingsEn,
+    stockEn,
+    syncEn,
+    tripsEn,
+    weatherEn,
+  ]),
+  hi: mergeFeatures([
+    authHi,
+    collectionsHi,
+    commonHi,
+    farmerImportHi,
+    farmersHi,
+    farmsHi,
+    mapsHi,
+    membersHi,
+    observationsHi,
+    reviewHi,
+    settingsHi,
+    stockHi,
+    syncHi,
+    tripsHi,
+    weatherHi,
+  ]),
+  mr: mergeFeatures([
+    authMr,
+    collectionsMr,
+    commonMr,
+    farmerImportMr,
+    farmersMr,
+    farmsMr,
+    mapsMr,
+    membersMr,
+    observationsMr,
+    reviewMr,
+    settingsMr,
+    stockMr,
+    syncMr,
+    tripsMr,
+    weatherMr,
+  ]),
 };

@@ -19,12 +19,22 @@ export class ApiError extends Error implements Failure {
   }
 }
 
+/** The error body of a file download arrives as bytes. */
+function decodeBody(data: unknown): unknown {
+  if (!(data instanceof ArrayBuffer || data instanceof Uint8Array)) return data;
+  try {
+    return JSON.parse(new TextDecoder().decode(data));
+  } catch {
+    return null;
+  }
+}
+
 /** A response without the API's error body, such as a proxy's 401, is never taken for the server's decision. */
 export function convertToApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) return new ApiError('device_error');
   if (error.code === AxiosError.ETIMEDOUT) return new ApiError('timeout');
   if (!error.response) return new ApiError('network_error');
-  const body = errorBodySchema.safeParse(error.response.data);
+  const body = errorBodySchema.safeParse(decodeBody(error.response.data));
   if (body.success) return new ApiError(body.data.code as ErrorCode, body.data.params);
   return new ApiError(error.response.status === 413 ? 'request_too_large' : 'unexpected_response');
 }

@@ -3,6 +3,9 @@ import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import { ApiError } from './ApiError';
 import type { Schemas } from './apiTypes';
 
+/** A file cannot be split like a batch, and on a 2G link a photo needs longer than the usual 15 s. */
+const FILE_TIMEOUT_MS = 120_000;
+
 const sessionEndCodes = ['token_invalid', 'device_revoked', 'member_deactivated'] as const;
 export type SessionEndCode = (typeof sessionEndCodes)[number];
 
@@ -36,6 +39,23 @@ export class MemberApi {
       if (endCode) this.listener.onSessionEnd(endCode);
       throw error;
     }
+  }
+
+  uploadFile<Body>(config: AxiosRequestConfig, mediaType: string, content: Uint8Array): Promise<Body> {
+    // axios sends a view's whole underlying buffer, so the bytes are copied into one of their own.
+    const data = new Uint8Array(content);
+    return this.request({
+      ...config,
+      headers: { 'Content-Type': mediaType },
+      data,
+      timeout: FILE_TIMEOUT_MS,
+    });
+  }
+
+  async downloadFile(config: AxiosRequestConfig): Promise<Uint8Array> {
+    return new Uint8Array(
+      await this.request<ArrayBuffer>({ ...config, responseType: 'arraybuffer', timeout: FILE_TIMEOUT_MS }),
+    );
   }
 
   /** Fails the requests in progress and all later ones. */

@@ -14,7 +14,8 @@ export function createHttpClient(defaults: CreateAxiosDefaults): AxiosInstance {
   http.interceptors.response.use(
     (response) => {
       // A captive portal answers 200 with an HTML page.
-      if (typeof response.data !== 'object' || response.data === null)
+      const isHtml = String(response.headers['content-type']).startsWith('text/html');
+      if (isHtml || typeof response.data !== 'object' || response.data === null)
         throw new ApiError('unexpected_response');
       return response;
     },

@@ -1,0 +1,3 @@
+import type { FileAdapters } from '../../src/device/fileAdapters';
+
+export const browserFileAdapters: FileAdapters = {};

@@ -1,0 +1,3 @@
+import type { MapAdapters } from '../../src/device/mapAdapters';
+
+export const browserMapAdapters: MapAdapters = {};

@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../../navigation/routeTypes';
+
+export type ImportParamList = Record<never, undefined>;
+
+export const importRoutes: RouteDefinitions<keyof ImportParamList> = {};

@@ -1,0 +1,1 @@
+export type FileAdapters = Record<never, never>;

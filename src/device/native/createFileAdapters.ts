@@ -1,0 +1,5 @@
+import type { FileAdapters } from '../fileAdapters';
+
+export function createFileAdapters(): FileAdapters {
+  return {};
+}

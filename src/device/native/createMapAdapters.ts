@@ -1,0 +1,5 @@
+import type { MapAdapters } from '../mapAdapters';
+
+export function createMapAdapters(): MapAdapters {
+  return {};
+}
