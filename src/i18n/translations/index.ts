@@ -53,8 +53,8 @@ type Intersection<Union> = (Union extends unknown ? (value: Union) => void : nev
   : never;
 
 /** A deep merge, because each feature adds its own keys to `errors`, `fields` and `validation`. */
-function mergeFeatures<Feature extends object>(features: Feature[]): Intersection<Feature> {
-  return merge.all(features) as Intersection<Feature>;
+function mergeFeatures<const Features extends object[]>(features: Features): Intersection<Features[number]> {
+  return merge.all(features) as Intersection<Features[number]>;
 }
 
 export const translations = {
