@@ -1,3 +1,3 @@
 export function createFakeFileAdapters() {
-  return {};
+  return { files: { pickFile: jest.fn(async () => ({ status: 'cancelled' })), shareFile: jest.fn() } };
 }

@@ -1,5 +1,33 @@
-import type { FileAdapters } from '../fileAdapters';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileAdapters, FilePickOptions, FilePickResult, NamedFile } from '../fileAdapters';
+
+async function pickFile({ mediaTypes, maxByteCount }: FilePickOptions): Promise<FilePickResult> {
+  const { assets } = await getDocumentAsync({ type: mediaTypes, copyToCacheDirectory: true });
+  const asset = assets?.[0];
+  if (!asset) return { status: 'cancelled' };
+
+  const cachedCopy = new File(asset.uri);
+  try {
+    if (cachedCopy.size > maxByteCount) return { status: 'tooLarge' };
+    return { status: 'picked', file: { name: asset.name, content: await cachedCopy.bytes() } };
+  } finally {
+    cachedCopy.delete();
+  }
+}
+
+async function shareFile({ name, content }: NamedFile, mediaType: string): Promise<void> {
+  // The receiving app may read the file after shareAsync resolves, so it stays until the next share.
+  const directory = new Directory(Paths.cache, 'shared-files');
+  if (directory.exists) directory.delete();
+  directory.create();
+  const file = new File(directory, name.replace(/[\\/:*?"<>|%#]/g, '-'));
+  file.write(content);
+  await shareAsync(file.uri, { dialogTitle: name, mimeType: mediaType });
+}
 
 export function createFileAdapters(): FileAdapters {
-  return {};
+  return { files: { pickFile, shareFile } };
 }
