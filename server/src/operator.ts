@@ -1,13 +1,17 @@
 /** Commands for the server's operator: `npm run operator -- <command>`. */
+import { createReadStream } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { program } from 'commander';
 
+import { FORECAST_HOUR_COUNT } from '../../domain/weather';
 import { loadDatabaseUrl } from './config';
 import { runMigrations } from './database/migrations';
 import { createPool } from './database/pool';
 import { exitWithError } from './exitWithError';
 import { createOrganisation } from './organisations/createOrganisation';
+import { importForecastFile } from './weather/importForecastFile';
+import { listForecastPoints } from './weather/listForecastPoints';
 
 const MIGRATION_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
@@ -35,6 +39,33 @@ program
     const pool = createPool(loadDatabaseUrl(process.env));
     const { orgId } = await createOrganisation(pool, options).finally(() => pool.end());
     console.log(`Created organisation ${orgId}. Its admin can sign in now.`);
+  });
+
+program
+  .command('list-weather-points')
+  .description('print, as CSV, the grid points at which the farms need a forecast')
+  .action(async () => {
+    const pool = createPool(loadDatabaseUrl(process.env));
+    const points = await listForecastPoints(pool).finally(() => pool.end());
+    console.log(['lat,lng', ...points.map(({ lat, lng }) => `${lat},${lng}`)].join('\n'));
+  });
+
+program
+  .command('import-weather')
+  .description('import an hourly forecast; an invalid file changes nothing')
+  .argument('<file>', 'CSV with the columns lat,lng,t,temp_c,rain_mm, or JSON; - reads standard input')
+  .option('--utc-offset <offset>', 'offset of timestamps that state none, such as +05:30')
+  .action(async (file: string, { utcOffset }: { utcOffset?: string }) => {
+    const pool = createPool(loadDatabaseUrl(process.env));
+    const input = file === '-' ? process.stdin : createReadStream(file);
+    const { pointCount, incompletePointCount } = await importForecastFile(pool, input, {
+      now: new Date(),
+      utcOffset,
+    }).finally(() => pool.end());
+    console.log(`Imported forecast points: ${pointCount}`);
+    if (incompletePointCount > 0) {
+      console.warn(`Points with fewer than ${FORECAST_HOUR_COUNT} coming hours: ${incompletePointCount}`);
+    }
   });
 
 program.parseAsync().catch(exitWithError);
