@@ -73,6 +73,7 @@ export const recordCollectionOperation = defineOperation({
       id: idField,
       receipt_no: createTextField(RECEIPT_NUMBER_MAX_LENGTH),
       farmer_id: idField,
+      season_id: idField.nullable().default(null),
       commodity_id: idField,
       commodity: createTextField(NAME_MAX_LENGTH),
       collection_point_id: idField,

@@ -24,3 +24,8 @@ export function getBusinessDayStart(businessDate: string): Date {
 export function addBusinessDays(businessDate: string, dayCount: number): string {
   return getBusinessDate(new Date(getBusinessDayStart(businessDate).getTime() + dayCount * DAY_MS));
 }
+
+/** Counts the days from `startDate` to `endDate`, both `yyyy-MM-dd`. It is negative when `endDate` is earlier. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (getBusinessDayStart(endDate).getTime() - getBusinessDayStart(startDate).getTime()) / DAY_MS;
+}

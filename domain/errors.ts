@@ -23,6 +23,11 @@ export const errorMessages = {
   member_deactivated: 'The member is deactivated',
   permission_denied: 'Not permitted',
 
+  // Farms and observations
+  invalid_season_transition: 'A season moves only forward, and not at all once it is harvested or abandoned',
+  invalid_photo: 'The body is not a readable JPEG image',
+  photo_missing: 'The photo file does not exist on the device',
+
   // Weather
   weather_unavailable: 'The store has no current forecast near lat and lng',
 

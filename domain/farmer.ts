@@ -35,3 +35,11 @@ export const saveFarmerOperation = defineOperation({
   permission: 'manageFarmers',
   payloadSchema: farmerFieldsSchema.extend({ id: idField, updated_at: timestampField }),
 });
+
+export const deleteFarmerOperation = defineOperation({
+  table: 'farmers',
+  op: 'delete',
+  action: 'delete',
+  permission: 'manageFarmers',
+  payloadSchema: z.object({ id: idField }),
+});

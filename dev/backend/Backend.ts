@@ -1,7 +1,7 @@
 import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
+import { existsSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -9,6 +9,7 @@ import {
   createDatabaseIfMissing,
   dropDatabase,
   getConfiguredDatabaseUrl,
+  getDatabaseName,
   replaceDatabaseName,
 } from './databases';
 import { SERVER_DIRECTORY } from './paths';
@@ -38,10 +39,12 @@ export class Backend {
   readonly inbox = new SmtpInbox();
   readonly databaseUrl: string;
   readonly apiUrl: string;
+  private readonly photoDirectory: string;
   private serverProcess: ChildProcess | undefined;
 
   private constructor(private readonly options: BackendOptions) {
     this.databaseUrl = options.databaseUrl;
+    this.photoDirectory = path.join(SERVER_DIRECTORY, '.data', getDatabaseName(options.databaseUrl));
     this.apiUrl = `http://${LOOPBACK_HOST}:${options.port}`;
   }
 
@@ -86,6 +89,7 @@ export class Backend {
   async destroy(): Promise<void> {
     await this.stop();
     await dropDatabase(this.databaseUrl);
+    rmSync(this.photoDirectory, { recursive: true, force: true });
   }
 
   private async startServer(smtpUrl: string): Promise<void> {
@@ -104,6 +108,7 @@ export class Backend {
         // A new secret ends no session: refresh tokens do not depend on it.
         AUTH_SECRET: randomBytes(32).toString('hex'),
         SMTP_URL: smtpUrl,
+        PHOTO_DIRECTORY: this.photoDirectory,
         MAIL_FROM: 'kothar@example.org',
         SMS_GATEWAY_ADDRESS: '{phone}@sms.example.org',
         OTP_HOURLY_LIMIT: '1000',

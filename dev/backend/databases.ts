@@ -13,7 +13,7 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

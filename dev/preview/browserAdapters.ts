@@ -9,6 +9,7 @@ import { browserFileAdapters } from './browserFileAdapters';
 import { browserLocation } from './browserLocation';
 import { browserMapAdapters } from './browserMapAdapters';
 import { browserNetwork, httpDefaults } from './browserNetwork';
+import { openBrowserFileStore } from './openBrowserFileStore';
 
 export const browserAdapters: DeviceAdapters = {
   ...browserFileAdapters,
@@ -16,6 +17,7 @@ export const browserAdapters: DeviceAdapters = {
   httpDefaults,
   appVersion: version,
   openDatabase,
+  openFileStore: openBrowserFileStore,
   secureStorage: {
     getItem: async (key) => localStorage.getItem(key),
     setItem: async (key, value) => localStorage.setItem(key, value),

@@ -13,6 +13,7 @@ import { SessionManager, type SessionState } from '../../src/services/session/Se
 import type { Backend } from '../backend/Backend';
 import type { Login } from '../backend/organisations';
 import { createMemoryStorage } from './createMemoryStorage';
+import { MemoryFileSystem } from './MemoryFileSystem';
 import { openNodeDatabase } from './openNodeDatabase';
 
 /** Decides what happens to a request. `send` forwards it to the server. */
@@ -28,6 +29,7 @@ export class SimulatedDevice {
   interceptRequest: RequestInterceptor | null = null;
   sessionManager: SessionManager;
   readonly adapters: CoreAdapters;
+  readonly fileSystem = new MemoryFileSystem();
 
   private readonly directory = mkdtempSync(path.join(tmpdir(), 'kothar-device-'));
 
@@ -42,6 +44,7 @@ export class SimulatedDevice {
         },
       },
       openDatabase: async (fileName) => openNodeDatabase(path.join(this.directory, fileName)),
+      openFileStore: this.fileSystem.openFileStore,
       secureStorage: createMemoryStorage(),
       createUuid: randomUUID,
       getDeviceTimeMs: () => Date.now() + this.clockErrorMs,
@@ -70,7 +73,9 @@ export class SimulatedDevice {
 
   /** Runs one sync, which may fail, and waits for any end of the session that it causes. */
   async synchronize(): Promise<void> {
-    await this.session.syncService.synchronize();
+    const { syncService, photoUploader } = this.session;
+    await syncService.synchronize();
+    await photoUploader.uploadPhotos();
     await this.sessionManager.waitUntilSettled();
   }
 
@@ -91,7 +96,7 @@ export class SimulatedDevice {
   }
 
   private async closeSession(): Promise<void> {
-    await this.sessionManager.session?.syncService.stop();
+    await this.sessionManager.session?.stop();
     await this.sessionManager.session?.database.close();
   }
 }

@@ -11,6 +11,7 @@ const serverConfigSchema = databaseConfigSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   SMS_GATEWAY_ADDRESS: z.string().includes('{phone}').optional(),
+  PHOTO_DIRECTORY: z.string(),
   OTP_HOURLY_LIMIT: z.coerce.number().int().min(1).default(10),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

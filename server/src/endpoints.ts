@@ -2,6 +2,7 @@ import { authEndpoints } from './auth/authEndpoints';
 import { importEndpoints } from './farmerImport/importEndpoints';
 import type { Endpoint } from './http/endpoint';
 import { healthEndpoint } from './http/healthEndpoint';
+import { photoEndpoints } from './observations/photoEndpoints';
 import { pullEndpoint } from './sync/pullEndpoint';
 import { pushEndpoint } from './sync/pushEndpoint';
 import { weatherEndpoints } from './weather/weatherEndpoints';
@@ -11,6 +12,7 @@ export const endpoints: Endpoint[] = [
   ...authEndpoints,
   pushEndpoint,
   pullEndpoint,
+  ...photoEndpoints,
   ...weatherEndpoints,
   ...importEndpoints,
 ];

@@ -1,11 +1,12 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
 
-import type { PullResponse, TableName } from '../services/api/apiTypes';
+import type { PullResponse, Schemas, TableName } from '../services/api/apiTypes';
 import type { Db } from './LocalDatabase';
 import { releaseAppliedItems } from './queue/pushQueue';
 import { rebuildRows } from './queue/rebuildRows';
 import { isInList, replaceRows } from './sqlHelpers';
 import { defineStoredValue } from './storedValues';
+import { cropSeasons, farms, observations } from './tables/farmTables';
 import { type Row, serverCopies } from './tables/queueTables';
 import { type SyncedTable, syncedTables, tableNames } from './tables/syncedTables';
 
@@ -45,20 +46,35 @@ export async function storeServerRows(db: Db, tableName: TableName, rows: readon
   await rebuildRows(db, copyKeys);
 }
 
+/** Treats the rows that match `condition` as absent from the server. A row that a queued item creates stays. */
+async function removeServerRows(db: Db, tableName: TableName, condition: SQL): Promise<void> {
+  const table: SyncedTable = syncedTables[tableName];
+  const matchingIds = db.select({ id: table.id }).from(table).where(condition);
+  const copyKeys = await db
+    .update(serverCopies)
+    .set({ row: null })
+    .where(and(eq(serverCopies.table, tableName), inArray(serverCopies.row_id, matchingIds)))
+    .returning({ table: serverCopies.table, row_id: serverCopies.row_id });
+  await db.delete(table).where(condition);
+  await rebuildRows(db, copyKeys);
+}
+
+/** Removes what a reassignment took away from a field officer. */
+async function applyFarmAccess(
+  db: Db,
+  { managed_farm_ids: farmIds, reads_all_farms }: Schemas['FarmAccess'],
+): Promise<void> {
+  await removeServerRows(db, 'observations', not(isInList(observations.farm_id, farmIds)));
+  if (reads_all_farms) return;
+  await removeServerRows(db, 'crop_seasons', not(isInList(cropSeasons.farm_id, farmIds)));
+  await removeServerRows(db, 'farms', not(isInList(farms.id, farmIds)));
+}
+
 /** Deletes the cursor and every pulled row except `retainedRowIds`. Queued items and the rows that they create stay. */
 export async function clearPulledRows(db: Db, retainedRowIds: string[]): Promise<void> {
   for (const tableName of tableNames) {
-    const table: SyncedTable = syncedTables[tableName];
-    await db.delete(table).where(not(isInList(table.id, retainedRowIds)));
+    await removeServerRows(db, tableName, not(isInList(syncedTables[tableName].id, retainedRowIds)));
   }
-  await db
-    .update(serverCopies)
-    .set({ row: null })
-    .where(not(isInList(serverCopies.row_id, retainedRowIds)));
-  await rebuildRows(
-    db,
-    await db.select({ table: serverCopies.table, row_id: serverCopies.row_id }).from(serverCopies),
-  );
   for (const value of [pullCursor, lastSyncedAt, initialPullPhase]) await value.remove(db);
 }
 
@@ -66,6 +82,7 @@ export async function clearPulledRows(db: Db, retainedRowIds: string[]): Promise
 export async function storePulledPage(db: Db, page: PullResponse, profileRowIds: string[]): Promise<void> {
   if (page.is_reset) await clearPulledRows(db, profileRowIds);
   for (const tableName of tableNames) await storeServerRows(db, tableName, page.tables[tableName] ?? []);
+  if (page.farm_access) await applyFarmAccess(db, page.farm_access);
   await pullCursor.set(db, page.cursor);
 
   if (!page.has_more) {

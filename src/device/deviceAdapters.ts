@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
 import type { FileAdapters } from './fileAdapters';
+import type { FileStore, FileStoreLocation } from './fileStore';
 import type { MapAdapters } from './mapAdapters';
 
 export type SqlValue = string | number | null;
@@ -62,6 +63,7 @@ export interface CoreAdapters {
   /** Holds at least the server's address as `baseURL`. */
   httpDefaults: CreateAxiosDefaults;
   openDatabase(fileName: string): Promise<SqliteConnection>;
+  openFileStore(location: FileStoreLocation, directoryName: string): FileStore;
   secureStorage: SecureStorage;
   createUuid(): string;
   getDeviceTimeMs(): number;

@@ -32,7 +32,7 @@ export function MemberSessionProvider({ session, profile, children }: MemberSess
     const cleanUps = [
       connectSession(session, dispatch),
       session.database.subscribe(() => void queryClient.invalidateQueries()),
-      startSyncScheduler(session.syncService, session.database, network),
+      startSyncScheduler(session, network),
     ];
     return () => cleanUps.forEach((cleanUp) => cleanUp());
   }, [session, dispatch, network, queryClient]);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 
 import { createMemoryStorage } from '../../dev/simulation/createMemoryStorage';
+import { MemoryFileSystem } from '../../dev/simulation/MemoryFileSystem';
 import { openNodeDatabase } from '../../dev/simulation/openNodeDatabase';
 import { storePulledPage } from '../../src/database/pulledRows';
 import { serverCopies, syncItems } from '../../src/database/tables/queueTables';
@@ -16,6 +17,7 @@ export function createCoreAdapters(server) {
   return {
     httpDefaults: { adapter: server.adapter },
     openDatabase: async () => connection,
+    openFileStore: new MemoryFileSystem().openFileStore,
     secureStorage: createMemoryStorage(),
     createUuid: randomUUID,
     getDeviceTimeMs: () => Date.now(),

@@ -11,6 +11,7 @@ const collectionSchema = z
     id: z.uuid(),
     receipt_no: z.string(),
     farmer_id: z.uuid(),
+    season_id: z.uuid().nullable(),
     commodity_id: z.uuid(),
     commodity: z.string(),
     collection_point_id: z.uuid(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { saveFarmerOperation } from '../../../domain/farmer';
-import { createSaveHandler } from '../sync/commonHandlers';
+import { deleteFarmerOperation, saveFarmerOperation } from '../../../domain/farmer';
+import { createDeleteHandler, createSaveHandler } from '../sync/commonHandlers';
 import type { SyncTable } from '../sync/syncTable';
 
 const farmerSchema = z
@@ -21,6 +21,6 @@ const farmerSchema = z
 export const farmersTable: SyncTable = {
   name: 'farmers',
   rowSchema: farmerSchema,
-  handlers: [createSaveHandler(saveFarmerOperation)],
+  handlers: [createSaveHandler(saveFarmerOperation), createDeleteHandler(deleteFarmerOperation)],
   uniqueConstraintErrors: { farmers_member_code_key: 'duplicate_member_code' },
 };

@@ -9,16 +9,22 @@ interface TimestampedPayload {
   updated_at: string;
 }
 
-/** Creates a row, or updates it unless the stored `updated_at` is later. On a tie the payload wins. */
+/**
+ * Creates a row, or updates it unless the stored `updated_at` is later. On a tie the payload wins.
+ * `creationFields` are set on a new row and never changed by an edit.
+ */
 export async function saveWithLastWriteWins<Payload extends TimestampedPayload>(
   { transaction, getCurrentTime }: MemberContext,
   table: string,
   payload: Payload,
+  creationFields: object = {},
 ): Promise<HandlerOutcome> {
   const row = { ...payload, updated_at: capTimestamp(payload.updated_at, getCurrentTime()) };
   const storedRow = await findRow<TimestampedPayload>(transaction, table, payload.id);
   if (storedRow && storedRow.updated_at > payload.updated_at) return 'superseded';
-  await (storedRow ? updateRow(transaction, table, row) : insertRow(transaction, table, row));
+  await (storedRow
+    ? updateRow(transaction, table, row)
+    : insertRow(transaction, table, { ...row, ...creationFields }));
   return 'applied';
 }
 
@@ -38,6 +44,17 @@ export function createUpdateHandler(operation: SyncOperation): SyncHandler {
     operation,
     async apply({ transaction }, payload) {
       await updateRow(transaction, operation.table, payload);
+      return 'applied';
+    },
+  });
+}
+
+/** Marks a row as deleted. It stays, because receipts and history refer to it. */
+export function createDeleteHandler(operation: SyncOperation): SyncHandler {
+  return defineHandler({
+    operation,
+    async apply({ transaction }, { id }) {
+      await updateRow(transaction, operation.table, { id, deleted: true });
       return 'applied';
     },
   });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_PULL_ROW_COUNT } from '../../../domain/sync/operation';
 import type { MemberContext } from '../auth/authenticateMember';
+import { farmAccessSchema, findChangedFarmAccess } from '../farms/farmAccess';
 import { defineMemberEndpoint } from '../http/endpoint';
 import { type Cursor, encodeCursor, encodedCursorSchema } from './cursor';
 import { type ChangePage, readChangePage, readChangeVersion } from './readChanges';
@@ -26,14 +27,16 @@ const responseSchema = z
     has_more_required: z
       .boolean()
       .meta({ description: 'Reference data, rates or farmers remain in this cycle' }),
+    farm_access: farmAccessSchema.optional(),
     server_time: z.iso.datetime(),
   })
   .meta({ id: 'PullResponse' });
 
 async function pullChanges(
-  { transaction, member, getCurrentTime }: MemberContext,
+  context: MemberContext,
   { since, limit }: z.output<typeof querySchema>,
 ): Promise<z.output<typeof responseSchema>> {
+  const { transaction, member, getCurrentTime } = context;
   const scope = member.roles.toSorted().join(',');
   const cursor: Cursor = since?.scope === scope ? since : { scope, completedVersion: 0 };
   const version = cursor.cycle?.version ?? (await readChangeVersion(transaction));
@@ -58,6 +61,7 @@ async function pullChanges(
     is_reset: cursor !== since,
     has_more: nextPosition !== undefined,
     has_more_required: requiredTables.some((table) => table.name === nextPosition?.table),
+    farm_access: nextPosition ? undefined : await findChangedFarmAccess(context, cursor.completedVersion),
     server_time: getCurrentTime().toISOString(),
   };
 }

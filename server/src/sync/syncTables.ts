@@ -1,5 +1,8 @@
 import { collectionsTable } from '../collections/collectionsTable';
 import { farmersTable } from '../farmers/farmersTable';
+import { cropSeasonsTable } from '../farms/cropSeasonsTable';
+import { farmsTable } from '../farms/farmsTable';
+import { observationsTable } from '../observations/observationsTable';
 import { membersTable, organisationsTable } from '../organisations/organisationTables';
 import { gradeRatesTable } from '../referenceData/gradeRatesTable';
 import { collectionPointsTable, commoditiesTable } from '../referenceData/referenceTables';
@@ -17,4 +20,11 @@ export const requiredTables: SyncTable[] = [
 ];
 
 /** Every synced table, in the order in which a pull cycle reads them. */
-export const syncTables: SyncTable[] = [...requiredTables, collectionsTable, reviewFlagsTable];
+export const syncTables: SyncTable[] = [
+  ...requiredTables,
+  farmsTable,
+  cropSeasonsTable,
+  observationsTable,
+  collectionsTable,
+  reviewFlagsTable,
+];

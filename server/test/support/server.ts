@@ -1,4 +1,7 @@
 import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { SMTPServer } from 'smtp-server';
@@ -50,6 +53,7 @@ export const dependencies = {
     DATABASE_URL: inject('databaseUrl'),
     AUTH_SECRET: 'a-secret-that-only-the-tests-use!',
     SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
+    PHOTO_DIRECTORY: mkdtempSync(path.join(tmpdir(), 'kothar-photos-')),
     MAIL_FROM: 'kothar@example.org',
     SMS_GATEWAY_ADDRESS: '{phone}@sms.example',
   }),
@@ -67,5 +71,6 @@ beforeEach(() => {
 afterAll(async () => {
   httpServer.close();
   smtpServer.close();
+  rmSync(dependencies.config.PHOTO_DIRECTORY, { recursive: true });
   await pool.end();
 });

@@ -1,9 +1,11 @@
 import type { SqliteConnection } from '../../device/deviceAdapters';
 import { foundationMigration } from './0001_foundation';
 import { collectionsMigration } from './0002_collections';
+import { farmsMigration } from './0003_farms';
+import { observationsMigration } from './0004_observations';
 
 /** A file's `user_version` is the number of these that it has received. A released migration never changes. */
-export const migrations = [foundationMigration, collectionsMigration];
+export const migrations = [foundationMigration, collectionsMigration, farmsMigration, observationsMigration];
 
 export async function runMigrations(connection: SqliteConnection): Promise<void> {
   const [versionRow] = await connection.executeStatement('PRAGMA user_version', []);

@@ -14,13 +14,22 @@ interface Save<Name extends TableName, Payload extends { id: string; updated_at:
   fields: Omit<Payload, 'updated_at'> & { id: string };
   /** The values that the server gives the remaining columns of a new row. */
   creationDefaults: Omit<ServerRow<Name>, keyof Payload>;
+  /** Columns that the server computes from `fields` on every save. */
+  derivedFields?: Partial<ServerRow<Name>>;
   referencedRowIds?: string[];
 }
 
 /** Creates or edits a row's descriptive fields under last-write-wins. It replaces a rejected save of the same row. */
 export async function enqueueSave<Name extends TableName, Payload extends { id: string; updated_at: string }>(
   context: WriteContext,
-  { table: tableName, operation, fields, creationDefaults, referencedRowIds }: Save<Name, Payload>,
+  {
+    table: tableName,
+    operation,
+    fields,
+    derivedFields,
+    creationDefaults,
+    referencedRowIds,
+  }: Save<Name, Payload>,
 ): Promise<void> {
   const { db, now } = context;
   const row: Row | undefined = await findRow(db, syncedTables[tableName], fields.id);
@@ -38,7 +47,7 @@ export async function enqueueSave<Name extends TableName, Payload extends { id: 
         table: tableName,
         row_id: fields.id,
         kind: isCreation ? 'create' : 'update',
-        fields: isCreation ? { ...creationDefaults, ...payload } : payload,
+        fields: isCreation ? { ...creationDefaults, ...payload } : { ...derivedFields, ...payload },
       },
     ],
     referencedRowIds,

@@ -5,7 +5,10 @@ import type { Db } from '../LocalDatabase';
 import { isInList } from '../sqlHelpers';
 import { syncItemDependencies, syncItems } from '../tables/queueTables';
 import { isHeldItem } from './dependencies';
+import { isPhotoItem } from './photoQueue';
 import { deleteItems, listChangedRows, rebuildRows } from './rebuildRows';
+
+const isReadyToPush = and(eq(syncItems.status, 'pending'), not(isPhotoItem), not(isHeldItem));
 
 /** Lists the first `limit` pending items that no rejected item holds back. */
 export async function listNextBatch(db: Db, limit: number): Promise<PushItem[]> {
@@ -13,7 +16,7 @@ export async function listNextBatch(db: Db, limit: number): Promise<PushItem[]> 
   const items: PushItem[] = await db
     .select({ id, table, op, action, payload })
     .from(syncItems)
-    .where(and(eq(syncItems.status, 'pending'), not(isHeldItem)))
+    .where(isReadyToPush)
     .orderBy(syncItems.position)
     .limit(limit);
   if (items.length === 0) return [];
@@ -30,22 +33,29 @@ export async function listNextBatch(db: Db, limit: number): Promise<PushItem[]> 
   return items;
 }
 
-export async function storePushResults(db: Db, { results, version }: PushResponse): Promise<void> {
-  const appliedIds = results.filter((result) => result.status !== 'rejected').map((result) => result.id);
+export async function markItemsApplied(db: Db, itemIds: string[], version: number): Promise<void> {
   await db
     .update(syncItems)
     .set({ status: 'applied', applied_version: version, last_error: null })
-    .where(isInList(syncItems.id, appliedIds));
+    .where(isInList(syncItems.id, itemIds));
+}
+
+export async function markItemRejected(db: Db, itemId: string, { code, params }: Failure): Promise<void> {
+  await db
+    .update(syncItems)
+    .set({ status: 'rejected', last_error: { code, params } })
+    .where(eq(syncItems.id, itemId));
+}
+
+export async function storePushResults(db: Db, { results, version }: PushResponse): Promise<void> {
+  const appliedIds = results.filter((result) => result.status !== 'rejected').map((result) => result.id);
+  await markItemsApplied(db, appliedIds, version);
 
   for (const result of results) {
-    if (result.status !== 'rejected') continue;
-    const { code, params } = result.error;
     // An item whose dependency was rejected was not tried. It stays pending, and is now held back.
-    const changes =
-      code === 'dependency_rejected'
-        ? { attempts: 0, last_error: null }
-        : { status: 'rejected' as const, last_error: { code, params } };
-    await db.update(syncItems).set(changes).where(eq(syncItems.id, result.id));
+    if (result.status === 'rejected' && result.error.code !== 'dependency_rejected') {
+      await markItemRejected(db, result.id, result.error);
+    }
   }
   await rebuildRows(
     db,
@@ -61,7 +71,7 @@ export async function recordFailedAttempt(db: Db, failure: Failure): Promise<voi
   await db
     .update(syncItems)
     .set({ attempts: sql`${syncItems.attempts} + 1`, last_error: failure })
-    .where(and(eq(syncItems.status, 'pending'), not(isHeldItem)));
+    .where(isReadyToPush);
 }
 
 /** Deletes the applied items whose effects a pull cycle at `pulledVersion` has delivered. */

@@ -17,6 +17,7 @@ export interface CollectionFilter {
   searchText?: string;
   status?: CollectionStatus;
   farmerId?: string;
+  seasonId?: string;
   agentId?: string;
   businessDate?: string;
 }
@@ -84,6 +85,7 @@ async function buildFilterCondition(db: Db, filter: CollectionFilter): Promise<S
     await buildSearchCondition(db, filter.searchText ?? ''),
     filter.status && eq(collections.status, filter.status),
     filter.farmerId ? eq(collections.farmer_id, filter.farmerId) : undefined,
+    filter.seasonId ? eq(collections.season_id, filter.seasonId) : undefined,
     filter.agentId ? eq(collections.agent_id, filter.agentId) : undefined,
     filter.businessDate ? isOnBusinessDate(collections.collected_at, filter.businessDate) : undefined,
   );

@@ -29,7 +29,7 @@ export type CollectionInput = Pick<
   | 'grade'
   | 'lat'
   | 'lng'
->;
+> & { season_id?: string | null };
 
 /** Never resets, so a receipt number stays unique when the clock or the date changes. */
 const receiptSequence = defineStoredValue<number>('receiptSequence');
@@ -67,6 +67,7 @@ export async function recordCollection(context: WriteContext, input: CollectionI
   });
   const payload: RecordCollectionPayload = {
     ...input,
+    season_id: input.season_id ?? null,
     receipt_no: await allocateReceiptNumber(context),
     commodity: (await getRow(db, commodities, input.commodity_id)).name,
     point_name: (await getRow(db, collectionPoints, input.collection_point_id)).name,
@@ -89,7 +90,13 @@ export async function recordCollection(context: WriteContext, input: CollectionI
         updated_at: payload.collected_at,
       }),
     ],
-    referencedRowIds: [input.farmer_id, input.commodity_id, input.collection_point_id, rate.id],
+    referencedRowIds: [
+      input.farmer_id,
+      input.commodity_id,
+      input.collection_point_id,
+      rate.id,
+      ...(input.season_id ? [input.season_id] : []),
+    ],
   });
   const { commodity_id, collection_point_id, grade } = input;
   await lastCollectionChoices.set(db, { commodity_id, collection_point_id, grade });

@@ -1,10 +1,11 @@
 import { and, count, desc, eq, ne, or, type SQL } from 'drizzle-orm';
 
 import { DomainError } from '../../../domain/errors';
-import { type FarmerFields, saveFarmerOperation } from '../../../domain/farmer';
+import { deleteFarmerOperation, type FarmerFields, saveFarmerOperation } from '../../../domain/farmer';
 import { normalizePhoneNumber } from '../../../domain/phone';
 import { convertToAsciiDigits, normalizeText } from '../../../domain/text';
 import type { Db } from '../LocalDatabase';
+import { buildUpdateChange, enqueueItem } from '../queue/enqueueItem';
 import { enqueueSave } from '../queue/enqueueSave';
 import { containsText, matchesSearch, type Page } from '../sqlHelpers';
 import { type Farmer, farmers } from '../tables/farmers';
@@ -62,5 +63,13 @@ export async function saveFarmer(context: WriteContext, id: string, fields: Farm
     operation: saveFarmerOperation,
     fields: { ...fields, id },
     creationDefaults: { created_by: context.memberId, deleted: false },
+  });
+}
+
+export function deleteFarmer(context: WriteContext, id: string): Promise<void> {
+  return enqueueItem(context, {
+    operation: deleteFarmerOperation,
+    payload: { id },
+    changes: [buildUpdateChange('farmers', { id, deleted: true })],
   });
 }

@@ -8,6 +8,7 @@ export const collections = sqliteTable('collections', {
   ...syncColumns,
   receipt_no: text().notNull(),
   farmer_id: text().notNull(),
+  season_id: text(),
   commodity_id: text().notNull(),
   commodity: text().notNull(),
   collection_point_id: text().notNull(),

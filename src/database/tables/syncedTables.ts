@@ -3,6 +3,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { ServerRow, TableName } from '../../services/api/apiTypes';
 import { collections } from './collections';
 import { farmers } from './farmers';
+import { cropSeasons, farms, observations } from './farmTables';
 import { members, organisations } from './organisationTables';
 import { collectionPoints, commodities, gradeRates } from './referenceTables';
 import { reviewFlags } from './reviewFlags';
@@ -17,6 +18,9 @@ export const syncedTables = {
   collection_points: collectionPoints,
   grade_rates: gradeRates,
   farmers,
+  farms,
+  crop_seasons: cropSeasons,
+  observations,
   collections,
   review_flags: reviewFlags,
 } satisfies { [Name in TableName]: SyncedTable & { $inferSelect: ServerRow<Name> } };

@@ -14,6 +14,7 @@ import { locationProvider } from './locationProvider';
 import { NativeDatePicker } from './NativeDatePicker';
 import { networkMonitor } from './networkMonitor';
 import { openDatabase } from './openDatabase';
+import { openFileStore } from './openFileStore';
 import { secureStorage } from './secureStorage';
 
 const appConfigSchema = z.object({
@@ -29,6 +30,7 @@ export function createNativeAdapters(): DeviceAdapters {
     httpDefaults: { baseURL: appConfig.extra.apiUrl },
     appVersion: appConfig.version,
     openDatabase,
+    openFileStore,
     secureStorage,
     createUuid: randomUUID,
     getDeviceTimeMs: Date.now,

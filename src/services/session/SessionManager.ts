@@ -147,8 +147,11 @@ export class SessionManager {
     const clock = await database.read((db) => CorrectedClock.load(db, this.adapters.getDeviceTimeMs));
     const active: ActiveSession = {
       stored,
-      session: new MemberSession(profile, database, api, clock, this.adapters.createUuid),
+      session: new MemberSession(profile, database, api, clock, this.adapters),
     };
+    await database
+      .read((db) => active.session.photoFiles.deleteUnreferencedPhotos(db))
+      .catch((error: unknown) => console.warn('Deleting unreferenced photos failed', error));
     this.active = active;
   }
 
@@ -160,8 +163,8 @@ export class SessionManager {
 
   private async handleSessionEnd(active: ActiveSession, code: SessionEndCode): Promise<void> {
     if (active !== this.active) return;
-    const { database, syncService, memberId } = active.session;
-    await syncService.stop();
+    const { database, memberId } = active.session;
+    await active.session.stop();
     const { waitingCount, rejectedCount } = await database.read(getQueueCounts);
 
     if (code === 'member_deactivated' && waitingCount + rejectedCount > 0) {
@@ -176,13 +179,14 @@ export class SessionManager {
   }
 
   private async closeSession({ session }: ActiveSession, endCode: SessionEndCode | undefined): Promise<void> {
-    await session.syncService.stop();
+    await session.stop();
     // An expired token does not mean that access was withdrawn, so the rows stay.
     if (endCode !== 'token_invalid') {
       await session.database.write('silent', async (db) => {
         await releaseAppliedItems(db, Number.MAX_SAFE_INTEGER);
         await clearPulledRows(db, []);
       });
+      await session.photoFiles.clearCache();
     }
     await deleteStoredSession(this.adapters.secureStorage);
     this.active = null;

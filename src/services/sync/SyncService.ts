@@ -46,9 +46,13 @@ export class SyncService {
 
   constructor(private readonly options: SyncServiceOptions) {}
 
+  get canSendRequests(): boolean {
+    return this.activity.isOnline && !this.isStopped;
+  }
+
   /** Resolves when everything queued before the call has been synced, or with `activity.failure` set. Never rejects. */
   synchronize(): Promise<void> {
-    if (this.isStopped || !this.activity.isOnline) return Promise.resolve();
+    if (!this.canSendRequests) return Promise.resolve();
     this.isRunRequested = true;
     this.currentRun ??= this.runUntilIdle();
     return this.currentRun;
@@ -106,7 +110,7 @@ export class SyncService {
       const response = await this.pushSize
         .measureRequest(items.length, () => pushItems(api, items))
         .catch(async (error: unknown) => {
-          if (this.activity.isOnline && !this.isStopped) {
+          if (this.canSendRequests) {
             await database.write('sync', (db) => recordFailedAttempt(db, convertToFailure(error)));
           }
           throw error;

@@ -17,7 +17,7 @@ beforeEach(async () => {
       return () => undefined;
     },
   };
-  stopScheduler = startSyncScheduler(session.syncService, session.database, network);
+  stopScheduler = startSyncScheduler(session, network);
   await jest.advanceTimersByTimeAsync(0);
   server.requests.length = 0;
 });

@@ -1,8 +1,7 @@
 import { AppState } from 'react-native';
 
-import type { LocalDatabase } from '../../database/LocalDatabase';
 import type { NetworkMonitor } from '../../device/deviceAdapters';
-import type { SyncService } from './SyncService';
+import type { MemberSession } from '../session/MemberSession';
 
 const SYNC_INTERVAL_MS = 60_000;
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -15,11 +14,10 @@ function getRetryDelayMs(failureCount: number): number {
 
 /**
  * Syncs after a user's write, on reconnect, on return to the foreground, periodically, and with
- * backoff after a failure. Returns a function that stops the scheduler.
+ * backoff after a failure. Photos upload after each successful sync. Returns a function that stops the scheduler.
  */
 export function startSyncScheduler(
-  syncService: SyncService,
-  database: LocalDatabase,
+  { syncService, photoUploader, database }: MemberSession,
   network: NetworkMonitor,
 ): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -36,6 +34,10 @@ export function startSyncScheduler(
         failureCount = failure ? failureCount + 1 : 0;
         clearTimeout(timer);
         timer = setTimeout(requestSync, failure ? getRetryDelayMs(failureCount) : SYNC_INTERVAL_MS);
+        if (!failure)
+          photoUploader
+            .uploadPhotos()
+            .catch((error: unknown) => console.warn('Uploading photos failed', error));
       }
       wasSyncing = isSyncing;
     }),

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { countDaysBetween } from './date';
+import { DomainError } from './errors';
+import {
+  createDecimalField,
+  createOptionalField,
+  createTextField,
+  dateField,
+  idField,
+  NAME_MAX_LENGTH,
+  timestampField,
+} from './fields';
+import { defineOperation } from './sync/operation';
+
+export const seasonStatuses = ['planned', 'sown', 'growing', 'harvested', 'abandoned'] as const;
+export type SeasonStatus = (typeof seasonStatuses)[number];
+
+/** A season moves only forward, and may skip states. Once harvested or abandoned, it is closed. */
+export const nextSeasonStatuses: Record<SeasonStatus, SeasonStatus[]> = {
+  planned: ['sown', 'growing', 'harvested', 'abandoned'],
+  sown: ['growing', 'harvested', 'abandoned'],
+  growing: ['harvested', 'abandoned'],
+  harvested: [],
+  abandoned: [],
+};
+
+export function assertSeasonTransition(currentStatus: SeasonStatus, newStatus: SeasonStatus): void {
+  if (!nextSeasonStatuses[currentStatus].includes(newStatus)) {
+    throw new DomainError('invalid_season_transition', { status: currentStatus });
+  }
+}
+
+export const seasonFieldsSchema = z
+  .object({
+    crop: createTextField(NAME_MAX_LENGTH),
+    variety: createOptionalField(createTextField(NAME_MAX_LENGTH)),
+    sowing_date: dateField,
+    expected_harvest: dateField,
+    expected_yield_kg: createDecimalField({
+      minimum: '1',
+      maximum: '99999999',
+      rangeMessage: 'yield_out_of_range',
+    }),
+  })
+  .refine((season) => season.expected_harvest > season.sowing_date, {
+    path: ['expected_harvest'],
+    error: 'harvest_not_after_sowing',
+  });
+export type SeasonFields = z.output<typeof seasonFieldsSchema>;
+
+/** `elapsedDayCount` is negative before sowing, and exceeds `totalDayCount` once the harvest is overdue. */
+export function getSeasonProgress(
+  season: Pick<SeasonFields, 'sowing_date' | 'expected_harvest'>,
+  today: string,
+): { elapsedDayCount: number; totalDayCount: number } {
+  return {
+    elapsedDayCount: countDaysBetween(season.sowing_date, today),
+    totalDayCount: countDaysBetween(season.sowing_date, season.expected_harvest),
+  };
+}
+
+export const saveSeasonOperation = defineOperation({
+  table: 'crop_seasons',
+  op: 'upsert',
+  action: 'save',
+  permission: 'manageFarms',
+  payloadSchema: seasonFieldsSchema.safeExtend({ id: idField, farm_id: idField, updated_at: timestampField }),
+});
+
+export const setSeasonStatusOperation = defineOperation({
+  table: 'crop_seasons',
+  op: 'upsert',
+  action: 'set_status',
+  permission: 'manageFarms',
+  payloadSchema: z.object({ id: idField, status: z.enum(seasonStatuses) }),
+});

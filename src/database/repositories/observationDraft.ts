@@ -1,0 +1,8 @@
+import type { z } from 'zod';
+
+import type { observationFieldsSchema } from '../../../domain/observation';
+import { defineStoredValue } from '../storedValues';
+
+/** The unsaved observation form. Its photos are files that no queued item refers to yet. */
+export const observationDraft =
+  defineStoredValue<z.input<typeof observationFieldsSchema>>('observationDraft');

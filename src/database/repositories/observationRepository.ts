@@ -1,0 +1,87 @@
+import { and, desc, eq, gte, ne } from 'drizzle-orm';
+
+import { addBusinessDays, getBusinessDayStart } from '../../../domain/date';
+import {
+  MIN_SEVERE_SEVERITY,
+  type ObservationType,
+  recordObservationOperation,
+  type RecordObservationPayload,
+  uploadPhotoOperation,
+} from '../../../domain/observation';
+import type { Db } from '../LocalDatabase';
+import { buildCreateChange, enqueueItem } from '../queue/enqueueItem';
+import { findRow } from '../rows';
+import type { Page } from '../sqlHelpers';
+import { farms, type Observation, observations } from '../tables/farmTables';
+import type { WriteContext } from '../writeContext';
+
+export interface ObservationFilter {
+  farmId?: string;
+  type?: ObservationType;
+  minimumSeverity?: number;
+}
+
+/** `farmName` is null when the farm is not on this device. */
+export interface ObservationListItem {
+  observation: Observation;
+  farmName: string | null;
+}
+
+/** Lists observations, newest first. */
+export function listObservations(
+  db: Db,
+  { farmId, type, minimumSeverity }: ObservationFilter,
+  page: Page,
+): Promise<ObservationListItem[]> {
+  return db
+    .select({ observation: observations, farmName: farms.name })
+    .from(observations)
+    .leftJoin(farms, eq(farms.id, observations.farm_id))
+    .where(
+      and(
+        farmId ? eq(observations.farm_id, farmId) : undefined,
+        type && eq(observations.type, type),
+        minimumSeverity ? gte(observations.severity, minimumSeverity) : undefined,
+      ),
+    )
+    .orderBy(desc(observations.observed_at), observations.id)
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+/** Counts the severe observations of the 7 days that end with `today`. */
+export function countRecentSevereObservations(db: Db, today: string): Promise<number> {
+  return db.$count(
+    observations,
+    and(
+      gte(observations.observed_at, getBusinessDayStart(addBusinessDays(today, -6)).toISOString()),
+      gte(observations.severity, MIN_SEVERE_SEVERITY),
+      ne(observations.sync_state, 'rejected'),
+    ),
+  );
+}
+
+/** Queues an observation and an upload for each of its photos. A second call with the same `input.id` does nothing. */
+export async function recordObservation(
+  context: WriteContext,
+  input: Omit<RecordObservationPayload, 'observed_at'>,
+): Promise<void> {
+  if (await findRow(context.db, observations, input.id)) return;
+  const payload = { ...input, observed_at: context.now.toISOString() };
+  await enqueueItem(context, {
+    operation: recordObservationOperation,
+    payload,
+    changes: [
+      buildCreateChange('observations', { ...payload, photo_paths: [], author_id: context.memberId }),
+    ],
+    referencedRowIds: input.season_id ? [input.farm_id, input.season_id] : [input.farm_id],
+  });
+  for (const photoId of input.photo_ids) {
+    await enqueueItem(context, {
+      operation: uploadPhotoOperation,
+      payload: { id: photoId, observation_id: input.id },
+      changes: [],
+      referencedRowIds: [input.id],
+    });
+  }
+}

@@ -1,0 +1,81 @@
+import { and, desc, eq, getTableColumns, gte, lte, ne } from 'drizzle-orm';
+
+import {
+  assertSeasonTransition,
+  saveSeasonOperation,
+  type SeasonFields,
+  type SeasonStatus,
+  setSeasonStatusOperation,
+} from '../../../domain/cropSeason';
+import { addBusinessDays } from '../../../domain/date';
+import type { Db } from '../LocalDatabase';
+import { buildUpdateChange, enqueueItem } from '../queue/enqueueItem';
+import { enqueueSave } from '../queue/enqueueSave';
+import { getRow } from '../rows';
+import { type CropSeason, cropSeasons, farms } from '../tables/farmTables';
+import type { WriteContext } from '../writeContext';
+
+/** Farmers store produce, so a season is offered for a year after its expected harvest. */
+const COLLECTABLE_DAY_COUNT = 365;
+
+/** Lists a farm's seasons, latest first. */
+export function listSeasons(db: Db, farmId: string): Promise<CropSeason[]> {
+  return db
+    .select()
+    .from(cropSeasons)
+    .where(eq(cropSeasons.farm_id, farmId))
+    .orderBy(desc(cropSeasons.sowing_date));
+}
+
+/** Lists the seasons that a farmer's produce can come from, latest first. */
+export function listCollectableSeasons(
+  db: Db,
+  farmerId: string,
+  today: string,
+): Promise<(CropSeason & { farmName: string })[]> {
+  return db
+    .select({ ...getTableColumns(cropSeasons), farmName: farms.name })
+    .from(farms)
+    .innerJoin(cropSeasons, eq(cropSeasons.farm_id, farms.id))
+    .where(
+      and(
+        eq(farms.farmer_id, farmerId),
+        eq(farms.deleted, false),
+        ne(cropSeasons.status, 'abandoned'),
+        lte(cropSeasons.sowing_date, today),
+        gte(cropSeasons.expected_harvest, addBusinessDays(today, -COLLECTABLE_DAY_COUNT)),
+        // A receipt must not wait for a season that the server refused.
+        ne(cropSeasons.sync_state, 'rejected'),
+      ),
+    )
+    .orderBy(desc(cropSeasons.sowing_date));
+}
+
+export function saveSeason(
+  context: WriteContext,
+  id: string,
+  farmId: string,
+  fields: SeasonFields,
+): Promise<void> {
+  return enqueueSave(context, {
+    table: 'crop_seasons',
+    operation: saveSeasonOperation,
+    fields: { ...fields, id, farm_id: farmId },
+    creationDefaults: { status: 'planned' },
+    referencedRowIds: [farmId],
+  });
+}
+
+export async function setSeasonStatus(
+  context: WriteContext,
+  id: string,
+  status: SeasonStatus,
+): Promise<void> {
+  assertSeasonTransition((await getRow(context.db, cropSeasons, id)).status, status);
+  const payload = { id, status };
+  await enqueueItem(context, {
+    operation: setSeasonStatusOperation,
+    payload,
+    changes: [buildUpdateChange('crop_seasons', payload)],
+  });
+}
