@@ -42,6 +42,11 @@ export function normalizeRing(points: readonly GeoPoint[]): GeoPoint[] {
   return ring.length > 0 ? ring : points.slice(0, 1).map(roundPoint);
 }
 
+/** Returns a decimal string with 3 decimal places. */
+export function calculateAreaHa(ring: readonly GeoPoint[]): string {
+  return new Big(calculateAreaM2(ring)).div(SQUARE_METRES_PER_HECTARE).toFixed(3, Big.roundHalfUp);
+}
+
 function calculateCentroid(ring: readonly GeoPoint[]): GeoPoint {
   const coordinates = ring.map(({ lat, lng }) => [lng, lat]);
   const [lng = 0, lat = 0] = centroid({ type: 'MultiPoint', coordinates }).geometry.coordinates;
@@ -56,8 +61,8 @@ export function validateBoundary(inputPoints: readonly GeoPoint[]): BoundaryVali
   if (points.length > MAX_BOUNDARY_POINT_COUNT) return { ok: false, errorCode: 'boundary_too_many_points' };
   if (findEdgeCrossings(points, 1).length > 0) return { ok: false, errorCode: 'boundary_self_intersecting' };
 
-  const area = new Big(calculateAreaM2(points)).div(SQUARE_METRES_PER_HECTARE).round(3, Big.roundHalfUp);
-  const areaHa = area.toFixed(3);
+  const areaHa = calculateAreaHa(points);
+  const area = new Big(areaHa);
   if (area.lt(MIN_AREA_HA)) return { ok: false, errorCode: 'boundary_area_too_small', areaHa };
   if (area.gt(MAX_AREA_HA)) return { ok: false, errorCode: 'boundary_area_too_large', areaHa };
   return { ok: true, points, areaHa, centroid: calculateCentroid(points) };

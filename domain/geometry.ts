@@ -49,6 +49,15 @@ export function getBoxCenter(box: BoundingBox): GeoPoint {
   return { lat: (box.minLat + box.maxLat) / 2, lng: (box.minLng + box.maxLng) / 2 };
 }
 
+export function getBoxCorners({ minLat, maxLat, minLng, maxLng }: BoundingBox): GeoPoint[] {
+  return [
+    { lat: minLat, lng: minLng },
+    { lat: minLat, lng: maxLng },
+    { lat: maxLat, lng: maxLng },
+    { lat: maxLat, lng: minLng },
+  ];
+}
+
 export function doBoxesIntersect(first: BoundingBox, second: BoundingBox): boolean {
   return (
     first.minLat <= second.maxLat &&
@@ -74,4 +83,10 @@ export function calculateAreaM2(ring: readonly GeoPoint[]): number {
   const polygon = WGS84.Polygon(false);
   for (const { lat, lng } of ring) polygon.AddPoint(lat, lng);
   return Math.abs(polygon.Compute(false, true).area ?? 0);
+}
+
+/** Within 1% over a few kilometres, and much cheaper than `calculateDistanceM`. */
+export function estimateDistanceM(start: GeoPoint, end: GeoPoint): number {
+  const longitudeScale = Math.cos((start.lat * Math.PI) / 180);
+  return Math.hypot(end.lat - start.lat, (end.lng - start.lng) * longitudeScale) * METRES_PER_DEGREE;
 }

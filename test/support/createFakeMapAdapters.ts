@@ -1,3 +1,3 @@
 export function createFakeMapAdapters() {
-  return {};
+  return { TileMap: null, keepScreenAwake: () => () => undefined };
 }

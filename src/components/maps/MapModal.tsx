@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { shadows } from '../../theme';
+import { ConfirmationProvider } from '../common/ConfirmationProvider';
+import { FullScreenModal } from '../common/FullScreenModal';
+import { useBottomInset } from '../common/ScreenFrame';
+
+/**
+ * A full-screen page with a map. A modal is a separate native window: on Android it needs its own gesture
+ * root, and on iOS a dialog opens over it only when rendered inside it.
+ */
+export function MapModal({ onClose, children }: { onClose: () => void; children: ReactNode }): ReactNode {
+  return (
+    <FullScreenModal onClose={onClose}>
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <ConfirmationProvider>{children}</ConfirmationProvider>
+      </GestureHandlerRootView>
+    </FullScreenModal>
+  );
+}
+
+export function MapFooter({ children }: { children: ReactNode }): ReactNode {
+  const bottomInset = useBottomInset();
+  return (
+    <View className="bg-white" style={[shadows.footer, { paddingBottom: bottomInset }]}>
+      <View className="gap-1 px-5 py-3">{children}</View>
+    </View>
+  );
+}
