@@ -23,7 +23,7 @@ export function PositionField<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
-  const position: GeoPoint | null = field.value ?? null;
+  const position = field.value as GeoPoint | null;
   const closePicker = (): void => setIsOpen(false);
 
   return (

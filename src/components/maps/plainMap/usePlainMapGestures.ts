@@ -105,6 +105,7 @@ export function usePlainMapGestures({
     if (isSuccessful) onPress?.(unprojectPoint({ x, y }, viewport));
   }
 
+  /* eslint-disable react-hooks/refs -- The builders store their callbacks and do not call them during render. */
   const pan = Gesture.Pan()
     .withTestId('map-pan')
     .enabled(isInteractive)
