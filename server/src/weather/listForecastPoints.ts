@@ -8,7 +8,7 @@ async function listOrganisationPoints(pool: Pool, orgId: string): Promise<Point[
   const { rows } = await runTransaction(pool, { org_id: orgId, roles: 'admin' }, (transaction) =>
     transaction.query<Point>(
       `SELECT DISTINCT round(centroid_lat::numeric, 1)::float8 AS lat, round(centroid_lng::numeric, 1)::float8 AS lng
-       FROM farms WHERE NOT deleted AND centroid_lat IS NOT NULL`,
+       FROM farms WHERE NOT deleted`,
     ),
   );
   return rows;

@@ -6,8 +6,15 @@ import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import type { ForecastHour } from '../../../domain/weather';
 import { colors } from '../../theme';
 import { Text, type TextProps } from '../common/Text';
-import { buildCurvePath, CHART_HEIGHT, getRainBars, getTemperaturePoints, getTimeTicks } from './chartLayout';
-import { getTemperatureRange, hasRain, sumRainMm } from './forecastSummary';
+import {
+  buildCurvePath,
+  CHART_HEIGHT,
+  getRainBars,
+  getTemperatureLabels,
+  getTemperaturePoints,
+  getTimeTicks,
+} from './chartLayout';
+import { hasRain, sumRainMm } from './forecastSummary';
 import { describeChart, formatRain, formatTemperature, formatWeekday } from './weatherFormat';
 
 const TEMPERATURE_COLOR = '#D97706';
@@ -35,16 +42,13 @@ function Plot({ hours, width }: { hours: ForecastHour[]; width: number }): React
   const { t } = useTranslation();
   const points = getTemperaturePoints(hours, width);
   const ticks = getTimeTicks(hours, width);
-  const { minC, maxC } = getTemperatureRange(hours);
-  const extremePoints = [...new Set([minC, maxC])].flatMap(
-    (temperatureC) => points.find((point) => point.temperatureC === temperatureC) ?? [],
-  );
+  const labels = getTemperatureLabels(points);
 
   return (
     <>
       <Svg width={width} height={CHART_HEIGHT + 1}>
         {ticks
-          .filter((tick) => tick.isMidnight)
+          .filter((tick) => tick.hourOfDay === 0)
           .map(({ x }) => (
             <Line
               key={x}
@@ -67,9 +71,9 @@ function Plot({ hours, width }: { hours: ForecastHour[]; width: number }): React
           strokeWidth={2.5}
           strokeLinecap="round"
         />
-        {extremePoints.map(({ x, y }) => (
+        {labels.map(({ x, y }, index) => (
           <Circle
-            key={x}
+            key={index}
             cx={x}
             cy={y}
             r={3}
@@ -79,8 +83,8 @@ function Plot({ hours, width }: { hours: ForecastHour[]; width: number }): React
           />
         ))}
       </Svg>
-      {extremePoints.map(({ x, y, temperatureC }) => (
-        <ChartLabel key={x} x={x} top={y - LABEL_HEIGHT}>
+      {labels.map(({ x, y, temperatureC, isHigh }, index) => (
+        <ChartLabel key={index} x={x} top={isHigh ? y - LABEL_HEIGHT : y + 3}>
           {formatTemperature(temperatureC)}
         </ChartLabel>
       ))}
@@ -92,9 +96,9 @@ function Plot({ hours, width }: { hours: ForecastHour[]; width: number }): React
       >
         {t('weather.now')}
       </Text>
-      {ticks.map(({ x, businessDate, isMidnight }) => (
-        <ChartLabel key={x} x={x} top={CHART_HEIGHT + 2} color={isMidnight ? 'text' : 'text-muted'}>
-          {isMidnight ? formatWeekday(businessDate) : '12:00'}
+      {ticks.map(({ x, businessDate, hourOfDay }) => (
+        <ChartLabel key={x} x={x} top={CHART_HEIGHT + 2} color={hourOfDay === 0 ? 'text' : 'text-muted'}>
+          {hourOfDay === 0 ? formatWeekday(businessDate) : `${String(hourOfDay).padStart(2, '0')}:00`}
         </ChartLabel>
       ))}
     </>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getBusinessDate } from '../../../domain/date';
-import { convertToFailure } from '../../services/api/ApiError';
 import { useAppSelector } from '../../store/store';
 import { Art } from '../common/Art';
 import { Card } from '../common/Card';
@@ -13,7 +12,7 @@ import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { ForecastChart, PLOT_HEIGHT } from './ForecastChart';
 import { getWeatherArtName } from './forecastSummary';
-import { useForecastHours } from './useForecastHours';
+import { useForecast } from './useForecast';
 import { describeNextRain, formatTemperature } from './weatherFormat';
 
 interface WeatherCardProps {
@@ -62,12 +61,12 @@ function WeatherUnavailable({ reason, onRetry }: WeatherUnavailableProps): React
 function Forecast({ lat, lng }: WeatherCardProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useMemberSession();
-  const { data: hours, error, isPending, refetch } = useForecastHours(lat, lng);
-  if (isPending) return <WeatherSkeleton />;
-  if (error && convertToFailure(error).code !== 'weather_unavailable') {
+  const { data: result, isFetching, refetch } = useForecast(lat, lng);
+  if (!result || (result.status === 'failed' && isFetching)) return <WeatherSkeleton />;
+  if (result.status === 'failed')
     return <WeatherUnavailable reason="failed" onRetry={() => void refetch()} />;
-  }
-  if (error || !hours[0]) return <WeatherUnavailable reason="noForecast" />;
+  const hours = result.status === 'loaded' ? result.hours : [];
+  if (!hours[0]) return <WeatherUnavailable reason="noForecast" />;
 
   const now = clock.getTime();
   const temperature = formatTemperature(hours[0].temp_c);

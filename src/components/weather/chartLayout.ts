@@ -2,19 +2,20 @@ import { addBusinessDays, getBusinessDate, getBusinessDayStart } from '../../../
 import { type ForecastHour, HOUR_MS } from '../../../domain/weather';
 import { getTemperatureRange, hasRain } from './forecastSummary';
 
-export const CHART_HEIGHT = 104;
+export const CHART_HEIGHT = 108;
 /** The margins above and below the curve hold its labels, and the lower one also the rain bars. */
 const CURVE_TOP = 22;
-const CURVE_BOTTOM = 64;
-const MAX_BAR_HEIGHT = 34;
+const CURVE_BOTTOM = 58;
+const MAX_BAR_HEIGHT = 28;
 const MIN_BAR_HEIGHT = 3;
 const BAR_WIDTH_RATIO = 0.7;
 /** The smallest ranges that the scales show, so that drizzle or a change of 1 °C looks small. */
 const MIN_TEMPERATURE_RANGE_C = 6;
 const MIN_RAIN_RANGE_MM = 3;
-/** Keeps a time label clear of "Now" and inside the chart. */
-const TICK_MARGIN_START = 46;
+/** The smallest distance between two labels, and between a time label and "Now". */
+const MIN_LABEL_DISTANCE = 46;
 const TICK_MARGIN_END = 16;
+const DAY_HOUR_COUNT = 24;
 
 export interface TemperaturePoint {
   x: number;
@@ -29,11 +30,14 @@ export interface RainBar {
   height: number;
 }
 
-/** Midnight or noon of `businessDate`. */
+export interface TemperatureLabel extends TemperaturePoint {
+  isHigh: boolean;
+}
+
 export interface TimeTick {
   x: number;
   businessDate: string;
-  isMidnight: boolean;
+  hourOfDay: number;
 }
 
 export function getTemperaturePoints(hours: ForecastHour[], width: number): TemperaturePoint[] {
@@ -45,6 +49,30 @@ export function getTemperaturePoints(hours: ForecastHour[], width: number): Temp
     y: CURVE_TOP + ((topC - hour.temp_c) / rangeC) * (CURVE_BOTTOM - CURVE_TOP),
     temperatureC: hour.temp_c,
   }));
+}
+
+function findExtremes(points: TemperaturePoint[]): TemperatureLabel[] {
+  const sortedPoints = [...points].sort((left, right) => right.temperatureC - left.temperatureC);
+  const [high, low] = [sortedPoints[0], sortedPoints.at(-1)];
+  return high && low
+    ? [
+        { ...high, isHigh: true },
+        { ...low, isHigh: false },
+      ]
+    : [];
+}
+
+/** Labels the overall high and low, then those of each 24 hours that overlap no other label. */
+export function getTemperatureLabels(points: TemperaturePoint[]): TemperatureLabel[] {
+  const periods = [points, points.slice(0, DAY_HOUR_COUNT), points.slice(DAY_HOUR_COUNT)];
+  const labels: TemperatureLabel[] = [];
+  for (const candidate of periods.flatMap(findExtremes)) {
+    const overlapsLabel = labels.some(
+      ({ x, isHigh }) => isHigh === candidate.isHigh && Math.abs(x - candidate.x) < MIN_LABEL_DISTANCE,
+    );
+    if (!overlapsLabel) labels.push(candidate);
+  }
+  return labels;
 }
 
 /** Returns the SVG path of a Catmull-Rom spline through `points`. */
@@ -77,14 +105,12 @@ export function getTimeTicks(hours: ForecastHour[], width: number): TimeTick[] {
   if (!firstHour) return [];
   const start = new Date(firstHour.t);
   const hourWidth = width / hours.length;
+  const tickHours = 6 * hourWidth >= MIN_LABEL_DISTANCE ? [0, 6, 12, 18] : [0, 12];
   return [0, 1, 2]
     .map((dayOffset) => addBusinessDays(getBusinessDate(start), dayOffset))
     .flatMap((businessDate) => {
       const x = ((getBusinessDayStart(businessDate).getTime() - start.getTime()) / HOUR_MS) * hourWidth;
-      return [
-        { x, businessDate, isMidnight: true },
-        { x: x + 12 * hourWidth, businessDate, isMidnight: false },
-      ];
+      return tickHours.map((hourOfDay) => ({ x: x + hourOfDay * hourWidth, businessDate, hourOfDay }));
     })
-    .filter(({ x }) => x >= TICK_MARGIN_START && x <= width - TICK_MARGIN_END);
+    .filter(({ x }) => x >= MIN_LABEL_DISTANCE && x <= width - TICK_MARGIN_END);
 }
