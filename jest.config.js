@@ -11,6 +11,7 @@ const ESM_PACKAGES = [
   'nativewind',
   'react-redux',
   'standard-navigation',
+  'uuid',
 ];
 
 module.exports = {

@@ -106,7 +106,7 @@ export const voidCollectionOperation = defineOperation({
 
 /** Returns the reason why `actor` cannot void `collection`, or null when the void is allowed. */
 export function getVoidError(
-  collection: { status: CollectionStatus; agent_id: string },
+  collection: { status: CollectionStatus; agent_id: string; trip_id: string | null; receipt_no: string },
   actor: Actor,
 ): DomainError | null {
   const permission = collection.agent_id === actor.id ? 'recordCollections' : 'voidAnyCollection';
@@ -114,5 +114,6 @@ export function getVoidError(
   if (collection.status !== 'recorded') {
     return new DomainError('collection_not_voidable', { status: collection.status });
   }
+  if (collection.trip_id) return new DomainError('collection_on_trip', { receipt_no: collection.receipt_no });
   return null;
 }

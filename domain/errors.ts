@@ -1,4 +1,5 @@
 import { importErrorMessages } from './farmerImport/importErrorMessages';
+import { stockErrorMessages } from './stock/stockErrorMessages';
 
 /** Every error that the API or a local write can report. The app translates each code. */
 export const errorMessages = {
@@ -50,6 +51,9 @@ export const errorMessages = {
   invalid_receipt_number: 'receipt_no does not match the organisation, agent and collection date',
   duplicate_receipt_number: 'Another collection has this receipt_no',
   collection_not_voidable: 'Only a collection with status "recorded" can be voided',
+
+  // Stock and trips
+  ...stockErrorMessages,
 } as const;
 
 export type ErrorCode = keyof typeof errorMessages;

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { createTextField, idField, NAME_MAX_LENGTH, timestampField } from './fields';
+import {
+  createTextField,
+  idField,
+  latitudeField,
+  longitudeField,
+  NAME_MAX_LENGTH,
+  timestampField,
+} from './fields';
 import { defineOperation, type SyncOperation } from './sync/operation';
 
 /** Reference data is archived, never deleted, because issued receipts refer to it. */
@@ -13,6 +20,12 @@ export function defineArchiveOperation(table: string): SyncOperation<{ id: strin
     payloadSchema: z.object({ id: idField, archived: z.boolean() }),
   });
 }
+
+/** An optional position. */
+export const coordinateFields = {
+  lat: latitudeField.nullable().default(null),
+  lng: longitudeField.nullable().default(null),
+};
 
 export const commodityFieldsSchema = z.object({
   name: createTextField(NAME_MAX_LENGTH),
@@ -30,7 +43,10 @@ export const saveCommodityOperation = defineOperation({
 });
 export const archiveCommodityOperation = defineArchiveOperation('commodities');
 
-export const collectionPointFieldsSchema = z.object({ name: createTextField(NAME_MAX_LENGTH) });
+export const collectionPointFieldsSchema = z.object({
+  name: createTextField(NAME_MAX_LENGTH),
+  ...coordinateFields,
+});
 export type CollectionPointFields = z.output<typeof collectionPointFieldsSchema>;
 
 export const saveCollectionPointOperation = defineOperation({

@@ -16,7 +16,11 @@ const GIVEN_NAMES =
 const FAMILY_NAMES =
   'Patil Jadhav More Shinde Pawar Kale Gaikwad Thorat Chavan Dhumal Wagh Kadam Salunkhe'.split(' ');
 const VILLAGES = ['Shirur', 'Nighoj', 'Pabal', 'Kendur', 'Ranjangaon', 'Malthan', 'Nhavare'];
-const POINT_NAMES = ['Shirur yard', 'Nighoj', 'Pabal'];
+const POINTS = [
+  { name: 'Shirur yard', lat: 18.8276, lng: 74.3737 },
+  { name: 'Nighoj', lat: 18.9553, lng: 74.2786 },
+  { name: 'Pabal', lat: 18.8305, lng: 74.0525 },
+];
 /** Wheat has no rate for grade C, which shows the missing-rate message. */
 const COMMODITIES: { name: string; icon: string; rates: Partial<Record<Grade, string>> }[] = [
   { name: 'Wheat', icon: 'wheat', rates: { A: '25.50', B: '24.00' } },
@@ -58,8 +62,8 @@ export async function addDemoReferenceData(
   random: SeededRandom,
   { farmerCount, historyDayCount }: { farmerCount: number; historyDayCount: number },
 ): Promise<DemoReferenceIds> {
-  const points = POINT_NAMES.map((name) => ({ id: context.createUuid(), name }));
-  for (const { id, name } of points) await saveCollectionPoint(context, id, { name });
+  const points = POINTS.map((fields) => ({ id: context.createUuid(), fields }));
+  for (const { id, fields } of points) await saveCollectionPoint(context, id, fields);
 
   const farmerIds = Array.from({ length: farmerCount }, () => context.createUuid());
   for (const [index, id] of farmerIds.entries()) {

@@ -9,6 +9,7 @@ import { browserFileAdapters } from './browserFileAdapters';
 import { browserLocation } from './browserLocation';
 import { browserMapAdapters } from './browserMapAdapters';
 import { browserNetwork, httpDefaults } from './browserNetwork';
+import { browserQrScanner } from './browserQrScanner';
 import { openBrowserFileStore } from './openBrowserFileStore';
 
 export const browserAdapters: DeviceAdapters = {
@@ -29,6 +30,7 @@ export const browserAdapters: DeviceAdapters = {
   network: browserNetwork,
   location: browserLocation,
   documents: browserDocuments,
+  qrScanner: browserQrScanner,
   DatePicker: BrowserDatePicker,
   openSystemSettings: async () => alert("Change this permission in the browser's site settings."),
   playSuccessHaptic: () => undefined,

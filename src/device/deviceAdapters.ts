@@ -5,6 +5,7 @@ import type { View } from 'react-native';
 import type { FileAdapters } from './fileAdapters';
 import type { FileStore, FileStoreLocation } from './fileStore';
 import type { MapAdapters } from './mapAdapters';
+import type { QrScanner } from './qrScanner';
 
 export type SqlValue = string | number | null;
 
@@ -76,6 +77,7 @@ export interface DeviceAdapters extends CoreAdapters, FileAdapters, MapAdapters 
   network: NetworkMonitor;
   location: LocationProvider;
   documents: DocumentOutput;
+  qrScanner: QrScanner;
   DatePicker: ComponentType<DatePickerProps>;
   openSystemSettings(): Promise<void>;
   playSuccessHaptic(): void;

@@ -29,6 +29,7 @@ function createFakeAdapters(coreAdapters, overrides) {
       watchPosition: jest.fn(),
     },
     documents: { shareViewAsImage: jest.fn(), shareHtmlAsPdf: jest.fn(), printHtml: jest.fn() },
+    qrScanner: { getPermission: async () => 'blocked', requestPermission: jest.fn(), Preview: () => null },
     DatePicker: () => null,
     openSystemSettings: jest.fn(),
     playSuccessHaptic: jest.fn(),

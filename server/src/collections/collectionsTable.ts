@@ -30,6 +30,7 @@ const collectionSchema = z
     lng: z.number().nullable(),
     agent_id: z.uuid(),
     void_reason: z.string().nullable(),
+    trip_id: z.uuid().nullable(),
     updated_at: z.iso.datetime(),
   })
   .meta({ id: 'Collection' });

@@ -17,6 +17,8 @@ export const referenceRowSchema = z.object({
 });
 export type ReferenceRow = z.output<typeof referenceRowSchema>;
 
+export const coordinateColumns = { lat: z.number().nullable(), lng: z.number().nullable() };
+
 export const commoditiesTable: SyncTable = {
   name: 'commodities',
   rowSchema: referenceRowSchema.extend({ icon: z.string() }).meta({ id: 'Commodity' }),
@@ -26,7 +28,7 @@ export const commoditiesTable: SyncTable = {
 
 export const collectionPointsTable: SyncTable = {
   name: 'collection_points',
-  rowSchema: referenceRowSchema.meta({ id: 'CollectionPoint' }),
+  rowSchema: referenceRowSchema.extend(coordinateColumns).meta({ id: 'CollectionPoint' }),
   handlers: [
     createSaveHandler(saveCollectionPointOperation),
     createUpdateHandler(archiveCollectionPointOperation),

@@ -7,6 +7,9 @@ import { membersTable, organisationsTable } from '../organisations/organisationT
 import { gradeRatesTable } from '../referenceData/gradeRatesTable';
 import { collectionPointsTable, commoditiesTable } from '../referenceData/referenceTables';
 import { reviewFlagsTable } from '../review/reviewFlagsTable';
+import { stockAllocationsTable, stockMovementsTable, warehousesTable } from '../stock/stockTables';
+import { buyersTable, vehiclesTable } from '../trips/tripReferenceTables';
+import { tripsTable } from '../trips/tripsTable';
 import type { SyncTable } from './syncTable';
 
 /** The tables that a device needs before it can record a collection. */
@@ -15,6 +18,9 @@ export const requiredTables: SyncTable[] = [
   membersTable,
   commoditiesTable,
   collectionPointsTable,
+  warehousesTable,
+  vehiclesTable,
+  buyersTable,
   gradeRatesTable,
   farmersTable,
 ];
@@ -26,5 +32,8 @@ export const syncTables: SyncTable[] = [
   cropSeasonsTable,
   observationsTable,
   collectionsTable,
+  tripsTable,
+  stockMovementsTable,
+  stockAllocationsTable,
   reviewFlagsTable,
 ];

@@ -18,6 +18,8 @@ const statusTones: Record<CollectionStatus, Tone> = {
 export function CollectionBadge({ collection }: { collection: Collection }): ReactNode {
   const { t } = useTranslation();
   if (collection.sync_state !== 'synced') return <SyncBadge state={collection.sync_state} />;
+  if (collection.status === 'recorded' && collection.trip_id)
+    return <Badge tone="info" label={t('collections.onTrip')} />;
   return (
     <Badge tone={statusTones[collection.status]} label={t(`collections.statuses.${collection.status}`)} />
   );

@@ -9,11 +9,13 @@ import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
 import { ListScreen } from '../common/ListScreen';
 import { SearchField } from '../common/SearchField';
 import { CollectionList, useCollectionListQuery } from './CollectionList';
+import { ReceiptScanner } from './ReceiptScanner';
 
 export function CollectionListScreen({ navigation }: ScreenProps<'CollectionList'>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<CollectionStatus>();
+  const [isScanning, setIsScanning] = useState(false);
   const filter = { searchText, status };
   const query = useCollectionListQuery(filter);
 
@@ -31,6 +33,7 @@ export function CollectionListScreen({ navigation }: ScreenProps<'CollectionList
   return (
     <ListScreen
       title={t('collections.title')}
+      action={{ icon: 'qrcode-scan', label: t('collections.scan.title'), onPress: () => setIsScanning(true) }}
       toolbar={
         <>
           <SearchField
@@ -60,6 +63,16 @@ export function CollectionListScreen({ navigation }: ScreenProps<'CollectionList
           )
         }
       />
+      {isScanning && (
+        <ReceiptScanner
+          onFound={({ collection }) => {
+            setIsScanning(false);
+            navigation.navigate('Receipt', { collectionId: collection.id });
+            return undefined;
+          }}
+          onClose={() => setIsScanning(false)}
+        />
+      )}
     </ListScreen>
   );
 }

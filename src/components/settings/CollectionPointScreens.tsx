@@ -48,7 +48,7 @@ function CollectionPointForm({
   const navigation = useMainNavigation();
   const saveForm = useSaveForm({
     schema: collectionPointFieldsSchema,
-    defaultValues: { name: point?.name ?? '' },
+    defaultValues: { name: point?.name ?? '', lat: point?.lat ?? null, lng: point?.lng ?? null },
     save: (context, fields) => saveCollectionPoint(context, id, fields),
     onSaved() {
       showToast('success', t('common.saved'));

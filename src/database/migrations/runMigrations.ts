@@ -3,9 +3,16 @@ import { foundationMigration } from './0001_foundation';
 import { collectionsMigration } from './0002_collections';
 import { farmsMigration } from './0003_farms';
 import { observationsMigration } from './0004_observations';
+import { stockMigration } from './0006_stock';
 
 /** A file's `user_version` is the number of these that it has received. A released migration never changes. */
-export const migrations = [foundationMigration, collectionsMigration, farmsMigration, observationsMigration];
+export const migrations = [
+  foundationMigration,
+  collectionsMigration,
+  farmsMigration,
+  observationsMigration,
+  stockMigration,
+];
 
 export async function runMigrations(connection: SqliteConnection): Promise<void> {
   const [versionRow] = await connection.executeStatement('PRAGMA user_version', []);

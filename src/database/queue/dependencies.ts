@@ -1,4 +1,4 @@
-import { and, eq, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, ne, not, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '../LocalDatabase';
 import { isInList } from '../sqlHelpers';
@@ -19,6 +19,18 @@ function selectDependentIds(rootCondition: SQL): SQL {
 /** True for an item that waits for a rejected item. */
 export const isHeldItem = sql`${syncItems.id} IN ${selectDependentIds(eq(syncItems.status, 'rejected'))}`;
 
+/** True for an item that is not sent until the user corrects, retries or discards a rejected one. */
+export const isBlockedItem = sql`(${eq(syncItems.status, 'rejected')} OR ${isHeldItem})`;
+
+/** True for a provisional change of a blocked item. The query must join `localChanges` to `syncItems`. */
+export const isRolledBackChange = sql`(${localChanges.is_provisional} IS TRUE AND ${isBlockedItem})`;
+
+/** Matches the items of `itemIds` and the items that depend on them. */
+export function isItemOrDependent(itemIds: readonly string[]): SQL {
+  const isItem = isInList(syncItems.id, itemIds);
+  return sql`(${isItem} OR ${syncItems.id} IN ${selectDependentIds(isItem)})`;
+}
+
 export function listDependentItems(db: Db, itemId: string): Promise<SyncItem[]> {
   return db
     .select()
@@ -29,7 +41,7 @@ export function listDependentItems(db: Db, itemId: string): Promise<SyncItem[]> 
 
 /**
  * Lists the items that a new item depends on: those that create a row which it changes or references,
- * and pending ones that change the same rows. A rejected update is already rolled back, so it is not one.
+ * and pending ones that change the same rows. A change that is rolled back makes no dependency.
  */
 export async function listPrerequisiteIds(
   db: Db,
@@ -46,6 +58,6 @@ export async function listPrerequisiteIds(
     .selectDistinct({ id: syncItems.id })
     .from(localChanges)
     .innerJoin(syncItems, eq(syncItems.id, localChanges.item_id))
-    .where(or(createsNeededRow, changesSameRow));
+    .where(and(or(createsNeededRow, changesSameRow), not(isRolledBackChange)));
   return items.map((item) => item.id);
 }

@@ -1,11 +1,11 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { parseInput } from '../../../domain/fields';
 import type { SyncOperation } from '../../../domain/sync/operation';
 import type { ServerRow, TableName } from '../../services/api/apiTypes';
 import type { Db } from '../LocalDatabase';
-import { findRow } from '../rows';
-import { replaceRows } from '../sqlHelpers';
+import { listRowsByIds } from '../rows';
+import { isInList, replaceRows } from '../sqlHelpers';
 import {
   localChanges,
   type RowFields,
@@ -13,14 +13,16 @@ import {
   syncItemDependencies,
   syncItems,
 } from '../tables/queueTables';
-import { syncedTables } from '../tables/syncedTables';
+import { type SyncedTable, syncedTables } from '../tables/syncedTables';
 import type { WriteContext } from '../writeContext';
 import { listDependentItems, listPrerequisiteIds } from './dependencies';
-import { deleteItems, rebuildRows, type RowKey } from './rebuildRows';
+import { deleteItems, listChangedRows, rebuildRows, type RowKey } from './rebuildRows';
 
 export interface LocalChange extends RowKey {
   kind: 'create' | 'update';
   fields: RowFields;
+  /** Rolls the change back while its item is rejected or held, even when it is a creation. */
+  is_provisional?: boolean;
 }
 
 export function buildCreateChange<Name extends TableName>(table: Name, row: ServerRow<Name>): LocalChange {
@@ -48,12 +50,24 @@ export interface NewItem<Payload extends { id: string }> {
 const nextPosition = sql`(SELECT coalesce(max(position), 0) + 1 FROM sync_items)`;
 
 /** A row without a server copy has no local changes, so its current state is the server's. */
-async function saveServerCopy(db: Db, key: RowKey): Promise<void> {
-  const row = await findRow(db, syncedTables[key.table], key.row_id);
-  await db
-    .insert(serverCopies)
-    .values({ table: key.table, row_id: key.row_id, row: row ?? null })
-    .onConflictDoNothing();
+async function saveServerCopies(db: Db, keys: RowKey[]): Promise<void> {
+  for (const tableName of new Set(keys.map((key) => key.table))) {
+    const table: SyncedTable = syncedTables[tableName];
+    const rowIds = keys.filter((key) => key.table === tableName).map((key) => key.row_id);
+    const copies = await db
+      .select({ rowId: serverCopies.row_id })
+      .from(serverCopies)
+      .where(and(eq(serverCopies.table, tableName), isInList(serverCopies.row_id, rowIds)));
+    const copiedIds = new Set(copies.map((copy) => copy.rowId));
+    const rowsById = new Map((await listRowsByIds(db, table, rowIds)).map((row) => [row.id, row]));
+    await replaceRows(
+      db,
+      serverCopies,
+      rowIds
+        .filter((rowId) => !copiedIds.has(rowId))
+        .map((rowId) => ({ table: tableName, row_id: rowId, row: rowsById.get(rowId) })),
+    );
+  }
 }
 
 /** Validates a write, appends it to the queue and applies its changes to the local rows. */
@@ -86,7 +100,7 @@ export async function enqueueItem<Payload extends { id: string }>(
       .filter((itemId) => !excludedIds.has(itemId))
       .map((itemId) => ({ item_id: id, depends_on_id: itemId })),
   );
-  for (const change of changes) await saveServerCopy(db, change);
+  await saveServerCopies(db, changes);
   await replaceRows(
     db,
     localChanges,
@@ -103,5 +117,5 @@ export async function enqueueItem<Payload extends { id: string }>(
     }
     await deleteItems(db, [replacedItemId]);
   }
-  await rebuildRows(db, changes);
+  await rebuildRows(db, dependents.length > 0 ? await listChangedRows(db, [id]) : changes);
 }

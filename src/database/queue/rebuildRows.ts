@@ -1,10 +1,11 @@
-import { and, eq, notExists } from 'drizzle-orm';
+import { and, eq, not, notExists } from 'drizzle-orm';
 
 import type { TableName } from '../../services/api/apiTypes';
 import type { Db } from '../LocalDatabase';
 import { isInList, replaceRows } from '../sqlHelpers';
 import { localChanges, type Row, serverCopies, syncItems } from '../tables/queueTables';
 import { type SyncedTable, syncedTables } from '../tables/syncedTables';
+import { isItemOrDependent, isRolledBackChange } from './dependencies';
 import { projectRow, type QueuedChange } from './projectRow';
 
 export interface RowKey {
@@ -26,7 +27,9 @@ async function loadChangesByRowId(
     })
     .from(localChanges)
     .innerJoin(syncItems, eq(syncItems.id, localChanges.item_id))
-    .where(and(eq(localChanges.table, tableName), isInList(localChanges.row_id, rowIds)))
+    .where(
+      and(eq(localChanges.table, tableName), isInList(localChanges.row_id, rowIds), not(isRolledBackChange)),
+    )
     .orderBy(syncItems.position);
 
   const changesByRowId = new Map(rowIds.map((rowId): [string, QueuedChange[]] => [rowId, []]));
@@ -62,11 +65,13 @@ export async function rebuildRows(db: Db, rowKeys: readonly RowKey[]): Promise<v
   }
 }
 
+/** Lists the rows that the items change, and those of their dependents, which a rejection or a retry also affects. */
 export function listChangedRows(db: Db, itemIds: readonly string[]): Promise<RowKey[]> {
   return db
     .selectDistinct({ table: localChanges.table, row_id: localChanges.row_id })
     .from(localChanges)
-    .where(isInList(localChanges.item_id, itemIds));
+    .innerJoin(syncItems, eq(syncItems.id, localChanges.item_id))
+    .where(isItemOrDependent(itemIds));
 }
 
 /** Deletes items and removes their local changes from the rows. */

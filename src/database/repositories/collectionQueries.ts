@@ -1,4 +1,4 @@
-import { and, count, desc, eq, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { CollectionStatus } from '../../../domain/collection';
 import type { ReviewReason } from '../../../domain/reviewFlag';
@@ -20,6 +20,11 @@ export interface CollectionFilter {
   seasonId?: string;
   agentId?: string;
   businessDate?: string;
+  pointId?: string;
+  ids?: readonly string[];
+  receiptNumber?: string;
+  /** Keeps only the collections that can be received or loaded. */
+  isAvailable?: boolean;
 }
 
 /** The farmer and commodity are null while a pull has not delivered them. */
@@ -45,6 +50,12 @@ export interface Receipt {
 
 /** Void and rejected collections count in no total. */
 export const countsInTotals = and(ne(collections.status, 'void'), ne(collections.sync_state, 'rejected'));
+
+export const isAvailableCollection = and(
+  eq(collections.status, 'recorded'),
+  isNull(collections.trip_id),
+  ne(collections.sync_state, 'rejected'),
+);
 
 /** With more matching farmers than this, reading the newest collections first fills a page sooner than sorting theirs. */
 const MAX_INDEXED_FARMER_COUNT = 50;
@@ -88,6 +99,10 @@ async function buildFilterCondition(db: Db, filter: CollectionFilter): Promise<S
     filter.seasonId ? eq(collections.season_id, filter.seasonId) : undefined,
     filter.agentId ? eq(collections.agent_id, filter.agentId) : undefined,
     filter.businessDate ? isOnBusinessDate(collections.collected_at, filter.businessDate) : undefined,
+    filter.pointId ? eq(collections.collection_point_id, filter.pointId) : undefined,
+    filter.ids && isInList(collections.id, filter.ids),
+    filter.receiptNumber === undefined ? undefined : eq(collections.receipt_no, filter.receiptNumber),
+    filter.isAvailable ? isAvailableCollection : undefined,
   );
 }
 
@@ -106,6 +121,15 @@ export async function listCollections(
     .orderBy(desc(collections.collected_at), desc(collections.receipt_no))
     .limit(page.limit)
     .offset(page.offset);
+}
+
+/** Finds the collection of a scanned or typed receipt number. */
+export async function findByReceiptNumber(db: Db, text: string): Promise<CollectionListItem | undefined> {
+  const receiptNumber = convertToAsciiDigits(normalizeText(text))
+    .toUpperCase()
+    .replace(/[\s-]+/g, '-');
+  const [item] = await listCollections(db, { receiptNumber }, { offset: 0, limit: 1 });
+  return item;
 }
 
 export async function getCollectionTotals(db: Db, filter: CollectionFilter): Promise<CollectionTotals> {

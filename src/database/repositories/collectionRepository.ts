@@ -87,6 +87,7 @@ export async function recordCollection(context: WriteContext, input: CollectionI
         status: 'recorded',
         agent_id: memberId,
         void_reason: null,
+        trip_id: null,
         updated_at: payload.collected_at,
       }),
     ],

@@ -2,20 +2,16 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { DomainError } from '../../../domain/errors';
-import {
-  type CollectionPointFields,
-  type CommodityFields,
-  saveCollectionPointOperation,
-  saveCommodityOperation,
-} from '../../../domain/referenceData';
-import type { SyncOperation } from '../../../domain/sync/operation';
+import { saveCollectionPointOperation, saveCommodityOperation } from '../../../domain/referenceData';
+import { saveWarehouseOperation } from '../../../domain/stock/warehouse';
+import type { PayloadOf, SyncOperation } from '../../../domain/sync/operation';
+import { saveBuyerOperation, saveVehicleOperation } from '../../../domain/trips/tripReferenceData';
 import type { TableName } from '../../services/api/apiTypes';
 import type { Db } from '../LocalDatabase';
 import { enqueueItem } from '../queue/enqueueItem';
 import { enqueueSave } from '../queue/enqueueSave';
 import type { Page } from '../sqlHelpers';
-import { collectionPoints, commodities } from '../tables/referenceTables';
-import type { SyncedTable } from '../tables/syncedTables';
+import { type SyncedTable, syncedTables } from '../tables/syncedTables';
 import type { WriteContext } from '../writeContext';
 
 export type ReferenceTable = SyncedTable & { name: SQLiteColumn; archived: SQLiteColumn };
@@ -67,30 +63,35 @@ export function setArchived(
   });
 }
 
-export async function saveCommodity(
-  context: WriteContext,
-  id: string,
-  fields: CommodityFields,
-): Promise<void> {
-  await assertUniqueName(context.db, commodities, id, fields.name);
-  await enqueueSave(context, {
-    table: 'commodities',
-    operation: saveCommodityOperation,
-    fields: { ...fields, id },
-    creationDefaults: { archived: false },
-  });
+const saveOperations = {
+  commodities: saveCommodityOperation,
+  collection_points: saveCollectionPointOperation,
+  warehouses: saveWarehouseOperation,
+  vehicles: saveVehicleOperation,
+  buyers: saveBuyerOperation,
+};
+
+type SaveReferenceRow<Fields> = (context: WriteContext, id: string, fields: Fields) => Promise<void>;
+
+function createSaveFunction<Name extends keyof typeof saveOperations>(
+  tableName: Name,
+): SaveReferenceRow<Omit<PayloadOf<(typeof saveOperations)[Name]>, 'id' | 'updated_at'> & { name: string }> {
+  return async (context, id, fields) => {
+    await assertUniqueName(context.db, syncedTables[tableName], id, fields.name);
+    await enqueueSave<keyof typeof saveOperations, { id: string; name: string; updated_at: string }>(
+      context,
+      {
+        table: tableName,
+        operation: saveOperations[tableName],
+        fields: { ...fields, id },
+        creationDefaults: { archived: false },
+      },
+    );
+  };
 }
 
-export async function saveCollectionPoint(
-  context: WriteContext,
-  id: string,
-  fields: CollectionPointFields,
-): Promise<void> {
-  await assertUniqueName(context.db, collectionPoints, id, fields.name);
-  await enqueueSave(context, {
-    table: 'collection_points',
-    operation: saveCollectionPointOperation,
-    fields: { ...fields, id },
-    creationDefaults: { archived: false },
-  });
-}
+export const saveCommodity = createSaveFunction('commodities');
+export const saveCollectionPoint = createSaveFunction('collection_points');
+export const saveWarehouse = createSaveFunction('warehouses');
+export const saveVehicle = createSaveFunction('vehicles');
+export const saveBuyer = createSaveFunction('buyers');

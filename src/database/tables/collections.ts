@@ -27,6 +27,8 @@ export const collections = sqliteTable('collections', {
   lng: real(),
   agent_id: text().notNull(),
   void_reason: text(),
+  /** Set from loading on, and cleared when the trip is cancelled. */
+  trip_id: text(),
   updated_at: text().notNull(),
 });
 export type Collection = typeof collections.$inferSelect;

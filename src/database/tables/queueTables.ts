@@ -37,6 +37,8 @@ export const localChanges = sqliteTable('local_changes', {
   row_id: text().notNull(),
   kind: text({ enum: ['create', 'update'] }).notNull(),
   fields: text({ mode: 'json' }).$type<RowFields>().notNull(),
+  /** A provisional change, even a creation, is rolled back while its item is rejected or held. */
+  is_provisional: integer({ mode: 'boolean' }),
 });
 
 /** The server's version of each row that has local changes. `row` is null when the server has none. */

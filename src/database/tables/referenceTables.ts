@@ -1,4 +1,4 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { grades } from '../../../domain/gradeRate';
 import { hundredths, syncColumns } from './columns';
@@ -10,12 +10,17 @@ export const referenceColumns = {
   updated_at: text().notNull(),
 };
 
+export const coordinateColumns = { lat: real(), lng: real() };
+
 export type ReferenceRow = Pick<Commodity, keyof typeof referenceColumns>;
 
 export const commodities = sqliteTable('commodities', { ...referenceColumns, icon: text().notNull() });
 export type Commodity = typeof commodities.$inferSelect;
 
-export const collectionPoints = sqliteTable('collection_points', referenceColumns);
+export const collectionPoints = sqliteTable('collection_points', {
+  ...referenceColumns,
+  ...coordinateColumns,
+});
 export type CollectionPoint = typeof collectionPoints.$inferSelect;
 
 export const gradeRates = sqliteTable('grade_rates', {

@@ -7,6 +7,8 @@ import { cropSeasons, farms, observations } from './farmTables';
 import { members, organisations } from './organisationTables';
 import { collectionPoints, commodities, gradeRates } from './referenceTables';
 import { reviewFlags } from './reviewFlags';
+import { stockAllocations, stockMovements, warehouses } from './stockTables';
+import { buyers, trips, vehicles } from './tripTables';
 
 export type SyncedTable = SQLiteTable & { id: SQLiteColumn; sync_state: SQLiteColumn };
 
@@ -16,12 +18,18 @@ export const syncedTables = {
   members,
   commodities,
   collection_points: collectionPoints,
+  warehouses,
+  vehicles,
+  buyers,
   grade_rates: gradeRates,
   farmers,
   farms,
   crop_seasons: cropSeasons,
   observations,
   collections,
+  trips,
+  stock_movements: stockMovements,
+  stock_allocations: stockAllocations,
   review_flags: reviewFlags,
 } satisfies { [Name in TableName]: SyncedTable & { $inferSelect: ServerRow<Name> } };
 

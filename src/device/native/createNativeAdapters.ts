@@ -15,6 +15,7 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { networkMonitor } from './networkMonitor';
 import { openDatabase } from './openDatabase';
 import { openFileStore } from './openFileStore';
+import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
 
 const appConfigSchema = z.object({
@@ -38,6 +39,7 @@ export function createNativeAdapters(): DeviceAdapters {
     network: networkMonitor,
     location: locationProvider,
     documents: documentOutput,
+    qrScanner,
     DatePicker: NativeDatePicker,
     openSystemSettings: () => Linking.openSettings(),
     // A device without a vibrator must not turn a successful save into an error.

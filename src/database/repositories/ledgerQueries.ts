@@ -1,0 +1,123 @@
+import { and, desc, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import { addBusinessDays, getBusinessDayStart } from '../../../domain/date';
+import type { MovementKind } from '../../../domain/stock/movement';
+import type { Db } from '../LocalDatabase';
+import { findRow } from '../rows';
+import type { Page } from '../sqlHelpers';
+import { collections } from '../tables/collections';
+import { members } from '../tables/organisationTables';
+import { type StockMovement, stockMovements, warehouses } from '../tables/stockTables';
+import { buyers, type Trip, trips } from '../tables/tripTables';
+import { isAvailableCollection } from './collectionQueries';
+import { getBalanceState } from './stockBalances';
+
+/** Business dates, both included. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
+export interface LedgerFilter {
+  warehouseId: string;
+  commodityId?: string;
+  kind?: MovementKind;
+  dateRange?: DateRange;
+}
+
+/** A related value is null when the movement has none, or while a pull has not delivered it. */
+export interface LedgerEntry {
+  movement: StockMovement;
+  warehouseName: string | null;
+  authorName: string | null;
+  receiptNumber: string | null;
+  buyerName: string | null;
+  trip: Pick<
+    Trip,
+    'id' | 'origin' | 'destination' | 'origin_warehouse_id' | 'dest_warehouse_id' | 'status'
+  > | null;
+}
+
+/** Reads entries as they are stored, without the running balance of provisional movements. */
+export function selectLedgerEntries(
+  db: Db,
+  condition: SQL | undefined,
+  order: SQL,
+  { offset, limit }: Page,
+): Promise<LedgerEntry[]> {
+  const { id, origin, destination, origin_warehouse_id, dest_warehouse_id, status } = trips;
+  return db
+    .select({
+      movement: stockMovements,
+      warehouseName: warehouses.name,
+      authorName: members.name,
+      receiptNumber: collections.receipt_no,
+      buyerName: buyers.name,
+      trip: { id, origin, destination, origin_warehouse_id, dest_warehouse_id, status },
+    })
+    .from(stockMovements)
+    .leftJoin(warehouses, eq(warehouses.id, stockMovements.warehouse_id))
+    .leftJoin(members, eq(members.id, stockMovements.created_by))
+    .leftJoin(collections, eq(collections.id, stockMovements.collection_id))
+    .leftJoin(buyers, eq(buyers.id, stockMovements.buyer_id))
+    .leftJoin(trips, eq(trips.id, stockMovements.trip_id))
+    .where(condition)
+    .orderBy(order)
+    .limit(limit)
+    .offset(offset);
+}
+
+async function withCurrentBalances(
+  db: Db,
+  warehouseId: string,
+  entries: LedgerEntry[],
+): Promise<LedgerEntry[]> {
+  const { balancesByMovementId } = await getBalanceState(db, warehouseId);
+  return entries.map(({ movement, ...entry }) => ({
+    ...entry,
+    movement: { ...movement, balance_kg: balancesByMovementId.get(movement.id) ?? movement.balance_kg },
+  }));
+}
+
+/** Lists a warehouse's movements, the last posted first. */
+export async function listLedgerEntries(db: Db, filter: LedgerFilter, page: Page): Promise<LedgerEntry[]> {
+  const { warehouseId, commodityId, kind, dateRange } = filter;
+  // A unary plus stops SQLite from using the column's index. A date range is the narrowest filter, so its index leads.
+  const getOperand = (column: SQLiteColumn): SQL => (dateRange ? sql`+${column}` : sql`${column}`);
+  const condition = and(
+    eq(stockMovements.warehouse_id, warehouseId),
+    commodityId ? eq(getOperand(stockMovements.commodity_id), commodityId) : undefined,
+    kind && eq(getOperand(stockMovements.kind), kind),
+    dateRange && gte(stockMovements.created_at, getBusinessDayStart(dateRange.from).toISOString()),
+    dateRange &&
+      lt(stockMovements.created_at, getBusinessDayStart(addBusinessDays(dateRange.to, 1)).toISOString()),
+  );
+  const entries = await selectLedgerEntries(db, condition, desc(getOperand(stockMovements.sequence)), page);
+  return withCurrentBalances(db, warehouseId, entries);
+}
+
+export async function findLedgerEntry(db: Db, movementId: string): Promise<LedgerEntry | undefined> {
+  const movement = await findRow(db, stockMovements, movementId);
+  if (!movement) return undefined;
+  const page = { offset: 0, limit: 1 };
+  const entries = await selectLedgerEntries(
+    db,
+    eq(stockMovements.id, movementId),
+    desc(stockMovements.id),
+    page,
+  );
+  return (await withCurrentBalances(db, movement.warehouse_id, entries))[0];
+}
+
+/** Counts the collections that wait to be received, up to `limit`. */
+export function countAvailableCollections(db: Db, limit: number): Promise<number> {
+  return db.$count(
+    db
+      .select({ id: collections.id })
+      .from(collections)
+      .where(isAvailableCollection)
+      .limit(limit)
+      .as('available'),
+  );
+}

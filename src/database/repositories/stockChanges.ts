@@ -1,0 +1,47 @@
+import { DomainError } from '../../../domain/errors';
+import { calculateBalanceAfter } from '../../../domain/stock/movement';
+import type { StockEffects } from '../../../domain/stock/stockEffects';
+import { findByStockKey } from '../../../domain/stock/stockLine';
+import type { Db } from '../LocalDatabase';
+import { buildCreateChange, buildUpdateChange, type LocalChange } from '../queue/enqueueItem';
+import { getRow, listRowsByIds } from '../rows';
+import { type Collection, collections } from '../tables/collections';
+import { warehouses } from '../tables/stockTables';
+import type { WriteContext } from '../writeContext';
+import { getBalanceState } from './stockBalances';
+
+/** Throws `row_not_found` unless every one of `collectionIds` is on the device. */
+export async function getCollections(db: Db, collectionIds: readonly string[]): Promise<Collection[]> {
+  const rows = await listRowsByIds(db, collections, collectionIds);
+  if (rows.length < new Set(collectionIds).size) throw new DomainError('row_not_found');
+  return rows;
+}
+
+export function markProvisional(change: LocalChange): LocalChange {
+  return { ...change, is_provisional: true };
+}
+
+/** Converts the effects of one action into local changes. Throws `insufficient_stock` as the server would. */
+export async function buildStockChanges(
+  { db, memberId }: WriteContext,
+  { movements, collectionUpdates }: StockEffects,
+): Promise<LocalChange[]> {
+  const changes = collectionUpdates.map((update) => buildUpdateChange('collections', update));
+
+  for (const warehouseId of new Set(movements.map((movement) => movement.warehouse_id))) {
+    const warehouse = await getRow(db, warehouses, warehouseId);
+    const { balances, nextProvisionalSequence } = await getBalanceState(db, warehouseId);
+    for (const [index, movement] of movements.filter((item) => item.warehouse_id === warehouseId).entries()) {
+      const balance = findByStockKey(balances, movement);
+      if (!balance) throw new DomainError('row_not_found');
+      balance.qty_kg = calculateBalanceAfter(balance.qty_kg, movement, warehouse.name);
+      const posting = {
+        sequence: nextProvisionalSequence + index,
+        balance_kg: balance.qty_kg,
+        created_by: memberId,
+      };
+      changes.push(buildCreateChange('stock_movements', { ...movement, ...posting }));
+    }
+  }
+  return changes.map(markProvisional);
+}
