@@ -17,7 +17,7 @@ export const seasonStatuses = ['planned', 'sown', 'growing', 'harvested', 'aband
 export type SeasonStatus = (typeof seasonStatuses)[number];
 
 /** A season moves only forward, and may skip states. Once harvested or abandoned, it is closed. */
-export const nextSeasonStatuses: Record<SeasonStatus, SeasonStatus[]> = {
+export const nextSeasonStatuses: Record<SeasonStatus, Exclude<SeasonStatus, 'planned'>[]> = {
   planned: ['sown', 'growing', 'harvested', 'abandoned'],
   sown: ['growing', 'harvested', 'abandoned'],
   growing: ['harvested', 'abandoned'],
@@ -26,7 +26,7 @@ export const nextSeasonStatuses: Record<SeasonStatus, SeasonStatus[]> = {
 };
 
 export function assertSeasonTransition(currentStatus: SeasonStatus, newStatus: SeasonStatus): void {
-  if (!nextSeasonStatuses[currentStatus].includes(newStatus)) {
+  if (!nextSeasonStatuses[currentStatus].some((status) => status === newStatus)) {
     throw new DomainError('invalid_season_transition', { status: currentStatus });
   }
 }

@@ -6,10 +6,12 @@ import { withClient } from '../backend/databases';
 import { addMember, createOrganisation } from '../backend/organisations';
 import { SimulatedDevice } from '../simulation/SimulatedDevice';
 import { addDemoCollections, addDemoReferenceData } from './demoCollections';
+import { addDemoFarms } from './demoFarms';
 import { demoLogins } from './demoLogins';
 import { SeededRandom } from './SeededRandom';
 
 const HISTORY_DAY_COUNT = 21;
+const MAPPED_FARMER_COUNT = 48;
 
 function isDemoSeeded(backend: Backend): Promise<boolean> {
   return withClient(backend.databaseUrl, async (client) => {
@@ -57,6 +59,9 @@ export async function seedDemoOrganisation(backend: Backend): Promise<void> {
   const random = new SeededRandom(2027);
   const ids = await writeAsRole(backend, 'admin', (context) =>
     addDemoReferenceData(context, random, { farmerCount: 120, historyDayCount: HISTORY_DAY_COUNT }),
+  );
+  await writeAsRole(backend, 'field', (context) =>
+    addDemoFarms(context, random, ids.farmerIds.slice(0, MAPPED_FARMER_COUNT)),
   );
   await writeAsRole(backend, 'collector', (context) =>
     addDemoCollections(context, random, ids, { dayCount: HISTORY_DAY_COUNT, averageDailyCount: 12 }),

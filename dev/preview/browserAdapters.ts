@@ -10,6 +10,7 @@ import { browserLocation } from './browserLocation';
 import { browserMapAdapters } from './browserMapAdapters';
 import { browserNetwork, httpDefaults } from './browserNetwork';
 import { browserQrScanner } from './browserQrScanner';
+import { browserPhotoSource } from './browserPhotoSource';
 import { openBrowserFileStore } from './openBrowserFileStore';
 
 export const browserAdapters: DeviceAdapters = {
@@ -29,6 +30,7 @@ export const browserAdapters: DeviceAdapters = {
   getPreferredLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
   network: browserNetwork,
   location: browserLocation,
+  photoSource: browserPhotoSource,
   documents: browserDocuments,
   qrScanner: browserQrScanner,
   DatePicker: BrowserDatePicker,

@@ -6,6 +6,7 @@ import type { FileAdapters } from './fileAdapters';
 import type { FileStore, FileStoreLocation } from './fileStore';
 import type { MapAdapters } from './mapAdapters';
 import type { QrScanner } from './qrScanner';
+import type { PhotoSource } from './photoSource';
 
 export type SqlValue = string | number | null;
 
@@ -76,6 +77,7 @@ export interface DeviceAdapters extends CoreAdapters, FileAdapters, MapAdapters 
   getPreferredLanguages(): string[];
   network: NetworkMonitor;
   location: LocationProvider;
+  photoSource: PhotoSource;
   documents: DocumentOutput;
   qrScanner: QrScanner;
   DatePicker: ComponentType<DatePickerProps>;

@@ -6,6 +6,7 @@ import type { Permission } from '../../domain/permissions';
 import type { CollectionParamList } from '../components/collections/collectionRoutes';
 import type { ImportParamList } from '../components/farmerImport/importRoutes';
 import type { FarmerParamList } from '../components/farmers/farmerRoutes';
+import type { FarmParamList } from '../components/farms/farmRoutes';
 import type { SettingsParamList } from '../components/settings/settingsRoutes';
 
 export type TabParamList = { Home: undefined; Sync: undefined; Profile: undefined };
@@ -16,6 +17,7 @@ export type MainParamList = {
   NotFound: undefined;
 } & FarmerParamList &
   ImportParamList &
+  FarmParamList &
   CollectionParamList &
   SettingsParamList;
 

@@ -1,6 +1,7 @@
 import { collectionRoutes } from '../components/collections/collectionRoutes';
 import { importRoutes } from '../components/farmerImport/importRoutes';
 import { farmerRoutes } from '../components/farmers/farmerRoutes';
+import { farmRoutes } from '../components/farms/farmRoutes';
 import { settingsRoutes } from '../components/settings/settingsRoutes';
 import { NotFoundScreen } from './ErrorScreens';
 import type { RouteDefinitions, RouteName } from './routeTypes';
@@ -9,6 +10,7 @@ import type { RouteDefinitions, RouteName } from './routeTypes';
 export const routes: RouteDefinitions<Exclude<RouteName, 'Tabs'>> = {
   ...farmerRoutes,
   ...importRoutes,
+  ...farmRoutes,
   ...collectionRoutes,
   ...settingsRoutes,
   // This version has no trip screens, but the link is guarded like any other.

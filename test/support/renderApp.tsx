@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { App } from '../../src/App';
 import { createFakeFileAdapters } from './createFakeFileAdapters';
 import { createFakeMapAdapters } from './createFakeMapAdapters';
+import { createFakePhotoSource } from './createFakePhotoSource';
 import { createCoreAdapters, createOfflineSession } from './createOfflineSession';
 import { FakeServer } from './FakeServer';
 import { addReferenceData } from './records';
@@ -28,6 +29,7 @@ function createFakeAdapters(coreAdapters, overrides) {
       requestPermission: async () => 'blocked',
       watchPosition: jest.fn(),
     },
+    photoSource: createFakePhotoSource(),
     documents: { shareViewAsImage: jest.fn(), shareHtmlAsPdf: jest.fn(), printHtml: jest.fn() },
     qrScanner: { getPermission: async () => 'blocked', requestPermission: jest.fn(), Preview: () => null },
     DatePicker: () => null,

@@ -9,13 +9,15 @@ const ROW_CLASSES = 'min-h-[72px] flex-row items-center gap-3 border-b border-bo
 interface ListRowProps {
   leading?: ReactNode;
   title: string;
+  /** Long text, of which two lines are shown. */
+  excerpt?: string;
   subtitle?: string;
   /** A figure, a badge or both. A pressable row without it shows a chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ leading, title, subtitle, trailing, onPress }: ListRowProps): ReactNode {
+export function ListRow({ leading, title, excerpt, subtitle, trailing, onPress }: ListRowProps): ReactNode {
   const content = (
     <>
       {leading}
@@ -23,6 +25,11 @@ export function ListRow({ leading, title, subtitle, trailing, onPress }: ListRow
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
+        {excerpt ? (
+          <Text variant="secondary" color="text" numberOfLines={2}>
+            {excerpt}
+          </Text>
+        ) : null}
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </View>
       {trailing ? (

@@ -3,22 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getCollectionTotals } from '../../database/repositories/collectionQueries';
+import { deleteFarmer } from '../../database/repositories/farmerRepository';
 import { findRow } from '../../database/rows';
 import { type Farmer, farmers } from '../../database/tables/farmers';
 import { formatQuintals } from '../../i18n/format';
 import { formatPhoneNumber, formatRupees } from '../../i18n/numberFormat';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
 import { CollectionList, useCollectionListQuery } from '../collections/CollectionList';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { DeleteButton } from '../common/DeleteButton';
 import { DetailRow } from '../common/DetailRow';
-import { EmptyState } from '../common/EmptyState';
 import { Figure } from '../common/Figure';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { usePermission } from '../common/hooks/useSession';
 import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
 import { ListScreen } from '../common/ListScreen';
 import { QueryScreen } from '../common/QueryScreen';
+import { SectionHeader } from '../common/SectionHeader';
 import { SyncBadge } from '../common/SyncBadge';
+import { Text } from '../common/Text';
+import { FarmerFarms } from '../farms/FarmerFarms';
 import { FarmerCard } from './FarmerCard';
 
 function SupplyTotalsCard({ farmerId }: { farmerId: string }): ReactNode {
@@ -40,6 +46,28 @@ function SupplyTotalsCard({ farmerId }: { farmerId: string }): ReactNode {
   );
 }
 
+function FarmerActions({ farmer }: { farmer: Farmer }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
+  return (
+    <View className="-mb-2 flex-row flex-wrap justify-between gap-x-4 border-t border-border">
+      <Button
+        variant="link"
+        icon="qrcode"
+        label={t('farmers.card')}
+        onPress={() => navigation.navigate('FarmerCards', { farmerId: farmer.id })}
+      />
+      <DeleteButton
+        label={t('farmers.delete')}
+        question={t('farmers.deleteTitle', { name: farmer.name })}
+        consequence={t('farmers.deleteMessage')}
+        deleteRow={(context) => deleteFarmer(context, farmer.id)}
+        onDeleted={navigation.goBack}
+      />
+    </View>
+  );
+}
+
 function FarmerDetail({ farmer }: { farmer: Farmer }): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
@@ -54,18 +82,23 @@ function FarmerDetail({ farmer }: { farmer: Farmer }): ReactNode {
   return (
     <ListScreen
       title={t('fields.farmer_id')}
-      action={{
-        icon: 'pencil-outline',
-        label: t('farmers.edit'),
-        onPress: () => navigation.navigate('FarmerForm', { farmerId }),
-      }}
-      floatingAction={canCollect ? collectAction : undefined}
+      action={
+        farmer.deleted
+          ? undefined
+          : {
+              icon: 'pencil-outline',
+              label: t('farmers.edit'),
+              onPress: () => navigation.navigate('FarmerForm', { farmerId }),
+            }
+      }
+      floatingAction={canCollect && !farmer.deleted ? collectAction : undefined}
     >
       <CollectionList
         query={collectionQuery}
         filter={{ farmerId }}
         header={
           <>
+            {farmer.deleted && <Banner tone="neutral" message={t('farmers.deleted')} />}
             <FarmerCard farmer={farmer} trailing={<SyncBadge state={farmer.sync_state} />}>
               <View className="border-t border-border pt-2">
                 <DetailRow
@@ -77,13 +110,18 @@ function FarmerDetail({ farmer }: { farmer: Farmer }): ReactNode {
                   value={farmer.bank_last4 ? `•••• ${farmer.bank_last4}` : t('common.notGiven')}
                 />
               </View>
+              {!farmer.deleted && <FarmerActions farmer={farmer} />}
             </FarmerCard>
             <IncompleteDataBanner />
             <SupplyTotalsCard farmerId={farmerId} />
+            <FarmerFarms farmer={farmer} />
           </>
         }
         emptyState={
-          <EmptyState art="scale" title={t('collections.empty.title')} message={t('farmers.noCollections')} />
+          <View className="pt-3">
+            <SectionHeader title={t('collections.title')} />
+            <Text color="text-muted">{t('farmers.noCollections')}</Text>
+          </View>
         }
       />
     </ListScreen>

@@ -4,18 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { farmerFieldsSchema, saveFarmerOperation } from '../../../domain/farmer';
 import { getNationalNumber } from '../../../domain/phone';
-import { saveFarmer } from '../../database/repositories/farmerRepository';
+import { listVillageSuggestions, saveFarmer } from '../../database/repositories/farmerRepository';
 import { type Farmer, farmers } from '../../database/tables/farmers';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
 import { FailureBanner } from '../common/FailureBanner';
 import { SaveFooter } from '../common/form/SaveFooter';
+import { SuggestionChips } from '../common/form/SuggestionChips';
 import { TextField } from '../common/form/TextField';
 import { type EditedRow, useEditedRow } from '../common/form/useEditedRow';
 import { useSaveForm } from '../common/form/useSaveForm';
+import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { QueryScreen } from '../common/QueryScreen';
 import { Screen } from '../common/Screen';
 import { showToast } from '../common/ToastHost';
-import { VillageSuggestions } from './VillageSuggestions';
+import { DuplicateFarmerWarning } from './DuplicateFarmerWarning';
 
 function FarmerForm({ title, id, row: farmer, rejection }: EditedRow<Farmer> & { title: string }): ReactNode {
   const { t } = useTranslation();
@@ -37,10 +39,23 @@ function FarmerForm({ title, id, row: farmer, rejection }: EditedRow<Farmer> & {
     },
   });
   const { control, setFocus, setValue } = saveForm.form;
-  const village = useWatch({ control, name: 'village' });
+  const [name, village, phone] = useWatch({ control, name: ['name', 'village', 'phone'] });
+  const { data: villages } = useLocalQuery(
+    ['villageSuggestions', village],
+    (db) => listVillageSuggestions(db, village),
+    { keepsPreviousData: true },
+  );
 
   return (
-    <Screen title={title} footer={<SaveFooter saveForm={saveForm} label={t('farmers.save')} />}>
+    <Screen
+      title={title}
+      footer={
+        <>
+          <DuplicateFarmerWarning typedFarmer={{ id, name, village, phone }} />
+          <SaveFooter saveForm={saveForm} label={t('farmers.save')} />
+        </>
+      }
+    >
       <FailureBanner title={t('sync.states.rejected')} failure={rejection} />
       <TextField
         control={control}
@@ -57,9 +72,10 @@ function FarmerForm({ title, id, row: farmer, rejection }: EditedRow<Farmer> & {
         label={t('fields.village')}
         onNext={() => setFocus('member_code')}
       />
-      <VillageSuggestions
+      <SuggestionChips
+        suggestions={villages}
         typedText={village}
-        onSelect={(name) => setValue('village', name, { shouldDirty: true, shouldValidate: true })}
+        onSelect={(text) => setValue('village', text, { shouldDirty: true, shouldValidate: true })}
       />
       <TextField
         control={control}

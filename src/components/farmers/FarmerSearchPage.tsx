@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listFarmers } from '../../database/repositories/farmerRepository';
-import type { Farmer } from '../../database/tables/farmers';
 import { joinDetails } from '../../i18n/format';
 import { Avatar } from '../common/Avatar';
 import { EmptyState, NoResultsState } from '../common/EmptyState';
@@ -16,10 +15,12 @@ import { SearchField } from '../common/SearchField';
 import { SyncBadge } from '../common/SyncBadge';
 
 interface FarmerSearchPageProps extends HeaderProps {
-  onSelect: (farmer: Farmer) => void;
+  onSelect: (farmerId: string) => void;
   /** Absent when the member may not register farmers. */
   onAdd?: () => void;
   autoFocus?: boolean;
+  /** Further actions: above the list, or in the empty state when there are no farmers. */
+  renderActions?: (hasNoFarmers: boolean) => ReactNode;
 }
 
 /** The searchable list of farmers, as the Farmers screen and as a form's picker. */
@@ -27,6 +28,7 @@ export function FarmerSearchPage({
   onSelect,
   onAdd,
   autoFocus,
+  renderActions,
   ...headerProps
 }: FarmerSearchPageProps): ReactNode {
   const { t } = useTranslation();
@@ -51,14 +53,19 @@ export function FarmerSearchPage({
       <PagedList
         query={query}
         getKey={(farmer) => farmer.id}
-        header={<IncompleteDataBanner />}
+        header={
+          <>
+            <IncompleteDataBanner />
+            {searchText === '' && query.items.length > 0 && renderActions?.(false)}
+          </>
+        }
         renderRow={(farmer) => (
           <ListRow
             leading={<Avatar name={farmer.name} />}
             title={farmer.name}
             subtitle={joinDetails(farmer.village, farmer.member_code)}
             trailing={farmer.sync_state !== 'synced' && <SyncBadge state={farmer.sync_state} />}
-            onPress={() => onSelect(farmer)}
+            onPress={() => onSelect(farmer.id)}
           />
         )}
         emptyState={
@@ -68,7 +75,9 @@ export function FarmerSearchPage({
               title={t('farmers.empty.title')}
               message={onAdd ? t('farmers.empty.message') : t('farmers.empty.askOfficer')}
               action={addAction}
-            />
+            >
+              {renderActions?.(true)}
+            </EmptyState>
           ) : (
             <NoResultsState />
           )

@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 
-import { saveFarmerOperation } from '../../../domain/farmer';
+import { deleteFarmerOperation, saveFarmerOperation } from '../../../domain/farmer';
+import { findRow } from '../../database/rows';
+import { farmers } from '../../database/tables/farmers';
 import { joinDetails } from '../../i18n/format';
 import { formatPhoneNumber } from '../../i18n/numberFormat';
 import { defineItemDescriber, type ItemDescriber } from '../sync/itemDescriber';
@@ -12,5 +14,10 @@ export const farmerDescribers: ItemDescriber[] = [
     summary: joinDetails(farmer.name, farmer.village),
     details: joinDetails(farmer.member_code, farmer.phone && formatPhoneNumber(farmer.phone)),
     openEditor: (navigation) => navigation.navigate('FarmerForm', { farmerId: farmer.id }),
+  })),
+  defineItemDescriber(deleteFarmerOperation, async (db, { id }) => ({
+    art: 'farmer',
+    title: t('farmers.delete'),
+    summary: (await findRow(db, farmers, id))?.name ?? '',
   })),
 ];

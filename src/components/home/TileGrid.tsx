@@ -20,7 +20,10 @@ function Tile({ tile, isWide }: { tile: HomeTile; isWide: boolean }): ReactNode 
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const today = useToday();
-  const caption = useLocalQuery(['tileCaption', tile.titleKey, today], (db) => tile.loadCaption(db, today));
+  const { member } = useProfile();
+  const caption = useLocalQuery(['tileCaption', tile.titleKey, today, member], (db) =>
+    tile.loadCaption(db, today, member),
+  );
   const textClass = isWide ? '' : 'text-center';
   return (
     <Card

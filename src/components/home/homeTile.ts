@@ -1,6 +1,6 @@
 import type { ParseKeys } from 'i18next';
 
-import type { Permission } from '../../../domain/permissions';
+import type { Actor, Permission } from '../../../domain/permissions';
 import type { Db } from '../../database/LocalDatabase';
 import type { MainNavigation } from '../../navigation/routeTypes';
 import type { ArtName } from '../common/Art';
@@ -11,5 +11,5 @@ export interface HomeTile {
   permission: Permission;
   open: (navigation: MainNavigation) => void;
   /** Reads the line under the title. It must stay fast however many records there are. */
-  loadCaption: (db: Db, today: string) => Promise<string>;
+  loadCaption: (db: Db, today: string, member: Actor) => Promise<string>;
 }

@@ -1,11 +1,13 @@
 import { collectionDescribers } from '../collections/collectionDescribers';
 import { farmerDescribers } from '../farmers/farmerDescribers';
+import { farmDescribers } from '../farms/farmDescribers';
 import { settingsDescribers } from '../settings/settingsDescribers';
 import type { ItemDescriber } from './itemDescriber';
 
 /** One for each operation that the app can queue. */
 export const itemDescribers: ItemDescriber[] = [
   ...farmerDescribers,
+  ...farmDescribers,
   ...collectionDescribers,
   ...settingsDescribers,
 ];

@@ -1,6 +1,6 @@
 import { and, between, count, eq, ne, or, type SQL, sql } from 'drizzle-orm';
 
-import type { GeoPoint, getBoundingBox } from '../../../domain/boundary';
+import type { BoundingBox, GeoPoint } from '../../../domain/boundary';
 import {
   assignFarmOperation,
   calculateFarmGeometry,
@@ -96,7 +96,7 @@ export async function getFarmTotals(db: Db, filter: Omit<FarmFilter, 'searchText
 /** Lists the boundaries around `box`, nearest first, without the farm `excludedFarmId`. */
 export function listNearbyBoundaries(
   db: Db,
-  box: ReturnType<typeof getBoundingBox>,
+  box: BoundingBox,
   excludedFarmId: string,
 ): Promise<{ id: string; name: string; points: GeoPoint[] }[]> {
   const distance = sql`abs(${farms.centroid_lat} - ${(box.minLat + box.maxLat) / 2}) + abs(${farms.centroid_lng} - ${(box.minLng + box.maxLng) / 2})`;
@@ -114,6 +114,16 @@ export function listNearbyBoundaries(
     )
     .orderBy(distance)
     .limit(MAX_NEARBY_FARM_COUNT);
+}
+
+/** The position of the farm that was stored last, where the map of a new farm starts without GPS. */
+export function findLatestFarmPosition(db: Db): Promise<GeoPoint | undefined> {
+  return db
+    .select({ lat: farms.centroid_lat, lng: farms.centroid_lng })
+    .from(farms)
+    .orderBy(sql`rowid DESC`)
+    .limit(1)
+    .get();
 }
 
 export async function saveFarm(context: WriteContext, id: string, fields: FarmFields): Promise<void> {

@@ -53,6 +53,38 @@ export async function listVillageSuggestions(db: Db, typedText: string): Promise
   return rows.map((row) => row.village);
 }
 
+export interface TypedFarmer {
+  id: string;
+  name: string;
+  village: string;
+  phone: string | null;
+}
+
+/** Finds another farmer with the same phone number, or with the same name and village. */
+export async function findLikelyDuplicate(
+  db: Db,
+  typed: TypedFarmer,
+): Promise<{ farmer: Farmer; reason: 'phone' | 'name' } | undefined> {
+  const phoneNumber = normalizePhoneNumber(typed.phone ?? '');
+  const hasSameName = and(
+    eq(farmers.name, normalizeText(typed.name)),
+    eq(farmers.village, normalizeText(typed.village)),
+  );
+  const farmer = await db
+    .select()
+    .from(farmers)
+    .where(
+      and(
+        isNotDeleted,
+        ne(farmers.id, typed.id),
+        or(hasSameName, phoneNumber ? eq(farmers.phone, phoneNumber) : undefined),
+      ),
+    )
+    .limit(1)
+    .get();
+  return farmer && { farmer, reason: phoneNumber && farmer.phone === phoneNumber ? 'phone' : 'name' };
+}
+
 export async function saveFarmer(context: WriteContext, id: string, fields: FarmerFields): Promise<void> {
   const hasSameCode = and(eq(farmers.member_code, fields.member_code), ne(farmers.id, id), isNotDeleted);
   if (await context.db.$count(farmers, and(hasSameCode, ne(farmers.sync_state, 'rejected')))) {

@@ -16,6 +16,7 @@ import { networkMonitor } from './networkMonitor';
 import { openDatabase } from './openDatabase';
 import { openFileStore } from './openFileStore';
 import { qrScanner } from './qrScanner';
+import { photoSource } from './photoSource';
 import { secureStorage } from './secureStorage';
 
 const appConfigSchema = z.object({
@@ -38,6 +39,7 @@ export function createNativeAdapters(): DeviceAdapters {
     getPreferredLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
     network: networkMonitor,
     location: locationProvider,
+    photoSource,
     documents: documentOutput,
     qrScanner,
     DatePicker: NativeDatePicker,

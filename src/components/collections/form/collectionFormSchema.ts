@@ -14,9 +14,10 @@ const weightsShape = {
 /** Parses the weights alone, for the running totals. */
 export const weightsSchema = z.object(weightsShape).superRefine(checkNetWeight);
 
-export const collectionFormSchema = z
+const collectionFormSchema = z
   .object({
     farmer_id: idField,
+    season_id: createOptionalField(idField),
     commodity_id: idField,
     collection_point_id: idField,
     grade: gradeField,
@@ -26,6 +27,21 @@ export const collectionFormSchema = z
     bagWeights: z.array(z.string()),
   })
   .superRefine(checkNetWeight);
+
+/** Also requires the commodity and point to be on offer, because a draft's may have been archived since. */
+export function createCollectionFormSchema(
+  offered: Record<'commodities' | 'points', { id: string }[]>,
+): typeof collectionFormSchema {
+  return collectionFormSchema
+    .refine((values) => offered.commodities.some(({ id }) => id === values.commodity_id), {
+      path: ['commodity_id'],
+      error: 'required',
+    })
+    .refine((values) => offered.points.some(({ id }) => id === values.collection_point_id), {
+      path: ['collection_point_id'],
+      error: 'required',
+    });
+}
 
 export type CollectionFormValues = z.input<typeof collectionFormSchema>;
 export type CollectionForm = UseFormReturn<

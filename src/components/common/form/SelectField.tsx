@@ -31,7 +31,7 @@ interface OptionListProps {
   onClose: () => void;
 }
 
-function OptionList({ title, options, selectedValue, onSelect, onClose }: OptionListProps): ReactNode {
+export function OptionList({ title, options, selectedValue, onSelect, onClose }: OptionListProps): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const searchTerm = normalizeText(searchText).toLowerCase();

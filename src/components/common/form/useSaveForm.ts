@@ -34,8 +34,10 @@ interface SaveFormOptions<Values extends FieldValues, Output> {
   confirmSave?: (output: Output) => Promise<boolean>;
   /** Whether leaving would lose input. The default is whether any value differs from `defaultValues`. */
   hasInput?: (values: Values) => boolean;
-  /** Where the input is kept until it is saved or discarded. The caller restores it through `defaultValues`. */
+  /** Where the input is kept until it is saved or discarded. It needs `hasInput`. */
   draft?: StoredValue<NoInfer<Values>>;
+  /** What `draft` held when the form opened. The form starts with it instead of `defaultValues`. */
+  restoredValues?: NoInfer<Values>;
 }
 
 export interface SaveForm<Values extends FieldValues, Output> {
@@ -44,6 +46,8 @@ export interface SaveForm<Values extends FieldValues, Output> {
   isSaving: boolean;
   /** A failed save that belongs to no field. The input is kept. */
   failure: Failure | null;
+  /** Present while the form holds a restored draft. It resets the form to `defaultValues`. */
+  discardRestoredDraft?: () => void;
 }
 
 /** A form that validates with a schema, saves once to SQLite, and asks before its input is lost. */
@@ -56,11 +60,12 @@ export function useSaveForm<Values extends FieldValues, Output>(
   const { playSuccessHaptic } = useAdapters();
   const requestConfirmation = useConfirmation();
   const [failure, setFailure] = useState<Failure | null>(null);
+  const [isRestored, setIsRestored] = useState(options.restoredValues !== undefined);
   const isSavedRef = useRef(false);
 
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(options.schema),
-    defaultValues: options.defaultValues as DefaultValues<Values>,
+    defaultValues: (options.restoredValues ?? options.defaultValues) as DefaultValues<Values>,
   });
   const customHasInput = useWatch({
     control: form.control,
@@ -113,5 +118,16 @@ export function useSaveForm<Values extends FieldValues, Output>(
     await form.handleSubmit(saveOutput)();
   }, showFailure);
 
-  return { form, submit: saving.run, isSaving: saving.isRunning, failure };
+  function discardRestoredDraft(): void {
+    form.reset(options.defaultValues);
+    setIsRestored(false);
+  }
+
+  return {
+    form,
+    submit: saving.run,
+    isSaving: saving.isRunning,
+    failure,
+    discardRestoredDraft: isRestored ? discardRestoredDraft : undefined,
+  };
 }

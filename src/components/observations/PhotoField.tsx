@@ -1,0 +1,90 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Keyboard, Pressable, View } from 'react-native';
+
+import { MAX_PHOTO_COUNT } from '../../../domain/observation';
+import { colors } from '../../theme';
+import { FieldFrame } from '../common/form/FieldFrame';
+import { FullScreenModal } from '../common/FullScreenModal';
+import { useAdapters } from '../common/hooks/useAdapters';
+import { Icon, type IconName } from '../common/Icon';
+import { Text } from '../common/Text';
+import { CameraPage } from './CameraPage';
+import { PhotoGallery, THUMBNAIL_CLASSES } from './PhotoGallery';
+import type { PhotoImport } from './usePhotoImport';
+
+const CELL_CLASSES = `${THUMBNAIL_CLASSES} items-center justify-center gap-1 bg-input-background`;
+
+function SourceButton({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <Pressable role="button" onPress={onPress} className={`${CELL_CLASSES} active:opacity-70`}>
+      <Icon name={icon} size={30} color="accent" />
+      <Text variant="label">{label}</Text>
+    </Pressable>
+  );
+}
+
+interface PhotoFieldProps {
+  photoIds: string[];
+  photoImport: PhotoImport;
+  onRemove: (photoId: string) => void;
+}
+
+export function PhotoField({
+  photoIds,
+  photoImport: { importImages, isImporting },
+  onRemove,
+}: PhotoFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { photoSource } = useAdapters();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const remainingCount = MAX_PHOTO_COUNT - photoIds.length;
+  const closeCamera = (): void => setIsCameraOpen(false);
+  const pickFromGallery = (): Promise<void> => importImages(() => photoSource.pickImages(remainingCount));
+
+  function openCamera(): void {
+    Keyboard.dismiss();
+    setIsCameraOpen(true);
+  }
+
+  return (
+    <FieldFrame label={t('fields.photo_ids')} isOptional hint={t('photos.hint', { limit: MAX_PHOTO_COUNT })}>
+      <PhotoGallery photos={photoIds.map((photoId) => ({ photoId }))} onRemove={onRemove}>
+        {isImporting && (
+          <View className={CELL_CLASSES}>
+            <ActivityIndicator aria-label={t('photos.preparing')} color={colors.accent} />
+          </View>
+        )}
+        {!isImporting && remainingCount > 0 && (
+          <>
+            <SourceButton icon="camera-outline" label={t('photos.camera')} onPress={openCamera} />
+            <SourceButton
+              icon="image-multiple-outline"
+              label={t('photos.gallery')}
+              onPress={pickFromGallery}
+            />
+          </>
+        )}
+      </PhotoGallery>
+      {isCameraOpen && (
+        <FullScreenModal onClose={closeCamera}>
+          {/* The page stays open until the import ends: iOS cannot present the picker over a modal that is closing. */}
+          <CameraPage
+            isBusy={isImporting}
+            onCapture={(takePicture) => importImages(async () => [await takePicture()]).then(closeCamera)}
+            onPickFromGallery={() => pickFromGallery().then(closeCamera)}
+            onClose={closeCamera}
+          />
+        </FullScreenModal>
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,106 @@
+import Big from 'big.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { canManageFarm } from '../../../domain/farm';
+import type { Db } from '../../database/LocalDatabase';
+import { getCollectionTotals } from '../../database/repositories/collectionQueries';
+import { findRow } from '../../database/rows';
+import { type CropSeason, cropSeasons, type Farm, farms } from '../../database/tables/farmTables';
+import { formatDate, formatKg } from '../../i18n/format';
+import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
+import { CollectionList, useCollectionListQuery } from '../collections/CollectionList';
+import { Card } from '../common/Card';
+import { DetailRow } from '../common/DetailRow';
+import { Figure } from '../common/Figure';
+import { useLocalQuery } from '../common/hooks/useLocalQuery';
+import { useProfile } from '../common/hooks/useSession';
+import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
+import { ListScreen } from '../common/ListScreen';
+import { ProgressBar } from '../common/ProgressBar';
+import { QueryScreen } from '../common/QueryScreen';
+import { Text } from '../common/Text';
+import { SeasonCard } from './SeasonCard';
+import { SeasonStatusActions } from './SeasonStatusActions';
+
+interface SeasonDetails {
+  season: CropSeason;
+  farm: Farm;
+  collectedKg: string;
+}
+
+async function loadSeasonDetails(db: Db, seasonId: string): Promise<SeasonDetails | undefined> {
+  const season = await findRow(db, cropSeasons, seasonId);
+  const farm = season && (await findRow(db, farms, season.farm_id));
+  return farm && { season, farm, collectedKg: (await getCollectionTotals(db, { seasonId })).netKg };
+}
+
+function YieldCard({ season, collectedKg }: Omit<SeasonDetails, 'farm'>): ReactNode {
+  const { t } = useTranslation();
+  const fraction = new Big(collectedKg).div(season.expected_yield_kg).toNumber();
+  return (
+    <Card className="gap-1">
+      <View className="flex-row flex-wrap gap-x-4">
+        <Figure label={t('seasons.collected')} value={formatKg(collectedKg)} color="accent" />
+        <Figure
+          label={t('fields.expected_yield_kg')}
+          value={formatKg(season.expected_yield_kg)}
+          align="end"
+        />
+      </View>
+      <ProgressBar fraction={fraction} />
+      <Text variant="secondary">{t('seasons.collectedShare', { percent: Math.round(fraction * 100) })}</Text>
+    </Card>
+  );
+}
+
+function SeasonDetail({ season, farm, collectedKg }: SeasonDetails): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
+  const canEdit = canManageFarm(farm, useProfile().member) && !farm.deleted;
+  const filter = { seasonId: season.id };
+  const collectionQuery = useCollectionListQuery(filter);
+  const openForm = (): void => navigation.navigate('SeasonForm', { farmId: farm.id, seasonId: season.id });
+
+  return (
+    <ListScreen
+      title={t('seasons.itemTitle')}
+      action={canEdit ? { icon: 'pencil-outline', label: t('seasons.edit'), onPress: openForm } : undefined}
+    >
+      <CollectionList
+        query={collectionQuery}
+        filter={filter}
+        header={
+          <>
+            <SeasonCard season={season} />
+            <Card>
+              <DetailRow label={t('fields.farm_id')} value={farm.name} />
+              <DetailRow label={t('fields.sowing_date')} value={formatDate(season.sowing_date)} />
+              <DetailRow label={t('fields.expected_harvest')} value={formatDate(season.expected_harvest)} />
+            </Card>
+            <IncompleteDataBanner />
+            <YieldCard season={season} collectedKg={collectedKg} />
+            {canEdit && <SeasonStatusActions season={season} />}
+          </>
+        }
+        emptyState={
+          <Text color="text-muted" className="py-4 text-center">
+            {t('seasons.noCollections')}
+          </Text>
+        }
+      />
+    </ListScreen>
+  );
+}
+
+export function SeasonDetailScreen({ route }: ScreenProps<'SeasonDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { seasonId } = route.params;
+  const query = useLocalQuery(['seasonDetails', seasonId], (db) => loadSeasonDetails(db, seasonId));
+  return (
+    <QueryScreen title={t('seasons.itemTitle')} skeleton="detail" query={query}>
+      {(details) => <SeasonDetail {...details} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import { Camera, CameraView } from 'expo-camera';
+import { File } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { type ReactNode, useImperativeHandle, useRef } from 'react';
+
+import type { PhotoSource, ViewfinderProps } from '../photoSource';
+import { getPermissionStatus } from './getPermissionStatus';
+import { resizeImage } from './resizeImage';
+
+function NativeViewfinder({ ref, onReady, onError }: ViewfinderProps): ReactNode {
+  const cameraRef = useRef<CameraView>(null);
+  useImperativeHandle(ref, () => ({
+    async takePicture() {
+      const picture = await cameraRef.current?.takePictureAsync({ quality: 0.9 });
+      if (!picture) throw new Error('The camera returned no picture');
+      return picture.uri;
+    },
+  }));
+  return (
+    <CameraView
+      ref={cameraRef}
+      facing="back"
+      style={{ flex: 1 }}
+      onCameraReady={onReady}
+      onMountError={onError}
+    />
+  );
+}
+
+function listAssetUris(
+  result: ImagePicker.ImagePickerResult | ImagePicker.ImagePickerErrorResult | null,
+): string[] {
+  return result && 'assets' in result ? (result.assets ?? []).map((asset) => asset.uri) : [];
+}
+
+export const photoSource: PhotoSource = {
+  getCameraPermission: async () => getPermissionStatus(await Camera.getCameraPermissionsAsync()),
+  requestCameraPermission: async () => getPermissionStatus(await Camera.requestCameraPermissionsAsync()),
+  Viewfinder: NativeViewfinder,
+  // The system's photo picker needs no permission.
+  pickImages: async (maximumCount) =>
+    listAssetUris(
+      await ImagePicker.launchImageLibraryAsync({
+        mediaTypes: 'images',
+        allowsMultipleSelection: maximumCount > 1,
+        selectionLimit: maximumCount,
+      }),
+    ),
+  takeInterruptedSelection: async () => listAssetUris(await ImagePicker.getPendingResultAsync()),
+  async compressImage(uri) {
+    const file = new File(await resizeImage(uri));
+    const content = await file.bytes();
+    file.delete();
+    return content;
+  },
+};
