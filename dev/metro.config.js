@@ -3,6 +3,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+// The root package.json lists dev/ as a workspace, which lets Metro serve SQLite's worker from ../node_modules.
 const repositoryRoot = path.resolve(__dirname, '..');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];

@@ -8,6 +8,7 @@ import { REPOSITORY_ROOT } from './backend/paths';
 import { findFreePort, listenOnLoopback, LOOPBACK_HOST, waitUntilResponding } from './backend/ports';
 import { createPreviewServer } from './backend/previewServer';
 import { demoLogins } from './demo/demoLogins';
+import { importDemoWeather } from './demo/demoWeather';
 import { seedDemoOrganisation } from './demo/seedDemoOrganisation';
 
 const PREFERRED_PORTS = { api: 4000, preview: 3000, deviceMetro: 8081, previewMetro: 8082 };
@@ -66,6 +67,7 @@ async function startDevelopment(): Promise<void> {
     watchesSource: true,
   });
   await seedDemoOrganisation(backend);
+  await importDemoWeather(backend);
   backend.inbox.onMessage = ({ recipient, code }) => console.log(`Sign-in code for ${recipient}: ${code}`);
 
   const deviceApiUrl = process.env.KOTHAR_API_URL || `http://${getLanAddress()}:${apiPort}`;

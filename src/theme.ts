@@ -1,4 +1,4 @@
-/** Design tokens. tailwind.config.ts builds its theme from them; props that take a colour read them directly. */
+/** Design tokens. tailwind.config.js builds its theme from them; props that take a colour read them directly. */
 export const colors = {
   transparent: 'transparent',
   white: '#FFFFFF',

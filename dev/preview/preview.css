@@ -7,3 +7,8 @@ textarea:focus {
 * {
   scrollbar-width: none;
 }
+
+/* html2canvas measures text against an inline image, which Tailwind's reset would make a block. */
+img {
+  display: inline-block;
+}

@@ -15,6 +15,13 @@ describe('getCorrectedTime', () => {
     expect(getCorrectedTime(9500, { deviceTimeMs: 99_000, serverTimeMs: 9000 }).getTime()).toBe(9500);
   });
 
+  it('trusts the device after its clock that was a day slow is set right', () => {
+    const dayMs = 24 * 60 * 60 * 1000;
+    expect(getCorrectedTime(dayMs + 500, { deviceTimeMs: 0, serverTimeMs: dayMs }).getTime()).toBe(
+      dayMs + 500,
+    );
+  });
+
   it("is never before the server's last known time", () => {
     expect(getCorrectedTime(0, { deviceTimeMs: 9000, serverTimeMs: 9000 }).getTime()).toBe(9000);
   });

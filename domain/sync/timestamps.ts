@@ -1,3 +1,6 @@
+/** A device's clock may be wrong by this much without special handling. */
+export const CLOCK_TOLERANCE_MS = 60 * 60 * 1000;
+
 /** Returns `now`, or 1 ms after `previousTimestamp` when `now` is not later than it. */
 export function getTimestampAfter(previousTimestamp: string | undefined, now: Date): string {
   const earliestTime = previousTimestamp === undefined ? 0 : Date.parse(previousTimestamp) + 1;
@@ -19,7 +22,11 @@ export interface ClockSample {
 export function getCorrectedTime(deviceTimeMs: number, sample: ClockSample | undefined): Date {
   if (!sample) return new Date(deviceTimeMs);
   const elapsedMs = deviceTimeMs - sample.deviceTimeMs;
-  // Negative elapsed time means that the device's clock was set back, which invalidates the offset.
-  if (elapsedMs < 0) return new Date(Math.max(deviceTimeMs, sample.serverTimeMs));
+  const wasSetBack = elapsedMs < 0;
+  // A slow clock that has passed the server's last time was either set right or has run that long. The two
+  // cannot be told apart, and keeping the offset in the first case would date receipts in the future.
+  const mayBeSetForward =
+    sample.serverTimeMs - sample.deviceTimeMs > CLOCK_TOLERANCE_MS && deviceTimeMs >= sample.serverTimeMs;
+  if (wasSetBack || mayBeSetForward) return new Date(Math.max(deviceTimeMs, sample.serverTimeMs));
   return new Date(sample.serverTimeMs + elapsedMs);
 }

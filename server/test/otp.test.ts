@@ -125,6 +125,12 @@ describe('POST /auth/otp/verify', () => {
     expect((await verifyCode(code)).body.code).toBe('otp_attempts_exhausted');
   });
 
+  it('does not present a void code as delivered', async () => {
+    const code = await receiveCode();
+    for (let index = 0; index < 5; index += 1) await verifyCode(getIncorrectCode(code));
+    expect((await requestCode()).body.params).toEqual({ retry_after_seconds: expect.any(Number) });
+  });
+
   it('evaluates only 5 of 20 concurrent attempts', async () => {
     const incorrectCode = getIncorrectCode(await receiveCode());
     await Promise.all(Array.from({ length: 20 }, () => verifyCode(incorrectCode)));

@@ -60,6 +60,14 @@ it('sums bag weights, including one that was typed but not added', async () => {
   expect(await listRows(collections)).toMatchObject([{ bags: 2, gross_kg: '99.75' }]);
 });
 
+it("keeps a typed bag weight on Android's back button", async () => {
+  await openForm();
+  await pressControl('Weigh bag by bag');
+  await fillFields({ 'Weight of bag 1': '51' });
+  await act(async () => fireEvent(screen.getByLabelText('Weight of bag 1'), 'requestClose'));
+  expect(screen.getByLabelText('Gross weight')).toHaveDisplayValue('51.00');
+});
+
 it('takes 3 taps for a repeat collection, with the last commodity and point', async () => {
   async function seedSeveralChoices(context) {
     await saveCommodity(context, context.createUuid(), { name: 'Onion', icon: 'onion' });

@@ -2,21 +2,26 @@ import { gunzipSync } from 'node:zlib';
 
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { saveFarmer } from '../../src/database/repositories/farmerRepository';
 import { buildErrorResponse, buildPullResponse } from '../support/FakeServer';
-import { addCollection, addFarmer } from '../support/records';
+import { addCollection, addFarmer, buildFarmerFields } from '../support/records';
 import { expectText, pressControl, renderApp } from '../support/renderApp';
 
 const queueFarmer = (context) => addFarmer(context, { name: 'Sunita Jadhav', member_code: 'TAKEN' });
 
-async function renderRejectedFarmer() {
-  const { server, setOnline } = await renderApp({ queue: queueFarmer, path: 'sync' });
+async function renderRejectedFarmer(queue = queueFarmer) {
+  const { server, setOnline } = await renderApp({ queue, path: 'sync' });
   await expectText('Pending');
   const error = { code: 'duplicate_member_code', params: {} };
   server.handlers['/changes'] = () => ({ data: buildPullResponse() });
   server.handlers['/sync'] = ({ data }) => ({
     data: {
       version: 1,
-      results: JSON.parse(gunzipSync(data)).items.map(({ id }) => ({ id, status: 'rejected', error })),
+      results: JSON.parse(gunzipSync(data)).items.map(({ id, depends_on }) => ({
+        id,
+        status: 'rejected',
+        error: depends_on ? { code: 'dependency_rejected', params: {} } : error,
+      })),
     },
   });
   await setOnline(true);
@@ -44,6 +49,15 @@ it('opens a rejected farmer for correction', async () => {
   await renderRejectedFarmer();
   await pressControl('Edit and retry');
   expect(await screen.findByLabelText('Member ID')).toHaveDisplayValue('TAKEN');
+});
+
+it('starts the correction of a rejected farmer from their latest edit', async () => {
+  await renderRejectedFarmer(async (context) => {
+    const id = await queueFarmer(context);
+    await saveFarmer(context, id, buildFarmerFields({ member_code: 'TAKEN', bank_last4: '2468' }));
+  });
+  await pressControl('Edit and retry');
+  expect(await screen.findByLabelText('Bank account, last 4 digits')).toHaveDisplayValue('2468');
 });
 
 it('discards a rejected change after a confirmation', async () => {

@@ -1,6 +1,6 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { OTP_RESEND_INTERVAL_SECONDS } from '../../../domain/auth';
+import { OTP_MAX_ATTEMPTS, OTP_RESEND_INTERVAL_SECONDS } from '../../../domain/auth';
 import { DomainError } from '../../../domain/errors';
 import { insertRow } from '../database/rows';
 import { runTransaction, type Transaction } from '../database/transaction';
@@ -44,10 +44,11 @@ function storeOtp(
     const recipient = getOtpRecipient(config, member);
     const now = getCurrentTime();
     const remainingSeconds = storedOtp ? OTP_RESEND_INTERVAL_SECONDS - getOtpAgeSeconds(storedOtp, now) : 0;
-    if (remainingSeconds > 0) {
+    if (storedOtp && remainingSeconds > 0) {
       throw new DomainError('otp_resend_too_soon', {
         retry_after_seconds: Math.ceil(remainingSeconds),
-        channel: recipient.channel,
+        // The channel says that the code which was sent can still be used.
+        ...(storedOtp.attempt_count < OTP_MAX_ATTEMPTS && { channel: recipient.channel }),
       });
     }
     await consumeHourlyQuota(transaction, member.id, config.OTP_HOURLY_LIMIT);

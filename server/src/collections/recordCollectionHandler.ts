@@ -8,14 +8,13 @@ import { DomainError } from '../../../domain/errors';
 import { findApplicableRate } from '../../../domain/gradeRate';
 import { formatReceiptNumber, parseReceiptNumber } from '../../../domain/receiptNumber';
 import { type ReviewReason, reviewReasons } from '../../../domain/reviewFlag';
+import { CLOCK_TOLERANCE_MS } from '../../../domain/sync/timestamps';
 import type { MemberContext } from '../auth/authenticateMember';
 import { findRow, insertRow } from '../database/rows';
 import type { Transaction } from '../database/transaction';
 import { type GradeRate, listCandidateRates } from '../referenceData/gradeRatesTable';
 import { flagForReview } from '../review/reviewFlagsTable';
 import { defineHandler } from '../sync/syncTable';
-
-const CLOCK_TOLERANCE_MS = 60 * 60 * 1000;
 
 function assertAmountMatches(payload: RecordCollectionPayload): void {
   const { netKg, amount } = calculateCollectionAmount({

@@ -109,7 +109,10 @@ function FarmForm({
       {(farmerCard) => (
         <Screen title={title} footer={<SaveFooter saveForm={saveForm} label={t('farms.save')} />}>
           <FailureBanner title={t('sync.states.rejected')} failure={rejection} />
-          <RestoredDraftBanner onDiscard={saveForm.discardRestoredDraft} />
+          <RestoredDraftBanner
+            onDiscard={saveForm.discardRestoredDraft}
+            mismatch={farmerId !== undefined && farmerId !== selectedFarmerId && 'farmer'}
+          />
           {farmerCard}
           <TextField
             control={control}

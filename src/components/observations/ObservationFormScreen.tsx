@@ -105,7 +105,10 @@ function ObservationForm({
         />
       }
     >
-      <RestoredDraftBanner onDiscard={saveForm.discardRestoredDraft} />
+      <RestoredDraftBanner
+        onDiscard={saveForm.discardRestoredDraft}
+        mismatch={farmId !== undefined && farmId !== selectedFarmId && 'farm'}
+      />
       {farmItem && (
         <ListRow
           leading={<BoundaryThumbnail points={farmItem.farm.boundary} size={52} />}

@@ -6,7 +6,8 @@ import type { Row } from '../tables/queueTables';
 import { syncedTables } from '../tables/syncedTables';
 import type { WriteContext } from '../writeContext';
 import { enqueueItem } from './enqueueItem';
-import { findRejectedItem } from './rejectedItems';
+import { deleteItems } from './rebuildRows';
+import { findRejectedItem, listHeldRepeats } from './rejectedItems';
 
 interface Save<Name extends TableName, Payload extends { id: string; updated_at: string }> {
   table: Name;
@@ -39,6 +40,14 @@ export async function enqueueSave<Name extends TableName, Payload extends { id: 
   } as Payload;
   const isCreation = !row || row.sync_state === 'rejected';
 
+  // The form started from the latest of the held saves, so this one takes their place too.
+  const rejectedItem = await findRejectedItem(db, operation, fields.id);
+  const heldSaves = rejectedItem ? await listHeldRepeats(db, rejectedItem) : [];
+  await deleteItems(
+    db,
+    heldSaves.map((item) => item.id),
+  );
+
   await enqueueItem(context, {
     operation,
     payload,
@@ -51,6 +60,6 @@ export async function enqueueSave<Name extends TableName, Payload extends { id: 
       },
     ],
     referencedRowIds,
-    replacedItemId: (await findRejectedItem(db, operation, fields.id))?.id,
+    replacedItemId: rejectedItem?.id,
   });
 }

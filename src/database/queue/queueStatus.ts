@@ -1,4 +1,4 @@
-import { count, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 
 import type { Db } from '../LocalDatabase';
 import type { Page } from '../sqlHelpers';
@@ -16,6 +16,10 @@ const itemState = sql<QueueItemState>`CASE
   WHEN ${isHeldItem} THEN 'held'
   WHEN ${syncItems.attempts} >= ${FAILED_ATTEMPT_COUNT} THEN 'failed'
   ELSE 'pending' END`;
+
+export async function hasHeldItem(db: Db, rowId: string): Promise<boolean> {
+  return (await db.$count(syncItems, and(eq(syncItems.row_id, rowId), isHeldItem))) > 0;
+}
 
 export interface QueueCounts {
   /** Items that are still to be sent, failed and held ones included. */

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { SyncOperation } from '../../../domain/sync/operation';
+import { getOperationKey, type SyncOperation } from '../../../domain/sync/operation';
 import type { TableName } from '../../services/api/apiTypes';
 import type { Db } from '../LocalDatabase';
 import { type SyncItem, syncItems } from '../tables/queueTables';
@@ -28,6 +28,14 @@ export async function findRejectedItem<Payload extends { id: string }>(
     )
     .get();
   return item as RejectedItem<Payload> | undefined;
+}
+
+/** Lists the later items of the same operation and row, which wait behind `rejectedItem`, in queue order. */
+export async function listHeldRepeats(db: Db, rejectedItem: Omit<SyncItem, 'payload'>): Promise<SyncItem[]> {
+  const dependents = await listDependentItems(db, rejectedItem.id);
+  return dependents.filter(
+    (item) => item.row_id === rejectedItem.row_id && getOperationKey(item) === getOperationKey(rejectedItem),
+  );
 }
 
 /** Queues a rejected item again. It takes a new id, because the server answers the old one from its record. */

@@ -4,6 +4,7 @@ import type { CollectionStatus } from '../../../domain/collection';
 import type { ReviewReason } from '../../../domain/reviewFlag';
 import { convertToAsciiDigits, normalizeText } from '../../../domain/text';
 import type { Db } from '../LocalDatabase';
+import { hasHeldItem } from '../queue/queueStatus';
 import { findRow } from '../rows';
 import { isInList, isOnBusinessDate, type Page, sumHundredths } from '../sqlHelpers';
 import { type Collection, collections } from '../tables/collections';
@@ -46,6 +47,8 @@ export interface Receipt {
   agentName: string | undefined;
   commodityIcon: string | undefined;
   reviewReasons: ReviewReason[];
+  /** Whether it waits for a rejected change, such as its farmer. */
+  isHeld: boolean;
 }
 
 /** Void and rejected collections count in no total. */
@@ -154,6 +157,7 @@ export async function findReceipt(db: Db, collectionId: string): Promise<Receipt
     farmer: await findRow(db, farmers, collection.farmer_id),
     agentName: (await findRow(db, members, collection.agent_id))?.name,
     commodityIcon: (await findRow(db, commodities, collection.commodity_id))?.icon,
+    isHeld: await hasHeldItem(db, collectionId),
     reviewReasons: flags.map((flag) => flag.reason),
   };
 }

@@ -7,12 +7,13 @@ import type { Schemas } from './apiTypes';
 export class AuthApi {
   constructor(private readonly http: AxiosInstance) {}
 
-  /** A code that was sent within the resend interval, say before a lost response, counts as delivered. */
+  /** A usable code that was sent within the resend interval, say before a lost response, counts as delivered. */
   async requestOtp(phoneNumber: string): Promise<Schemas['OtpDelivery']> {
     try {
       return (await this.http.post('/auth/otp/request', { phone: phoneNumber })).data;
     } catch (error) {
-      if (!(error instanceof ApiError && error.code === 'otp_resend_too_soon')) throw error;
+      if (!(error instanceof ApiError && error.code === 'otp_resend_too_soon' && error.params.channel))
+        throw error;
       const { channel, retry_after_seconds } = error.params;
       return {
         channel: channel === 'sms' ? 'sms' : 'email',

@@ -13,6 +13,7 @@ import { Button } from '../../common/Button';
 import { Figure } from '../../common/Figure';
 import { FieldErrorText } from '../../common/form/FieldFrame';
 import { TextField } from '../../common/form/TextField';
+import { FullScreenModal } from '../../common/FullScreenModal';
 import { IconButton } from '../../common/IconButton';
 import { ListScreen } from '../../common/ListScreen';
 import { Text } from '../../common/Text';
@@ -51,61 +52,63 @@ export function BagWeightsPage({ weights, onChange, onClose }: BagWeightsPagePro
   }
 
   return (
-    <ListScreen
-      title={t('collections.bagWeights.title')}
-      onBack={finishWeighing}
-      toolbar={
-        <>
-          <View className="flex-row items-end gap-2">
-            <TextField
-              control={control}
-              name="weight"
-              kind="decimal"
-              label={t('collections.bagWeights.weightOfBag', { number: weights.length + 1 })}
-              suffix={t('units.kgSymbol')}
-              onNext={addBag}
-              inputProps={{ autoFocus: true }}
-              hidesErrorText
-              className="flex-1"
-            />
-            <Button variant="accent" icon="plus" label={t('common.add')} onPress={addBag} />
-          </View>
-          <FieldErrorText error={formState.errors.weight} />
-        </>
-      }
-    >
-      <FlashList
-        data={weights.map((weight, index) => ({ weight, index })).reverse()}
-        keyExtractor={({ index }) => String(index)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: 20 }}
-        ListEmptyComponent={
-          <Text color="text-muted" className="py-6 text-center">
-            {t('collections.bagWeights.empty')}
-          </Text>
+    <FullScreenModal onClose={finishWeighing}>
+      <ListScreen
+        title={t('collections.bagWeights.title')}
+        onBack={finishWeighing}
+        toolbar={
+          <>
+            <View className="flex-row items-end gap-2">
+              <TextField
+                control={control}
+                name="weight"
+                kind="decimal"
+                label={t('collections.bagWeights.weightOfBag', { number: weights.length + 1 })}
+                suffix={t('units.kgSymbol')}
+                onNext={addBag}
+                inputProps={{ autoFocus: true }}
+                hidesErrorText
+                className="flex-1"
+              />
+              <Button variant="accent" icon="plus" label={t('common.add')} onPress={addBag} />
+            </View>
+            <FieldErrorText error={formState.errors.weight} />
+          </>
         }
-        renderItem={({ item: { weight, index } }) => (
-          <View className="flex-row items-center gap-3 border-b border-border py-1.5">
-            <Text color="text-muted" className="flex-1">
-              {t('collections.bagWeights.bag', { number: index + 1 })}
+      >
+        <FlashList
+          data={weights.map((weight, index) => ({ weight, index })).reverse()}
+          keyExtractor={({ index }) => String(index)}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: 20 }}
+          ListEmptyComponent={
+            <Text color="text-muted" className="py-6 text-center">
+              {t('collections.bagWeights.empty')}
             </Text>
-            <Text variant="title">{formatKg(weight)}</Text>
-            <IconButton
-              icon="close"
-              label={t('collections.bagWeights.remove', { number: index + 1 })}
-              onPress={() => onChange(weights.filter((_, otherIndex) => otherIndex !== index))}
-            />
-          </View>
-        )}
-      />
-      <View className="flex-row items-center gap-3 border-t border-border px-5 py-3">
-        <Figure
-          label={t('collections.bagCount', { count: weights.length })}
-          value={formatKg(sumDecimals(weights))}
+          }
+          renderItem={({ item: { weight, index } }) => (
+            <View className="flex-row items-center gap-3 border-b border-border py-1.5">
+              <Text color="text-muted" className="flex-1">
+                {t('collections.bagWeights.bag', { number: index + 1 })}
+              </Text>
+              <Text variant="title">{formatKg(weight)}</Text>
+              <IconButton
+                icon="close"
+                label={t('collections.bagWeights.remove', { number: index + 1 })}
+                onPress={() => onChange(weights.filter((_, otherIndex) => otherIndex !== index))}
+              />
+            </View>
+          )}
         />
-        <Button label={t('common.done')} onPress={finishWeighing} className="min-w-28" />
-      </View>
-    </ListScreen>
+        <View className="flex-row items-center gap-3 border-t border-border px-5 py-3">
+          <Figure
+            label={t('collections.bagCount', { count: weights.length })}
+            value={formatKg(sumDecimals(weights))}
+          />
+          <Button label={t('common.done')} onPress={finishWeighing} className="min-w-28" />
+        </View>
+      </ListScreen>
+    </FullScreenModal>
   );
 }

@@ -87,7 +87,10 @@ export function CollectionEntry({ data, collectionId, farmerId }: CollectionEntr
             </>
           }
         >
-          <RestoredDraftBanner onDiscard={saveForm.discardRestoredDraft} />
+          <RestoredDraftBanner
+            onDiscard={saveForm.discardRestoredDraft}
+            mismatch={farmerId !== undefined && farmerId !== selectedFarmerId && 'farmer'}
+          />
           {farmerCard}
           <View className="flex-row flex-wrap gap-3">
             <SelectField

@@ -7,7 +7,6 @@ import { sumDecimals } from '../../../../domain/decimal';
 import { Button } from '../../common/Button';
 import { FieldErrorText } from '../../common/form/FieldFrame';
 import { TextField } from '../../common/form/TextField';
-import { FullScreenModal } from '../../common/FullScreenModal';
 import { BagWeightsPage } from './BagWeightsPage';
 import type { CollectionForm } from './collectionFormSchema';
 
@@ -75,9 +74,7 @@ export function WeightFields({ form }: { form: CollectionForm }): ReactNode {
         className="-mb-2 self-start"
       />
       {isWeighingByBag && (
-        <FullScreenModal onClose={closeBagWeights}>
-          <BagWeightsPage weights={bagWeights} onChange={applyBagWeights} onClose={closeBagWeights} />
-        </FullScreenModal>
+        <BagWeightsPage weights={bagWeights} onChange={applyBagWeights} onClose={closeBagWeights} />
       )}
     </View>
   );

@@ -4,7 +4,6 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { Art, type ArtName } from '../../common/Art';
 import { Badge } from '../../common/Badge';
-import { Card } from '../../common/Card';
 import { DetailRow } from '../../common/DetailRow';
 import { Text } from '../../common/Text';
 import type { ReceiptContent } from './getReceiptContent';
@@ -12,7 +11,7 @@ import type { ReceiptContent } from './getReceiptContent';
 export function ReceiptCard({ content, art }: { content: ReceiptContent; art: ArtName }): ReactNode {
   const isVoid = content.voidNotice !== null;
   return (
-    <Card className="gap-3" testID="receipt">
+    <View className="gap-3 rounded-2xl border border-border-strong p-4" testID="receipt">
       {isVoid && (
         <View className="rounded-xl border-2 border-danger px-3 py-2">
           <Text variant="strong" color="danger" className="text-center">
@@ -65,6 +64,6 @@ export function ReceiptCard({ content, art }: { content: ReceiptContent; art: Ar
           {content.total.value}
         </Text>
       </View>
-    </Card>
+    </View>
   );
 }

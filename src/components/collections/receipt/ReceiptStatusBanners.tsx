@@ -8,12 +8,13 @@ import { CollectionBadge } from '../CollectionBadge';
 
 /** Where the receipt is stored, and for the admin why the server flagged it. */
 export function ReceiptStatusBanners({
-  receipt: { collection, reviewReasons },
+  receipt: { collection, reviewReasons, isHeld },
 }: {
   receipt: Receipt;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
+  const openSyncStatus = (): void => navigation.popTo('Tabs', { screen: 'Sync' });
   return (
     <>
       {collection.sync_state === 'rejected' ? (
@@ -21,13 +22,21 @@ export function ReceiptStatusBanners({
           tone="danger"
           title={t('sync.states.rejected')}
           message={t('collections.receipt.rejectedMessage')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Sync' })}
+          onPress={openSyncStatus}
         />
       ) : (
         <Banner
           tone="success"
           title={collection.sync_state === 'pending' ? t('common.saved') : t('collections.receipt.synced')}
           trailing={<CollectionBadge collection={collection} />}
+        />
+      )}
+      {isHeld && (
+        <Banner
+          tone="warning"
+          title={t('sync.states.held')}
+          message={t('sync.heldMessage')}
+          onPress={openSyncStatus}
         />
       )}
       {reviewReasons.map((reason) => (

@@ -4,15 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 
-/** Says that the form opened with a stored draft, and offers to start again. `onDiscard` is absent when it did not. */
-export function RestoredDraftBanner({ onDiscard }: { onDiscard: (() => void) | undefined }): ReactNode {
+interface RestoredDraftBannerProps {
+  /** Absent when the form did not open with a draft. */
+  onDiscard: (() => void) | undefined;
+  /** Set when the form was opened for one farmer or farm, and holds the draft of another. */
+  mismatch?: 'farmer' | 'farm' | false;
+}
+
+/** Says that the form opened with a stored draft, and offers to start again. */
+export function RestoredDraftBanner({ onDiscard, mismatch }: RestoredDraftBannerProps): ReactNode {
   const { t } = useTranslation();
   if (!onDiscard) return null;
   return (
     <Banner
-      tone="info"
+      tone={mismatch ? 'danger' : 'info'}
       icon="history"
-      message={t('common.draftRestored')}
+      message={mismatch ? t(`common.draftOfAnother.${mismatch}`) : t('common.draftRestored')}
       trailing={<Button variant="link" label={t('common.discard')} onPress={onDiscard} />}
     />
   );

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { SyncOperation } from '../../../../domain/sync/operation';
-import { findRejectedItem } from '../../../database/queue/rejectedItems';
+import { findRejectedItem, listHeldRepeats } from '../../../database/queue/rejectedItems';
 import { findRow } from '../../../database/rows';
 import type { SyncedTable } from '../../../database/tables/syncedTables';
 import type { Failure } from '../../../services/api/apiTypes';
@@ -12,7 +12,7 @@ import { useMemberSession } from '../hooks/useSession';
 export interface EditedRow<Row> {
   /** The row's id, newly generated when the form creates a row. */
   id: string;
-  /** Absent when the form creates a row. The values of a rejected save replace the stored ones. */
+  /** Absent when the form creates a row. After a rejection, the values of the latest save replace the stored ones. */
   row?: Row;
   rejection?: Failure | null;
 }
@@ -29,8 +29,7 @@ export function useEditedRow<Table extends SyncedTable>(
     if (rowId === undefined) return { id: newRowId };
     const row = await findRow(db, table, rowId);
     const rejectedItem = await findRejectedItem(db, saveOperation, rowId);
-    return (
-      row && { id: rowId, row: { ...row, ...rejectedItem?.payload }, rejection: rejectedItem?.last_error }
-    );
+    const latestSave = rejectedItem && ((await listHeldRepeats(db, rejectedItem)).at(-1) ?? rejectedItem);
+    return row && { id: rowId, row: { ...row, ...latestSave?.payload }, rejection: rejectedItem?.last_error };
   });
 }
