@@ -53,3 +53,21 @@ it("lists a farmer's collections", async () => {
   await renderApp({ queue: addCollection, path: (ids) => `farmers/${ids.farmer_id}` });
   await expectText('Wheat A');
 });
+
+it('deletes a farmer after a confirmation', async () => {
+  await renderApp({ path: 'farmers' });
+  await pressControl(/Ramesh Patil/);
+  await pressControl('Delete farmer');
+  await expectText('Delete Ramesh Patil?');
+  await pressControl('Delete farmer');
+  await expectText('No farmers yet');
+});
+
+it.each([
+  [{ 'Mobile number': '098220 12345' }, /^This mobile number already belongs to Ramesh Patil/],
+  [{ Name: 'ramesh  patil ', Village: 'SHIRUR' }, /^This may be a farmer who is already registered/],
+])('warns of a likely duplicate for %j', async (fields, expectedMessage) => {
+  await renderApp({ path: 'farmers/form' });
+  await fillFields(fields);
+  await expectText(expectedMessage);
+});

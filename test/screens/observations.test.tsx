@@ -1,0 +1,87 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { observationDraft } from '../../src/database/repositories/observationDraft';
+import { observations } from '../../src/database/tables/farmTables';
+import { createFakePhotoSource } from '../support/createFakePhotoSource';
+import { addFarm, addObservation } from '../support/farms';
+import { addFarmer } from '../support/records';
+import { expectText, fillFields, mountApp, pressControl, renderApp } from '../support/renderApp';
+
+const seedFarm = async (context) => addFarm(context, await addFarmer(context));
+const listUris = (count) => Array.from({ length: count }, (_, index) => `file:///gallery-${index}.jpg`);
+
+function openForm(photoSource = {}) {
+  return renderApp({
+    roles: ['field'],
+    seed: seedFarm,
+    path: (farmId) => `observations/new?farmId=${farmId}`,
+    adapters: { photoSource: createFakePhotoSource(photoSource) },
+  });
+}
+
+it('requires a severity', async () => {
+  await openForm();
+  await pressControl('Save observation');
+  await expectText('Required');
+});
+
+it("saves a camera photo and opens the farm's detail", async () => {
+  const { listRows } = await openForm();
+  await pressControl('4', 'radio');
+  await pressControl('Camera');
+  await pressControl('Take photo');
+  await screen.findByLabelText('Photo 1 of 1');
+  await pressControl('Save observation');
+  await expectText('Latest observations');
+  expect(await listRows(observations)).toMatchObject([
+    { type: 'pest', severity: 4, photo_ids: [expect.any(String)], lat: null },
+  ]);
+});
+
+it('offers the gallery when the camera is denied', async () => {
+  await openForm({ getCameraPermission: async () => 'blocked', pickImages: async () => listUris(2) });
+  await pressControl('Camera');
+  await pressControl('Choose from gallery');
+  expect(await screen.findByLabelText('Photo 2 of 2')).toBeOnTheScreen();
+});
+
+it('keeps 5 of 7 chosen photos and says so', async () => {
+  await openForm({ pickImages: async () => listUris(7) });
+  await pressControl('Gallery');
+  await expectText('Keep at most 5 photos');
+  expect(screen.getByLabelText('Photo 5 of 5')).toBeOnTheScreen();
+});
+
+it('restores the note and photo after the app is killed with the camera open', async () => {
+  const { adapters, read } = await openForm({ pickImages: async () => listUris(1) });
+  await fillFields({ Note: 'Aphids' });
+  await pressControl('Gallery');
+  await pressControl('Camera');
+  await waitFor(async () => expect((await read(observationDraft.get))?.photo_ids).toHaveLength(1));
+  screen.unmount();
+
+  mountApp(adapters, 'observations/new');
+
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Aphids');
+  expect(await screen.findByTestId('photo')).toBeOnTheScreen();
+});
+
+it('adds a photo that was picked while the app was ended', async () => {
+  await openForm({ takeInterruptedSelection: async () => listUris(1) });
+  expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Water', /^Water/],
+  ['4 or more', /^Pest/],
+])('filters the list by "%s"', async (chipLabel, expectedTitle) => {
+  async function seedObservations(context) {
+    const farmId = await seedFarm(context);
+    await addObservation(context, farmId, { type: 'pest', severity: 4 });
+    await addObservation(context, farmId, { type: 'water', severity: 2 });
+  }
+  await renderApp({ roles: ['field'], seed: seedObservations, path: 'observations' });
+  await expectText('Water · Canal plot');
+  await pressControl(chipLabel, 'radio');
+  await waitFor(() => expect(screen.getByText(/ · Canal plot$/)).toHaveTextContent(expectedTitle));
+});
