@@ -2,8 +2,8 @@ import { t } from 'i18next';
 
 import { formatFarmerCardCode } from '../../../../domain/farmerCard';
 import type { Farmer } from '../../../database/tables/farmers';
-import { html, Markup, renderHtmlDocument, renderQrCode } from '../../common/html';
 import { yieldToEventLoop } from '../../../services/farmerImport/yieldToEventLoop';
+import { html, Markup, renderHtmlDocument, renderQrCode } from '../../common/html';
 
 export const CARDS_PER_PAGE = 8;
 const QR_CODE_SIZE_PX = 120;
