@@ -51,7 +51,7 @@ export interface MarkerShape {
   drag?: { onMove?: (position: GeoPoint) => void; onEnd: (position: GeoPoint) => void };
 }
 
-/** What a map draws, from the bottom layer to the top one. */
+/** What a map draws. Markers are on top. */
 export interface MapScene {
   polygons: PolygonShape[];
   polylines: PolylineShape[];

@@ -15,6 +15,7 @@ import { MapFooter } from './MapModal';
 import { createLocationShapes, createPlaceMarker } from './markers';
 import { createUniformInsets } from './projection';
 import { StatusLine } from './StatusLine';
+import { useFirstFix } from './useFirstFix';
 import { useMapViewport } from './useMapViewport';
 
 const PICKER_ZOOM = 16;
@@ -38,7 +39,8 @@ export function PositionPickerPage({
   const { fix } = currentPosition;
   const [position, setPosition] = useState(initialPosition);
   const [isTyping, setIsTyping] = useState(false);
-  const defaultCenter = initialPosition ?? fix;
+  const firstFix = useFirstFix(fix);
+  const defaultCenter = initialPosition ?? firstFix;
   const viewport = useMapViewport({
     defaultPoints: defaultCenter ? [defaultCenter] : [],
     insets: INSETS,
@@ -46,6 +48,7 @@ export function PositionPickerPage({
   });
 
   function placeMarker(point: GeoPoint): void {
+    // A first fix that arrives later must not move the map away from the marker.
     viewport.setCamera(viewport.camera);
     setPosition(roundPoint(point));
   }

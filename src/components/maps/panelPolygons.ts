@@ -9,8 +9,7 @@ import {
 } from '../../../domain/geometry';
 import type { MapCamera, MapScene } from '../../device/mapAdapters';
 import { shapeStyles } from './mapStyles';
-import { TOUCH_RADIUS } from './plainMap/usePlainMapGestures';
-import { findNearest, getMetresPerPoint, unprojectPoint, type Viewport } from './projection';
+import { findNearest, getMetresPerPoint, TOUCH_RADIUS, unprojectPoint, type Viewport } from './projection';
 
 export interface MapPolygon {
   id: string;
@@ -26,7 +25,7 @@ export interface MeasuredPolygon extends MapPolygon {
 
 /** A polygon whose diagonal is shorter than this on the screen is drawn as a dot. */
 const MIN_POLYGON_SIZE = 16;
-const DOT_RADIUS = 7;
+const DOT_RADIUS = 6;
 
 export function measurePolygon(polygon: MapPolygon): MeasuredPolygon {
   const box = getBoundingBox(polygon.points);

@@ -23,6 +23,9 @@ export interface Insets {
   left: number;
 }
 
+/** A touch within this many layout points of a target hits it. */
+export const TOUCH_RADIUS = 24;
+
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 const MAX_MERCATOR_LATITUDE = 85;
 const RADIANS_PER_DEGREE = Math.PI / 180;

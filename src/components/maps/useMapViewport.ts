@@ -7,7 +7,7 @@ import { fitCamera, type Insets, type Size, type Viewport } from './projection';
 
 const INDIA_CAMERA: MapCamera = { center: { lat: 21, lng: 79 }, zoom: 4 };
 /** Shows about 200 m across a phone. */
-export const FIELD_ZOOM = 18;
+const FIELD_ZOOM = 18;
 const MAX_FIT_ZOOM = 20;
 
 export interface MapViewport extends Viewport {

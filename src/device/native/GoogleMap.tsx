@@ -1,21 +1,13 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { type Camera, Circle, Polygon, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, { type Camera, PROVIDER_GOOGLE } from 'react-native-maps';
 
-import { type ColorName, colors } from '../../theme';
 import type { MapCamera, TileMapProps } from '../mapAdapters';
-import { GoogleMapMarker } from './GoogleMapMarker';
 import { convertToGeoPoint, convertToLatLng } from './mapCoordinates';
+import { renderGoogleMapFeatures } from './renderGoogleMapFeatures';
+import { useAppendOnlyOrder } from './useAppendOnlyOrder';
 
 const CAMERA_ANIMATION_MS = 250;
-const DASH_PATTERN = [12, 12];
-const LAYER_INDEXES = { polygons: 1, polylines: 2, circles: 3, markers: 4 };
-
-/** Dark strokes disappear on pictures of fields. */
-const SATELLITE_COLORS: Partial<Record<ColorName, ColorName>> = {
-  accent: 'highlight',
-  'text-muted': 'white',
-};
 
 function convertToNativeCamera({ center, zoom }: MapCamera): Camera {
   return { center: convertToLatLng(center), zoom, heading: 0, pitch: 0 };
@@ -35,6 +27,7 @@ export function GoogleMap({
   const [isReady, setIsReady] = useState(false);
   /** The camera that the native map already shows. Moving to it again would interrupt the next gesture. */
   const nativeCameraRef = useRef(camera);
+  const features = useAppendOnlyOrder(renderGoogleMapFeatures(scene, isSatellite, onPress));
 
   useEffect(() => {
     if (!isReady || camera === nativeCameraRef.current) return;
@@ -52,8 +45,6 @@ export function GoogleMap({
     );
   }
 
-  const getStrokeColor = (name: ColorName): string => colors[(isSatellite && SATELLITE_COLORS[name]) || name];
-
   return (
     <MapView
       ref={mapRef}
@@ -67,6 +58,7 @@ export function GoogleMap({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      poiClickEnabled={false}
       onMapReady={() => setIsReady(true)}
       onMapLoaded={onTilesLoaded}
       onRegionChangeComplete={(_region, { isGesture }) => isGesture && reportCamera()}
@@ -74,47 +66,10 @@ export function GoogleMap({
         // The marker reports its own press.
         if (nativeEvent.action !== 'marker-press') onPress?.(convertToGeoPoint(nativeEvent.coordinate));
       }}
+      // poiClickEnabled applies only to Android.
       onPoiClick={({ nativeEvent }) => onPress?.(convertToGeoPoint(nativeEvent.coordinate))}
     >
-      {scene.polygons.map(({ id, points, style }) => (
-        <Polygon
-          key={`polygon-${id}`}
-          coordinates={points.map(convertToLatLng)}
-          {...style}
-          strokeColor={getStrokeColor(style.strokeColor)}
-          tappable={false}
-          zIndex={LAYER_INDEXES.polygons}
-        />
-      ))}
-      {scene.polylines.map(({ id, points, color, width, isDashed }) => (
-        <Polyline
-          key={`polyline-${id}`}
-          coordinates={points.map(convertToLatLng)}
-          strokeColor={getStrokeColor(color)}
-          strokeWidth={width}
-          lineDashPattern={isDashed ? DASH_PATTERN : undefined}
-          tappable={false}
-          zIndex={LAYER_INDEXES.polylines}
-        />
-      ))}
-      {scene.circles.map(({ id, center, radiusM, style }) => (
-        <Circle
-          key={`circle-${id}`}
-          center={convertToLatLng(center)}
-          radius={radiusM}
-          {...style}
-          strokeColor={getStrokeColor(style.strokeColor)}
-          zIndex={LAYER_INDEXES.circles}
-        />
-      ))}
-      {scene.markers.map((marker) => (
-        <GoogleMapMarker
-          key={marker.id}
-          marker={marker}
-          zIndex={LAYER_INDEXES.markers + (marker.drag ? 1 : 0)}
-          onPress={onPress}
-        />
-      ))}
+      {features}
     </MapView>
   );
 }

@@ -1,6 +1,6 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Marker } from 'react-native-maps';
+import { type MapMarker, Marker } from 'react-native-maps';
 
 import type { GeoPoint } from '../../../domain/geometry';
 import type { MarkerShape } from '../mapAdapters';
@@ -12,24 +12,29 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 interface GoogleMapMarkerProps {
   marker: MarkerShape;
-  zIndex: number;
   onPress?: (position: GeoPoint) => void;
 }
 
-export function GoogleMapMarker({ marker, zIndex, onPress }: GoogleMapMarkerProps): ReactNode {
+export function GoogleMapMarker({ marker, onPress }: GoogleMapMarkerProps): ReactNode {
   const { id, position, content, contentKey, drag } = marker;
+  const markerRef = useRef<MapMarker>(null);
   const [snapshotKey, setSnapshotKey] = useState<string | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => setSnapshotKey(contentKey), SNAPSHOT_DELAY_MS);
+    const timer = setTimeout(() => {
+      // Android tracks only layout changes, and so misses an image that loads later.
+      markerRef.current?.redraw();
+      setSnapshotKey(contentKey);
+    }, SNAPSHOT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [contentKey]);
 
   return (
     <Marker
+      ref={markerRef}
       identifier={id}
       coordinate={convertToLatLng(position)}
       anchor={CENTER_ANCHOR}
-      zIndex={zIndex}
+      tappable={drag !== undefined}
       tracksViewChanges={snapshotKey !== contentKey}
       draggable={drag !== undefined}
       onPress={() => onPress?.(position)}

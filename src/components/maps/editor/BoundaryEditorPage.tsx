@@ -2,6 +2,7 @@ import {
   type ReactNode,
   type Ref,
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useMemo,
   useReducer,
@@ -22,7 +23,8 @@ import { CoordinatesDialog } from '../CoordinatesDialog';
 import { MapCanvas } from '../MapCanvas';
 import { shapeStyles } from '../mapStyles';
 import { createLocationShapes, createPlaceMarker } from '../markers';
-import { createProjector, type Insets, isInViewport } from '../projection';
+import { createProjector, fitCamera, type Insets, isInViewport } from '../projection';
+import { useFirstFix } from '../useFirstFix';
 import { useMapViewport } from '../useMapViewport';
 import { type BoundaryDraft, useBoundaryDraft } from './boundaryDraft';
 import { EditorControls } from './EditorControls';
@@ -60,7 +62,7 @@ interface BoundaryEditorPageProps extends BoundaryEditorProps {
 /** Clears the mode switch and the map's buttons. */
 const INSETS: Insets = { top: 88, right: 88, bottom: 80, left: 40 };
 const MIN_DRAWING_ZOOM = 13;
-/** During a walk, the map centres on the device when it comes this close to an edge. */
+/** During a walk, the map is fitted to the track when the device comes this close to an edge. */
 const FOLLOW_MARGIN = 64;
 
 /** A restored walk is paused, because the user may be elsewhere by now. */
@@ -103,17 +105,19 @@ export function BoundaryEditorPage({
   useWalkRecorder(isWalking, fix, dispatch);
 
   const [openingPoints] = useState(track.length > 0 ? track : points);
-  const fallbackCenter = fix ?? initialCenter;
+  const fallbackCenter = useFirstFix(fix) ?? initialCenter;
   const viewport = useMapViewport({
     defaultPoints: openingPoints.length === 0 && fallbackCenter ? [fallbackCenter] : openingPoints,
     insets: INSETS,
   });
   const { camera, setCamera, fitToPoints } = viewport;
-  const isFixOutOfView =
-    fix !== null && !isInViewport(createProjector(viewport)(fix), viewport, -FOLLOW_MARGIN);
+  const keepWalkInView = useEffectEvent((walkerPosition: GeoPoint) => {
+    if (isInViewport(createProjector(viewport)(walkerPosition), viewport, -FOLLOW_MARGIN)) return;
+    setCamera(fitCamera([...track, walkerPosition], viewport, INSETS, camera.zoom));
+  });
   useEffect(() => {
-    if (isWalking && isFixOutOfView) setCamera({ center: { lat: fix.lat, lng: fix.lng }, zoom: camera.zoom });
-  }, [isWalking, isFixOutOfView, fix, camera.zoom, setCamera]);
+    if (isWalking && fix) keepWalkInView(fix);
+  }, [isWalking, fix]);
 
   const outline = useEditedOutline(points);
   const validRing = outline.validation.ok && !outline.isDragging ? outline.validation.points : null;
@@ -143,7 +147,7 @@ export function BoundaryEditorPage({
   useImperativeHandle(ref, () => ({ requestClose: closing.run }));
 
   function handleTap(tapPosition: GeoPoint): void {
-    // The camera stops following the device once the user draws.
+    // A first fix that arrives later must not move the map away from the drawing.
     setCamera(camera);
     dispatch(getTapAction(state, tapPosition, viewport));
   }

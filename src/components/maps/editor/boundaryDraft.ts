@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import type { GeoPoint } from '../../../../domain/geometry';
 import type { TrackFix } from '../../../../domain/gpsTrack';
@@ -28,20 +28,28 @@ export function useBoundaryDraft(
 ): () => Promise<void> {
   const { database } = useMemberSession();
   const isClosedRef = useRef(false);
+  const latestWriteIdRef = useRef(0);
+
+  const storeDraft = useCallback(
+    async (value: BoundaryDraft | null): Promise<void> => {
+      const draft = defineBoundaryDraft(draftKey);
+      const writeId = ++latestWriteIdRef.current;
+      await database
+        .write('silent', async (db) => {
+          // On slow storage, a write that a newer one has superseded would only delay it.
+          if (writeId === latestWriteIdRef.current) await (value ? draft.set(db, value) : draft.remove(db));
+        })
+        .catch((error: unknown) => console.warn(`Storing the draft ${draft.key} failed`, error));
+    },
+    [database, draftKey],
+  );
 
   useEffect(() => {
-    if (isClosedRef.current) return;
-    const draft = defineBoundaryDraft(draftKey);
-    database
-      .write('silent', (db) => (isDirty ? draft.set(db, { points, fixes }) : draft.remove(db)))
-      .catch((error: unknown) => console.warn(`Storing the draft ${draft.key} failed`, error));
-  }, [database, draftKey, points, fixes, isDirty]);
+    if (!isClosedRef.current) void storeDraft(isDirty ? { points, fixes } : null);
+  }, [storeDraft, points, fixes, isDirty]);
 
-  return async () => {
+  return () => {
     isClosedRef.current = true;
-    const draft = defineBoundaryDraft(draftKey);
-    await database
-      .write('silent', (db) => draft.remove(db))
-      .catch((error: unknown) => console.warn(`Deleting the draft ${draft.key} failed`, error));
+    return storeDraft(null);
   };
 }

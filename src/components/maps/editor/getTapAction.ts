@@ -1,11 +1,11 @@
 import { MIN_BOUNDARY_POINT_COUNT } from '../../../../domain/boundary';
 import type { GeoPoint } from '../../../../domain/geometry';
-import { TOUCH_RADIUS } from '../plainMap/usePlainMapGestures';
 import {
   createProjector,
   findNearest,
   getScreenDistance,
   type ScreenPoint,
+  TOUCH_RADIUS,
   type Viewport,
 } from '../projection';
 import type { EditorAction, EditorState } from './editorState';

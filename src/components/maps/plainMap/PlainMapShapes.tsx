@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import type { MapScene, ShapeStyle } from '../../../device/mapAdapters';
@@ -36,7 +36,7 @@ function createCirclePath({ x, y }: ScreenPoint, radius: number): string {
   return `${createSvgPath([{ x: x - radius, y }])}${createArc(2 * radius)}${createArc(-2 * radius)}Z`;
 }
 
-/** Draws the shapes of each style as one path, so that hundreds of farms cost a few native views. */
+/** Draws the shapes of each style together, so that hundreds of farms cost a few native views. */
 function renderByStyle<Shape extends { style: ShapeStyle }>(
   shapes: Shape[],
   createPath: (shape: Shape) => string,
@@ -44,14 +44,17 @@ function renderByStyle<Shape extends { style: ShapeStyle }>(
   const paths = new Map<ShapeStyle, string>();
   for (const shape of shapes) paths.set(shape.style, (paths.get(shape.style) ?? '') + createPath(shape));
   return [...paths].map(([{ strokeColor, strokeWidth, fillColor }, path], index) => (
-    <Path
-      key={index}
-      d={path}
-      stroke={colors[strokeColor]}
-      strokeWidth={strokeWidth}
-      strokeLinejoin="round"
-      fill={fillColor}
-    />
+    // The fill is on top, so that overlapping dots merge into one outlined cluster.
+    <Fragment key={index}>
+      <Path
+        d={path}
+        stroke={colors[strokeColor]}
+        strokeWidth={strokeWidth}
+        strokeLinejoin="round"
+        fill="none"
+      />
+      <Path d={path} fill={fillColor} />
+    </Fragment>
   ));
 }
 

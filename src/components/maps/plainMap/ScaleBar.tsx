@@ -9,7 +9,7 @@ import { getMetresPerPoint } from '../projection';
 const MAX_BAR_WIDTH = 72;
 
 /** The longest distance of 1, 2 or 5 times a power of ten that fits the bar, and its width on the screen. */
-export function getMapScale(camera: MapCamera): { distanceM: number; width: number } {
+function getMapScale(camera: MapCamera): { distanceM: number; width: number } {
   const metresPerPoint = getMetresPerPoint(camera);
   const maxDistanceM = MAX_BAR_WIDTH * metresPerPoint;
   const magnitude = 10 ** Math.floor(Math.log10(maxDistanceM));

@@ -10,12 +10,12 @@ import {
   panCamera,
   type ScreenPoint,
   type Size,
+  TOUCH_RADIUS,
   unprojectPoint,
   type Viewport,
   zoomCamera,
 } from '../projection';
 
-export const TOUCH_RADIUS = 24;
 /** Below a scroll view's threshold, so that an interactive map receives the pan. */
 const PAN_THRESHOLD = 6;
 
