@@ -111,6 +111,13 @@ describe('Google markers', () => {
     await expectText('Point 2 of 4');
   });
 
+  it('cancels a drag when the device goes offline during it', async () => {
+    const { setOnline } = await renderOnGoogleMap();
+    await fireGoogleEvent('google-marker-point-2', 'drag', createPoint(100, 50));
+    await setOnline(false);
+    await expectText('1.000 ha');
+  });
+
   it('shows the area during a drag', async () => {
     await renderOnGoogleMap();
     await fireGoogleEvent('google-marker-point-2', 'drag', createPoint(100, 50));

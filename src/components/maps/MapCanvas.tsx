@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,6 +22,8 @@ interface MapCanvasProps {
   /** `MapButtonGroup`s, placed under the zoom buttons. */
   controls?: ReactNode;
   onPress?: (position: GeoPoint) => void;
+  /** Called when one map replaces the other, which ends a marker's drag without an event. */
+  onRendererChange?: () => void;
 }
 
 /** Fills its parent with `scene`: on the plain map at once, and on the tile map when its tiles have loaded. */
@@ -33,6 +35,7 @@ export function MapCanvas({
   fallbackNotice,
   controls,
   onPress,
+  onRendererChange,
 }: MapCanvasProps): ReactNode {
   const { t } = useTranslation();
   const { TileMap } = useAdapters();
@@ -41,6 +44,9 @@ export function MapCanvas({
   const { camera, width, height, setCamera, onLayout } = viewport;
   const rendererProps = { scene, camera, isInteractive, onCameraChange: setCamera, onPress };
   const hasFallenBack = status === 'unavailable' || status === 'timedOut';
+  const showsTiles = status === 'loaded';
+  const reportRendererChange = useEffectEvent(() => onRendererChange?.());
+  useEffect(() => reportRendererChange(), [showsTiles]);
 
   return (
     <View
@@ -51,12 +57,12 @@ export function MapCanvas({
       {TileMap && !hasFallenBack && (
         <TileMap {...rendererProps} isSatellite={isSatellite} onTilesLoaded={markLoaded} />
       )}
-      {status !== 'loaded' && <PlainMap {...rendererProps} width={width} height={height} />}
+      {!showsTiles && <PlainMap {...rendererProps} width={width} height={height} />}
       {isInteractive && (
         <>
           {/* The bottom offset clears the scale bar, and Google's logo, which must stay visible. */}
           <View pointerEvents="box-none" className="absolute bottom-10 left-3 right-20 items-start gap-2">
-            {status === 'loaded' && (
+            {showsTiles && (
               <MapButtonGroup>
                 <MapButton
                   icon={isSatellite ? 'map-outline' : 'satellite-variant'}

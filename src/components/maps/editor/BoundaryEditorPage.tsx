@@ -213,6 +213,7 @@ export function BoundaryEditorPage({
           startsAsSatellite
           fallbackNotice={t('maps.editor.notLoaded')}
           onPress={mode === 'tap' ? handleTap : undefined}
+          onRendererChange={() => outline.setDrag(null)}
           controls={
             <EditorControls
               mode={mode}
