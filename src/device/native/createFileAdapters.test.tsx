@@ -34,6 +34,12 @@ it('returns the name and content of the picked file', async () => {
   });
 });
 
+it("asks Android for a copy, so that the user's own file is not deleted", async () => {
+  stubPickedFile();
+  await files.pickFile(pickOptions);
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: ['text/csv'], copyToCacheDirectory: true });
+});
+
 it('reports a cancelled picker', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await files.pickFile(pickOptions)).toEqual({ status: 'cancelled' });

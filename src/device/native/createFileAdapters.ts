@@ -1,11 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileAdapters, FilePickOptions, FilePickResult, NamedFile } from '../fileAdapters';
 
 async function pickFile({ mediaTypes, maxByteCount }: FilePickOptions): Promise<FilePickResult> {
-  const { assets } = await getDocumentAsync({ type: mediaTypes, copyToCacheDirectory: true });
+  // iOS always hands over a copy, and a second one would leave the first behind. On Android the URI would
+  // otherwise be the user's own file, which must not be deleted.
+  const copyToCacheDirectory = Platform.OS !== 'ios';
+  const { assets } = await getDocumentAsync({ type: mediaTypes, copyToCacheDirectory });
   const asset = assets?.[0];
   if (!asset) return { status: 'cancelled' };
 

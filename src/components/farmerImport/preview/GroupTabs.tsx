@@ -18,7 +18,7 @@ interface GroupTabsProps {
 export function GroupTabs({ groups, selectedGroup, onSelect }: GroupTabsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View role="tablist" className="flex-row flex-wrap gap-2">
+    <View role="tablist" className="flex-row flex-wrap gap-1.5">
       {groupNames.map((group) => {
         const rowCount = groups[group].length;
         const { color, backgroundClass } = tones[rowCount > 0 ? groupTones[group] : 'neutral'];
@@ -31,7 +31,7 @@ export function GroupTabs({ groups, selectedGroup, onSelect }: GroupTabsProps): 
             aria-selected={isSelected}
             aria-label={`${label}: ${formatNumber(rowCount)}`}
             onPress={() => onSelect(group)}
-            className={`min-w-[62px] grow items-center rounded-2xl border-2 px-1 py-1.5 active:opacity-70 ${backgroundClass}`}
+            className={`min-w-touch grow items-center rounded-2xl border-2 px-1 py-1.5 active:opacity-70 ${backgroundClass}`}
             style={{ borderColor: isSelected ? colors[color] : colors.transparent }}
           >
             <Text variant="title" color={color}>
