@@ -29,6 +29,12 @@ export const errorMessages = {
   invalid_photo: 'The body is not a readable JPEG image',
   photo_missing: 'The photo file does not exist on the device',
 
+  // Administration
+  member_unreachable: 'email is required, because no SMS gateway is configured',
+  phone_unavailable: 'Another member has this phone number',
+  last_admin: 'The organisation must keep one active admin',
+  record_already_accepted: 'The rejected record was already accepted',
+
   // Weather
   weather_unavailable: 'The store has no current forecast near lat and lng',
 

@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { type AxiosResponse, getAdapter, type InternalAxiosRequestConfig } from 'axios';
 
+import { version } from '../../package.json';
 import type { Db } from '../../src/database/LocalDatabase';
 import type { WriteContext } from '../../src/database/writeContext';
 import type { CoreAdapters } from '../../src/device/deviceAdapters';
@@ -43,6 +44,7 @@ export class SimulatedDevice {
           return this.interceptRequest ? this.interceptRequest(config, send) : send();
         },
       },
+      appVersion: version,
       openDatabase: async (fileName) => openNodeDatabase(path.join(this.directory, fileName)),
       openFileStore: this.fileSystem.openFileStore,
       secureStorage: createMemoryStorage(),

@@ -126,22 +126,3 @@ CREATE TABLE review_flags (
 CALL register_synced_table('review_flags');
 CREATE POLICY read_rows ON review_flags FOR SELECT USING ((SELECT has_role('admin')));
 CREATE POLICY insert_rows ON review_flags FOR INSERT WITH CHECK (get_member_id() IS NOT NULL);
-
--- Rejected records that exist outside the app, such as a receipt that a farmer holds.
-CREATE TABLE rejected_records (
-  org_id uuid NOT NULL DEFAULT get_org_id(),
-  id uuid NOT NULL DEFAULT gen_random_uuid(),
-  table_name text NOT NULL,
-  row_id uuid NOT NULL,
-  member_id uuid NOT NULL DEFAULT get_member_id(),
-  payload jsonb NOT NULL,
-  error_code text NOT NULL,
-  created_at timestamptz NOT NULL DEFAULT now(),
-  PRIMARY KEY (org_id, id),
-  UNIQUE (org_id, member_id, table_name, row_id),
-  FOREIGN KEY (org_id, member_id) REFERENCES members
-);
-CALL isolate_table('rejected_records');
-CREATE POLICY read_rows ON rejected_records FOR SELECT USING (has_role('admin'));
-CREATE POLICY insert_rows ON rejected_records FOR INSERT WITH CHECK (member_id = get_member_id());
-GRANT SELECT, INSERT ON rejected_records TO kothar_app;

@@ -25,8 +25,11 @@ CREATE TABLE observations (
 CREATE INDEX ON observations (org_id, farm_id);
 CALL register_synced_table('observations');
 CREATE POLICY read_rows ON observations FOR SELECT USING (EXISTS (SELECT FROM managed_farms WHERE managed_farms.id = farm_id));
+-- The author can finish uploading photos after the farm has been reassigned.
+CREATE POLICY read_for_upload ON observations FOR SELECT
+  USING ((SELECT get_app_setting('is_photo_upload')) = 'true' AND author_id = (SELECT get_member_id()));
 CREATE POLICY insert_rows ON observations FOR INSERT
   WITH CHECK (author_id = get_member_id() AND EXISTS (SELECT FROM managed_farms WHERE managed_farms.id = farm_id));
 CREATE POLICY update_rows ON observations FOR UPDATE
-  USING (has_role('admin') OR (has_role('field') AND author_id = get_member_id()));
+  USING (has_role('admin') OR author_id = get_member_id());
 GRANT UPDATE (photo_paths, change_version) ON observations TO kothar_app;

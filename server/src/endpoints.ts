@@ -1,3 +1,5 @@
+import { auditEndpoint } from './audit/auditEndpoint';
+import { deviceEndpoints } from './members/deviceEndpoints';
 import { authEndpoints } from './auth/authEndpoints';
 import { importEndpoints } from './farmerImport/importEndpoints';
 import type { Endpoint } from './http/endpoint';
@@ -12,6 +14,8 @@ export const endpoints: Endpoint[] = [
   ...authEndpoints,
   pushEndpoint,
   pullEndpoint,
+  ...deviceEndpoints,
+  auditEndpoint,
   ...photoEndpoints,
   ...weatherEndpoints,
   ...importEndpoints,

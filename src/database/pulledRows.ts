@@ -2,7 +2,7 @@ import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
 
 import type { PullResponse, Schemas, TableName } from '../services/api/apiTypes';
 import type { Db } from './LocalDatabase';
-import { releaseAppliedItems } from './queue/pushQueue';
+import { markAcceptedItemsApplied, releaseAppliedItems } from './queue/pushQueue';
 import { rebuildRows } from './queue/rebuildRows';
 import { isInList, replaceRows } from './sqlHelpers';
 import { defineStoredValue } from './storedValues';
@@ -83,6 +83,7 @@ export async function storePulledPage(db: Db, page: PullResponse, profileRowIds:
   if (page.is_reset) await clearPulledRows(db, profileRowIds);
   for (const tableName of tableNames) await storeServerRows(db, tableName, page.tables[tableName] ?? []);
   if (page.farm_access) await applyFarmAccess(db, page.farm_access);
+  await markAcceptedItemsApplied(db, page.tables.rejected_records ?? [], page.version);
   await pullCursor.set(db, page.cursor);
 
   if (!page.has_more) {

@@ -64,6 +64,7 @@ export interface DatePickerProps {
 export interface CoreAdapters {
   /** Holds at least the server's address as `baseURL`. */
   httpDefaults: CreateAxiosDefaults;
+  appVersion: string;
   openDatabase(fileName: string): Promise<SqliteConnection>;
   openFileStore(location: FileStoreLocation, directoryName: string): FileStore;
   secureStorage: SecureStorage;
@@ -72,7 +73,6 @@ export interface CoreAdapters {
 }
 
 export interface DeviceAdapters extends CoreAdapters, FileAdapters, MapAdapters {
-  appVersion: string;
   /** ISO 639 codes, most preferred first. */
   getPreferredLanguages(): string[];
   network: NetworkMonitor;

@@ -33,6 +33,7 @@ export class FakeServer {
       state: 'Maharashtra',
       district: 'Pune',
       created_at,
+      updated_at: created_at,
     };
     this.member = {
       id: randomUUID(),
@@ -42,6 +43,7 @@ export class FakeServer {
       roles,
       active: true,
       created_at,
+      updated_at: created_at,
     };
     this.handlers = {
       '/auth/otp/request': () => ({ data: { channel: 'sms', resend_after_seconds: 60 } }),

@@ -16,6 +16,7 @@ export function createCoreAdapters(server) {
   const connection = { ...openNodeDatabase(':memory:'), close: async () => undefined };
   return {
     httpDefaults: { adapter: server.adapter },
+    appVersion: '0.1.0',
     openDatabase: async () => connection,
     openFileStore: new MemoryFileSystem().openFileStore,
     secureStorage: createMemoryStorage(),

@@ -15,7 +15,6 @@ function createFakeAdapters(coreAdapters, overrides) {
     ...coreAdapters,
     ...createFakeFileAdapters(),
     ...createFakeMapAdapters(),
-    appVersion: '0.1.0',
     getPreferredLanguages: () => ['en'],
     network: {
       subscribe(listener) {

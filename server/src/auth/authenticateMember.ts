@@ -2,7 +2,7 @@ import { DomainError } from '../../../domain/errors';
 import { findRow } from '../database/rows';
 import { applySettings, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
-import type { Member } from '../organisations/organisationTables';
+import type { Member } from '../members/membersTable';
 import type { DeviceIdentity } from './tokens';
 
 export interface MemberContext extends Dependencies {
@@ -26,6 +26,10 @@ export async function authenticateMember(
   if (!member || !device) throw new DomainError('token_invalid');
   if (!member.active) throw new DomainError('member_deactivated');
   if (device.revoked_at) throw new DomainError('device_revoked');
-  await applySettings(transaction, { roles: member.roles.join(',') });
+  await applySettings(transaction, {
+    roles: member.roles.join(','),
+    actor_id: member.id,
+    device_id: identity.deviceId,
+  });
   return { ...dependencies, transaction, identity, member };
 }

@@ -72,7 +72,12 @@ export function revokeOwnDevice({ pool, getCurrentTime }: Dependencies, refreshT
   return runTransaction(pool, {}, async (transaction) => {
     const device = await findDevice(transaction, refreshToken);
     if (!device) return;
-    await applySettings(transaction, { org_id: device.org_id, member_id: device.member_id });
+    await applySettings(transaction, {
+      org_id: device.org_id,
+      member_id: device.member_id,
+      actor_id: device.member_id,
+      device_id: device.id,
+    });
     await updateRow(transaction, 'devices', { id: device.id, revoked_at: getCurrentTime() });
   });
 }

@@ -3,7 +3,7 @@ import { createHmac, randomInt } from 'node:crypto';
 import { OTP_LENGTH } from '../../../domain/auth';
 import { DomainError } from '../../../domain/errors';
 import { applySettings, type Transaction } from '../database/transaction';
-import type { Member } from '../organisations/organisationTables';
+import type { Member } from '../members/membersTable';
 
 export interface StoredOtp {
   code_hash: string;

@@ -4,7 +4,7 @@ import { OTP_LIFETIME_SECONDS } from '../../../domain/auth';
 import { DomainError } from '../../../domain/errors';
 import { getNationalNumber } from '../../../domain/phone';
 import type { ServerConfig } from '../config';
-import type { Member } from '../organisations/organisationTables';
+import type { Member } from '../members/membersTable';
 
 /** Applies to each SMTP step, so that a failure is usually reported within the app's 15 s timeout. */
 const SMTP_TIMEOUT_MS = 6000;

@@ -36,7 +36,7 @@ const collectionSchema = z
   .meta({ id: 'Collection' });
 export type Collection = z.output<typeof collectionSchema>;
 
-const voidCollectionHandler = defineHandler({
+export const voidCollectionHandler = defineHandler({
   operation: voidCollectionOperation,
   async apply({ transaction, member, getCurrentTime }, payload) {
     const error = getVoidError(await getRow<Collection>(transaction, 'collections', payload.id), member);

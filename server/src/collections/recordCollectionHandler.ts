@@ -7,7 +7,7 @@ import { getBusinessDate } from '../../../domain/date';
 import { DomainError } from '../../../domain/errors';
 import { findApplicableRate } from '../../../domain/gradeRate';
 import { formatReceiptNumber, parseReceiptNumber } from '../../../domain/receiptNumber';
-import { type ReviewReason, reviewReasons } from '../../../domain/reviewFlag';
+import { type ReviewReason, reviewReasons } from '../../../domain/review';
 import { CLOCK_TOLERANCE_MS } from '../../../domain/sync/timestamps';
 import type { MemberContext } from '../auth/authenticateMember';
 import { findRow, insertRow } from '../database/rows';
@@ -79,7 +79,6 @@ async function listReviewReasons(
 
 export const recordCollectionHandler = defineHandler({
   operation: recordCollectionOperation,
-  keepsRejectedPayload: true,
   async apply(context, payload) {
     const { transaction, getCurrentTime } = context;
     assertAmountMatches(payload);

@@ -55,3 +55,8 @@ export async function updateRow<Changes extends { id: string }>(
     throw new DomainError('permission_denied');
   }
 }
+
+/** Marks `value` for a json column. pg would otherwise send an array as a PostgreSQL array. */
+export function wrapJson(value: unknown): object {
+  return { toPostgres: () => JSON.stringify(value), toJSON: () => value };
+}

@@ -8,7 +8,11 @@ export type Transaction = Pick<PoolClient, 'query'>;
 export interface TransactionSettings {
   org_id?: string;
   member_id?: string;
+  /** The member and device that the audit log names. */
+  actor_id?: string;
+  device_id?: string;
   roles?: string;
+  is_photo_upload?: 'true';
   change_version?: string;
   phone_number?: string;
   refresh_token_hash?: string;

@@ -18,9 +18,11 @@ const farmerSchema = z
   })
   .meta({ id: 'Farmer' });
 
+export const saveFarmerHandler = createSaveHandler(saveFarmerOperation);
+
 export const farmersTable: SyncTable = {
   name: 'farmers',
   rowSchema: farmerSchema,
-  handlers: [createSaveHandler(saveFarmerOperation), createDeleteHandler(deleteFarmerOperation)],
+  handlers: [saveFarmerHandler, createDeleteHandler(deleteFarmerOperation)],
   uniqueConstraintErrors: { farmers_member_code_key: 'duplicate_member_code' },
 };

@@ -24,7 +24,7 @@ const cropSeasonSchema = z
   })
   .meta({ id: 'CropSeason' });
 
-const saveSeasonHandler = defineHandler({
+export const saveSeasonHandler = defineHandler({
   operation: saveSeasonOperation,
   apply: (context, { farm_id, ...fields }) =>
     saveWithLastWriteWins(context, 'crop_seasons', fields, { farm_id }),

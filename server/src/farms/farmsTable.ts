@@ -7,7 +7,7 @@ import {
   getInitialAssigneeId,
   saveFarmOperation,
 } from '../../../domain/farm';
-import { updateRow } from '../database/rows';
+import { updateRow, wrapJson } from '../database/rows';
 import { createDeleteHandler, saveWithLastWriteWins } from '../sync/commonHandlers';
 import { decimalSchema, defineHandler, type SyncTable } from '../sync/syncTable';
 import { publishFarmAssignment } from './farmAccess';
@@ -29,11 +29,11 @@ const farmSchema = z
   })
   .meta({ id: 'Farm' });
 
-const saveFarmHandler = defineHandler({
+export const saveFarmHandler = defineHandler({
   operation: saveFarmOperation,
   apply(context, payload) {
     const geometry = calculateFarmGeometry(payload.boundary);
-    const row = { ...payload, ...geometry, boundary: JSON.stringify(geometry.boundary) };
+    const row = { ...payload, ...geometry, boundary: wrapJson(geometry.boundary) };
     return saveWithLastWriteWins(context, 'farms', row, {
       assigned_to: getInitialAssigneeId(context.member),
     });

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { DomainError } from '../../../domain/errors';
 import { parseInput } from '../../../domain/fields';
+import { hasPermission, type Permission } from '../../../domain/permissions';
 import { authenticateMember, type MemberContext } from '../auth/authenticateMember';
 import { verifyAccessToken } from '../auth/tokens';
 import { lockNextChangeVersion, runTransaction } from '../database/transaction';
@@ -78,7 +79,7 @@ export function definePublicEndpoint<Input, Output>(
  * With `writesSyncedRows`, the transaction takes the organisation's version lock before any read.
  */
 export function defineMemberEndpoint<Input, Output>(
-  spec: EndpointSpec<Input, Output> & { writesSyncedRows?: boolean },
+  spec: EndpointSpec<Input, Output> & { permission?: Permission; writesSyncedRows?: boolean },
   handle: (context: MemberContext, input: Input, uploadedFile: Buffer) => Promise<Output>,
 ): Endpoint {
   return {
@@ -93,7 +94,10 @@ export function defineMemberEndpoint<Input, Output>(
         { org_id: identity.orgId },
         async (transaction) => {
           if (spec.writesSyncedRows) await lockNextChangeVersion(transaction);
-          return handle(await authenticateMember(dependencies, transaction, identity), input, uploadedFile);
+          const context = await authenticateMember(dependencies, transaction, identity);
+          if (spec.permission && !hasPermission(context.member, spec.permission))
+            throw new DomainError('permission_denied');
+          return handle(context, input, uploadedFile);
         },
       );
       if (spec.outputMediaType) response.type(spec.outputMediaType).send(output);

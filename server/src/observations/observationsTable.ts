@@ -24,9 +24,8 @@ const observationSchema = z
   .meta({ id: 'Observation' });
 export type Observation = z.output<typeof observationSchema>;
 
-const recordObservationHandler = defineHandler({
+export const recordObservationHandler = defineHandler({
   operation: recordObservationOperation,
-  keepsRejectedPayload: true,
   async apply({ transaction, getCurrentTime }, payload) {
     await insertRow(transaction, 'observations', {
       ...payload,

@@ -4,7 +4,7 @@ import { DomainError } from '../../../domain/errors';
 import { idField } from '../../../domain/fields';
 import { getPhotoPath, MAX_PHOTO_BYTE_COUNT, PHOTO_MEDIA_TYPE } from '../../../domain/observation';
 import { getRow, updateRow } from '../database/rows';
-import { lockNextChangeVersion } from '../database/transaction';
+import { applySettings, lockNextChangeVersion } from '../database/transaction';
 import { defineMemberEndpoint, type Endpoint, fileSchema } from '../http/endpoint';
 import { readChangeVersion } from '../sync/readChanges';
 import type { Observation } from './observationsTable';
@@ -21,6 +21,7 @@ const uploadEndpoint = defineMemberEndpoint(
   },
   async (context, { observationId, photo_id: photoId }, content) => {
     const { transaction, member } = context;
+    await applySettings(transaction, { is_photo_upload: 'true' });
     const readObservation = (): Promise<Observation> =>
       getRow<Observation>(transaction, 'observations', observationId);
     const observation = await readObservation();

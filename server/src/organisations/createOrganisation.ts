@@ -4,22 +4,21 @@ import pg, { type Pool } from 'pg';
 import { z } from 'zod';
 
 import { createTextField, NAME_MAX_LENGTH, phoneNumberField } from '../../../domain/fields';
+import { emailField } from '../../../domain/member';
+import { organisationFieldsSchema } from '../../../domain/organisation';
 import { ORGANISATION_CODE_PATTERN } from '../../../domain/receiptNumber';
 import { insertRow } from '../database/rows';
 import { lockNextChangeVersion, runTransaction } from '../database/transaction';
 
-const optionsSchema = z.object({
-  name: createTextField(NAME_MAX_LENGTH),
+const optionsSchema = organisationFieldsSchema.extend({
   code: z
     .string()
     .trim()
     .toUpperCase()
     .regex(ORGANISATION_CODE_PATTERN, 'Expected 2 to 6 letters and digits, starting with a letter'),
-  state: createTextField(NAME_MAX_LENGTH),
-  district: createTextField(NAME_MAX_LENGTH),
   adminName: createTextField(NAME_MAX_LENGTH),
   adminPhone: phoneNumberField,
-  adminEmail: z.string().trim().pipe(z.email()),
+  adminEmail: emailField,
 });
 
 const conflictMessages: Record<string, string> = {

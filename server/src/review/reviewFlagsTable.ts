@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { type ReviewReason, reviewReasons } from '../../../domain/reviewFlag';
+import { markReviewedOperation, type ReviewReason, reviewReasons } from '../../../domain/review';
 import { insertRow } from '../database/rows';
 import type { Transaction } from '../database/transaction';
+import { createUpdateHandler } from '../sync/commonHandlers';
 import type { SyncTable } from '../sync/syncTable';
 
 const reviewFlagSchema = z
@@ -11,6 +12,7 @@ const reviewFlagSchema = z
     table_name: z.string(),
     row_id: z.uuid(),
     reason: z.enum(reviewReasons),
+    reviewed: z.boolean(),
     created_at: z.iso.datetime(),
   })
   .meta({ id: 'ReviewFlag' });
@@ -18,7 +20,7 @@ const reviewFlagSchema = z
 export const reviewFlagsTable: SyncTable = {
   name: 'review_flags',
   rowSchema: reviewFlagSchema,
-  handlers: [],
+  handlers: [createUpdateHandler(markReviewedOperation)],
 };
 
 export async function flagForReview(

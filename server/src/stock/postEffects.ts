@@ -7,7 +7,7 @@ import { capTimestamp } from '../../../domain/sync/timestamps';
 import type { MemberContext } from '../auth/authenticateMember';
 import { getRow, insertRow, updateRow } from '../database/rows';
 import type { Transaction } from '../database/transaction';
-import type { Member } from '../organisations/organisationTables';
+import type { Member } from '../members/membersTable';
 import { allocateLots, createLot, createTransferredLots, releaseAllocations } from './lots';
 import type { StockMovement } from './stockSchemas';
 

@@ -6,7 +6,6 @@ import { hasPermission } from '../../../domain/permissions';
 import { getOperationKey } from '../../../domain/sync/operation';
 import type { MemberContext } from '../auth/authenticateMember';
 import { translateDatabaseError } from '../database/translateDatabaseError';
-import { keepRejectedRecord } from '../review/rejectedRecords';
 import type { HandlerOutcome, SyncHandler, SyncTable } from './syncTable';
 import { syncTables } from './syncTables';
 
@@ -23,16 +22,29 @@ const handlersByKey = new Map(
   ),
 );
 
-/** Runs `handler` in a savepoint, so that a rejection leaves no partial write and the batch continues. */
-async function runHandler(
+export interface ParsedItem {
+  table: SyncTable;
+  handler: SyncHandler;
+  payload: { id: string };
+}
+
+/** Finds an item's handler and validates its payload. Throws a DomainError when either fails. */
+export function parseItem(item: unknown): ParsedItem {
+  const { payload, ...operation } = parseInput(operationSchema, item);
+  const target = handlersByKey.get(getOperationKey(operation));
+  if (!target) throw new DomainError('unknown_operation');
+  return { ...target, payload: parseInput(target.handler.operation.payloadSchema, payload) };
+}
+
+/** Runs the handler in a savepoint, so that a rejection leaves no partial write. Returns a rejection's error. */
+export async function applyItem(
   context: MemberContext,
-  { table, handler }: { table: SyncTable; handler: SyncHandler },
-  payload: { id: string },
-): Promise<HandlerOutcome> {
+  { table, handler, payload }: ParsedItem,
+): Promise<HandlerOutcome | DomainError> {
   const { transaction, member } = context;
+  if (!hasPermission(member, handler.operation.permission)) return new DomainError('permission_denied');
   await transaction.query('SAVEPOINT sync_item');
   try {
-    if (!hasPermission(member, handler.operation.permission)) throw new DomainError('permission_denied');
     const outcome = await handler.apply(context, payload);
     await transaction.query('RELEASE SAVEPOINT sync_item');
     return outcome;
@@ -41,16 +53,6 @@ async function runHandler(
       error instanceof DomainError ? error : translateDatabaseError(error, table.uniqueConstraintErrors);
     if (!rejection) throw error;
     await transaction.query('ROLLBACK TO SAVEPOINT sync_item; RELEASE SAVEPOINT sync_item');
-    if (handler.keepsRejectedPayload)
-      await keepRejectedRecord(transaction, table.name, payload, rejection.code);
-    throw rejection;
+    return rejection;
   }
-}
-
-/** Validates and applies one sync item. Throws a DomainError when the item is rejected. */
-export async function applyItem(context: MemberContext, item: unknown): Promise<HandlerOutcome> {
-  const { payload, ...operation } = parseInput(operationSchema, item);
-  const target = handlersByKey.get(getOperationKey(operation));
-  if (!target) throw new DomainError('unknown_operation');
-  return runHandler(context, target, parseInput(target.handler.operation.payloadSchema, payload));
 }

@@ -21,7 +21,14 @@ export async function saveWithLastWriteWins<Payload extends TimestampedPayload>(
 ): Promise<HandlerOutcome> {
   const row = { ...payload, updated_at: capTimestamp(payload.updated_at, getCurrentTime()) };
   const storedRow = await findRow<TimestampedPayload>(transaction, table, payload.id);
-  if (storedRow && storedRow.updated_at > payload.updated_at) return 'superseded';
+  if (storedRow && storedRow.updated_at > payload.updated_at) {
+    await transaction.query(`SELECT write_audit_entry($1, 'superseded', $2, $3)`, [
+      table,
+      JSON.stringify(storedRow),
+      JSON.stringify(row),
+    ]);
+    return 'superseded';
+  }
   await (storedRow
     ? updateRow(transaction, table, row)
     : insertRow(transaction, table, { ...row, ...creationFields }));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_PULL_ROW_COUNT } from '../../../domain/sync/operation';
 import type { MemberContext } from '../auth/authenticateMember';
+import { updateRow } from '../database/rows';
 import { farmAccessSchema, findChangedFarmAccess } from '../farms/farmAccess';
 import { defineMemberEndpoint } from '../http/endpoint';
 import { type Cursor, encodeCursor, encodedCursorSchema } from './cursor';
@@ -10,6 +11,10 @@ import { requiredTables, syncTables } from './syncTables';
 
 const querySchema = z.object({
   since: encodedCursorSchema.optional().meta({ description: 'The cursor of the previous response' }),
+  app_version: z
+    .string()
+    .regex(/^[\w.+-]{1,30}$/)
+    .optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PULL_ROW_COUNT).default(MAX_PULL_ROW_COUNT),
 });
 
@@ -34,7 +39,7 @@ const responseSchema = z
 
 async function pullChanges(
   context: MemberContext,
-  { since, limit }: z.output<typeof querySchema>,
+  { since, limit, app_version }: z.output<typeof querySchema>,
 ): Promise<z.output<typeof responseSchema>> {
   const { transaction, member, getCurrentTime } = context;
   const scope = member.roles.toSorted().join(',');
@@ -49,6 +54,13 @@ async function pullChanges(
           position: cursor.cycle?.position,
           limit,
         });
+
+  // The device pushes before it pulls, so this also says that its ready items have arrived.
+  await updateRow(transaction, 'devices', {
+    id: context.identity.deviceId,
+    last_synced_at: getCurrentTime(),
+    app_version,
+  });
 
   return {
     tables: rowsByTable,

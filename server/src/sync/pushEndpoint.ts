@@ -6,7 +6,9 @@ import type { MemberContext } from '../auth/authenticateMember';
 import type { Transaction } from '../database/transaction';
 import { defineMemberEndpoint } from '../http/endpoint';
 import { createErrorBody, errorSchema } from '../http/errorResponse';
-import { applyItem } from './applyItem';
+import { isKeptForReview } from '../review/acceptableHandlers';
+import { closeReplacedRecords, keepRejectedRecord, type TriedItem } from '../review/rejectedRecordsTable';
+import { applyItem, type ParsedItem, parseItem } from './applyItem';
 import { readChangeVersion } from './readChanges';
 
 const itemIdSchema = z.string().regex(/^[\w-]{1,64}$/);
@@ -35,13 +37,29 @@ function createRejection(item: Item, error: DomainError): Result {
   return { id: item.id, status: 'rejected', error: createErrorBody(error) };
 }
 
-async function resolveItem(context: MemberContext, item: Item): Promise<Result> {
+/** Applies an item, unless its dependency was rejected. `triedItem` is absent when it could not be parsed. */
+async function resolveItem(
+  context: MemberContext,
+  item: Item,
+  hasRejectedDependency: boolean,
+): Promise<{ result: Result; triedItem?: TriedItem }> {
+  let parsedItem: ParsedItem;
   try {
-    return { id: item.id, status: await applyItem(context, item) };
+    parsedItem = parseItem(item);
   } catch (error) {
     if (!(error instanceof DomainError)) throw error;
-    return createRejection(item, error);
+    return { result: createRejection(item, error) };
   }
+
+  const { handler, payload } = parsedItem;
+  const triedItem = { itemId: item.id, operation: handler.operation, payload };
+  const outcome = hasRejectedDependency
+    ? new DomainError('dependency_rejected')
+    : await applyItem(context, parsedItem);
+  if (!(outcome instanceof DomainError)) return { result: { id: item.id, status: outcome }, triedItem };
+  if (isKeptForReview(handler, outcome.code))
+    await keepRejectedRecord(context.transaction, triedItem, outcome);
+  return { result: createRejection(item, outcome), triedItem };
 }
 
 async function loadRecordedResults(transaction: Transaction, items: Item[]): Promise<Map<string, Result>> {
@@ -60,22 +78,24 @@ async function recordResults(transaction: Transaction, results: Result[]): Promi
 }
 
 async function pushItems(context: MemberContext, items: Item[]): Promise<Result[]> {
-  const resultsById = await loadRecordedResults(context.transaction, items);
-  const newResults: Result[] = [];
+  const { transaction } = context;
+  const resultsById = await loadRecordedResults(transaction, items);
+  const isRejected = (itemId: string): boolean => resultsById.get(itemId)?.status === 'rejected';
+  const finalResults: Result[] = [];
+  const triedItems: TriedItem[] = [];
 
   for (const item of items) {
     if (resultsById.has(item.id)) continue;
-    if (item.depends_on?.some((id) => resultsById.get(id)?.status === 'rejected')) {
-      // Not recorded: the item was never tried, and is sent again once its dependency is corrected.
-      resultsById.set(item.id, createRejection(item, new DomainError('dependency_rejected')));
-    } else {
-      const result = await resolveItem(context, item);
-      resultsById.set(item.id, result);
-      newResults.push(result);
-    }
+    const hasRejectedDependency = item.depends_on?.some(isRejected) ?? false;
+    const { result, triedItem } = await resolveItem(context, item, hasRejectedDependency);
+    resultsById.set(item.id, result);
+    // An item behind a rejected one is sent again under the same id, once its dependency is corrected.
+    if (!hasRejectedDependency) finalResults.push(result);
+    if (triedItem) triedItems.push(triedItem);
   }
 
-  await recordResults(context.transaction, newResults);
+  await recordResults(transaction, finalResults);
+  await closeReplacedRecords(transaction, triedItems, [...resultsById.keys()].filter(isRejected));
   return items.flatMap((item) => resultsById.get(item.id) ?? []);
 }
 

@@ -10,8 +10,6 @@ export interface SyncHandler<Payload extends { id: string } = { id: string }> {
   operation: SyncOperation<Payload>;
   /** Receives a validated payload from a permitted member. Throws a DomainError to reject the item. */
   apply(context: MemberContext, payload: Payload): Promise<HandlerOutcome>;
-  /** Whether a rejected payload is kept in rejected_records for the admin. */
-  keepsRejectedPayload?: boolean;
 }
 
 export function defineHandler<Payload extends { id: string }>(handler: SyncHandler<Payload>): SyncHandler {

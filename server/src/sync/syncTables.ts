@@ -3,7 +3,9 @@ import { farmersTable } from '../farmers/farmersTable';
 import { cropSeasonsTable } from '../farms/cropSeasonsTable';
 import { farmsTable } from '../farms/farmsTable';
 import { observationsTable } from '../observations/observationsTable';
-import { membersTable, organisationsTable } from '../organisations/organisationTables';
+import { membersTable } from '../members/membersTable';
+import { organisationsTable } from '../organisations/organisationsTable';
+import { rejectedRecordsTable } from '../review/rejectedRecordsTable';
 import { gradeRatesTable } from '../referenceData/gradeRatesTable';
 import { collectionPointsTable, commoditiesTable } from '../referenceData/referenceTables';
 import { reviewFlagsTable } from '../review/reviewFlagsTable';
@@ -36,4 +38,5 @@ export const syncTables: SyncTable[] = [
   stockMovementsTable,
   stockAllocationsTable,
   reviewFlagsTable,
+  rejectedRecordsTable,
 ];

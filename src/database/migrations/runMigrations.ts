@@ -4,6 +4,7 @@ import { collectionsMigration } from './0002_collections';
 import { farmsMigration } from './0003_farms';
 import { observationsMigration } from './0004_observations';
 import { stockMigration } from './0006_stock';
+import { administrationMigration } from './0008_administration';
 
 /** A file's `user_version` is the number of these that it has received. A released migration never changes. */
 export const migrations = [
@@ -12,6 +13,7 @@ export const migrations = [
   farmsMigration,
   observationsMigration,
   stockMigration,
+  administrationMigration,
 ];
 
 export async function runMigrations(connection: SqliteConnection): Promise<void> {

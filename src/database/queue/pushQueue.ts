@@ -1,6 +1,6 @@
 import { and, eq, lte, not, sql } from 'drizzle-orm';
 
-import type { Failure, PushItem, PushResponse } from '../../services/api/apiTypes';
+import type { Failure, PushItem, PushResponse, ServerRow } from '../../services/api/apiTypes';
 import type { Db } from '../LocalDatabase';
 import { isInList } from '../sqlHelpers';
 import { syncItemDependencies, syncItems } from '../tables/queueTables';
@@ -72,6 +72,16 @@ export async function recordFailedAttempt(db: Db, failure: Failure): Promise<voi
     .update(syncItems)
     .set({ attempts: sql`${syncItems.attempts} + 1`, last_error: failure })
     .where(isReadyToPush);
+}
+
+/** Treats the unsynced items that the admin has accepted as applied, which also frees the items behind them. */
+export async function markAcceptedItemsApplied(
+  db: Db,
+  records: ServerRow<'rejected_records'>[],
+  version: number,
+): Promise<void> {
+  const itemIds = records.filter((record) => record.status === 'accepted').map((record) => record.item_id);
+  if (itemIds.length > 0) await markItemsApplied(db, itemIds, version);
 }
 
 /** Deletes the applied items whose effects a pull cycle at `pulledVersion` has delivered. */

@@ -1,7 +1,7 @@
 import { and, count, desc, eq, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { CollectionStatus } from '../../../domain/collection';
-import type { ReviewReason } from '../../../domain/reviewFlag';
+import type { ReviewReason } from '../../../domain/review';
 import { convertToAsciiDigits, normalizeText } from '../../../domain/text';
 import type { Db } from '../LocalDatabase';
 import { hasHeldItem } from '../queue/queueStatus';
@@ -11,7 +11,7 @@ import { type Collection, collections } from '../tables/collections';
 import { type Farmer, farmers } from '../tables/farmers';
 import { members } from '../tables/organisationTables';
 import { commodities } from '../tables/referenceTables';
-import { reviewFlags } from '../tables/reviewFlags';
+import { reviewFlags } from '../tables/reviewTables';
 import { matchesFarmerSearch } from './farmerRepository';
 
 export interface CollectionFilter {

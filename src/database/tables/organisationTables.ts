@@ -10,6 +10,7 @@ export const organisations = sqliteTable('organisations', {
   state: text().notNull(),
   district: text().notNull(),
   created_at: text().notNull(),
+  updated_at: text().notNull(),
 });
 export type Organisation = typeof organisations.$inferSelect;
 
@@ -21,5 +22,6 @@ export const members = sqliteTable('members', {
   roles: text({ mode: 'json' }).$type<Role[]>().notNull(),
   active: integer({ mode: 'boolean' }).notNull(),
   created_at: text().notNull(),
+  updated_at: text().notNull(),
 });
 export type Member = typeof members.$inferSelect;

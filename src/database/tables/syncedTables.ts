@@ -6,7 +6,7 @@ import { farmers } from './farmers';
 import { cropSeasons, farms, observations } from './farmTables';
 import { members, organisations } from './organisationTables';
 import { collectionPoints, commodities, gradeRates } from './referenceTables';
-import { reviewFlags } from './reviewFlags';
+import { rejectedRecords, reviewFlags } from './reviewTables';
 import { stockAllocations, stockMovements, warehouses } from './stockTables';
 import { buyers, trips, vehicles } from './tripTables';
 
@@ -31,6 +31,7 @@ export const syncedTables = {
   stock_movements: stockMovements,
   stock_allocations: stockAllocations,
   review_flags: reviewFlags,
+  rejected_records: rejectedRecords,
 } satisfies { [Name in TableName]: SyncedTable & { $inferSelect: ServerRow<Name> } };
 
 export const tableNames = Object.keys(syncedTables) as TableName[];

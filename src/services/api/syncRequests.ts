@@ -15,7 +15,7 @@ export function pushItems(api: MemberApi, items: PushItem[]): Promise<PushRespon
 
 export function pullChanges(
   api: MemberApi,
-  params: { since: string | undefined; limit: number },
+  params: { since: string | undefined; limit: number; app_version: string },
 ): Promise<PullResponse> {
   return api.request({ method: 'get', url: '/changes', params });
 }

@@ -25,7 +25,13 @@ export class MemberSession {
   ) {
     this.memberId = member.id;
     this.createUuid = adapters.createUuid;
-    this.syncService = new SyncService({ database, api, clock, profileRowIds: [member.id, organisation.id] });
+    this.syncService = new SyncService({
+      database,
+      api,
+      clock,
+      appVersion: adapters.appVersion,
+      profileRowIds: [member.id, organisation.id],
+    });
     this.photoFiles = new PhotoFiles(adapters, member.id, api);
     this.photoUploader = new PhotoUploader({
       database,

@@ -29,6 +29,7 @@ interface SyncServiceOptions {
   database: LocalDatabase;
   api: MemberApi;
   clock: CorrectedClock;
+  appVersion: string;
   /** Ids of the member's own row and of the organisation. */
   profileRowIds: string[];
 }
@@ -121,10 +122,12 @@ export class SyncService {
   }
 
   private async pullPage(): Promise<PullResponse> {
-    const { database, api, clock, profileRowIds } = this.options;
+    const { database, api, clock, appVersion, profileRowIds } = this.options;
     const since = await database.read((db) => pullCursor.get(db));
     const limit = this.pullSize.value;
-    const page = await this.pullSize.measureRequest(limit, () => pullChanges(api, { since, limit }));
+    const page = await this.pullSize.measureRequest(limit, () =>
+      pullChanges(api, { since, limit, app_version: appVersion }),
+    );
 
     await database.write('sync', async (db) => {
       await clock.recordServerTime(db, page.server_time);

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { idField } from './fields';
+import { defineOperation } from './sync/operation';
+
+/** Why the server flagged an accepted record for the admin. */
+export const reviewReasons = [
+  'rate_superseded',
+  'farmer_deleted',
+  'commodity_archived',
+  'collection_point_archived',
+  'future_timestamp',
+] as const;
+export type ReviewReason = (typeof reviewReasons)[number];
+
+export const markReviewedOperation = defineOperation({
+  table: 'review_flags',
+  op: 'upsert',
+  action: 'mark_reviewed',
+  permission: 'reviewRecords',
+  payloadSchema: z.object({ id: idField, reviewed: z.literal(true) }),
+});
+
+/** `replaced`: the member has since sent the item again, corrected or not. */
+export const rejectedRecordStatuses = ['open', 'accepted', 'dismissed', 'replaced'] as const;
+
+export const decideRejectedRecordOperation = defineOperation({
+  table: 'rejected_records',
+  op: 'upsert',
+  action: 'decide',
+  permission: 'reviewRecords',
+  payloadSchema: z.object({ id: idField, status: z.enum(['accepted', 'dismissed']) }),
+});

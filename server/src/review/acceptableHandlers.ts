@@ -1,0 +1,28 @@
+import type { ErrorCode } from '../../../domain/errors';
+import { getOperationKey } from '../../../domain/sync/operation';
+import { voidCollectionHandler } from '../collections/collectionsTable';
+import { recordCollectionHandler } from '../collections/recordCollectionHandler';
+import { saveFarmerHandler } from '../farmers/farmersTable';
+import { saveSeasonHandler } from '../farms/cropSeasonsTable';
+import { saveFarmHandler } from '../farms/farmsTable';
+import { recordObservationHandler } from '../observations/observationsTable';
+import type { SyncHandler } from '../sync/syncTable';
+
+/** These record an event that cannot be entered again, so any rejection reaches the admin. */
+const eventHandlers = [recordCollectionHandler, voidCollectionHandler, recordObservationHandler];
+
+/** Those events depend on these rows. Their author corrects them, unless they have lost the permission. */
+const prerequisiteHandlers = [saveFarmerHandler, saveFarmHandler, saveSeasonHandler];
+
+export function isKeptForReview(handler: SyncHandler, errorCode: ErrorCode): boolean {
+  const isBeyondAuthor = errorCode === 'permission_denied' || errorCode === 'dependency_rejected';
+  return eventHandlers.includes(handler) || (isBeyondAuthor && prerequisiteHandlers.includes(handler));
+}
+
+export function getAcceptableHandler(operationKey: string): SyncHandler {
+  const handler = [...eventHandlers, ...prerequisiteHandlers].find(
+    ({ operation }) => getOperationKey(operation) === operationKey,
+  );
+  if (!handler) throw new Error(`No acceptable handler has the operation key ${operationKey}`);
+  return handler;
+}

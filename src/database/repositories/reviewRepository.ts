@@ -1,0 +1,82 @@
+import { and, desc, eq } from 'drizzle-orm';
+
+import { decideRejectedRecordOperation, markReviewedOperation } from '../../../domain/review';
+import type { Db } from '../LocalDatabase';
+import { buildUpdateChange, enqueueItem } from '../queue/enqueueItem';
+import { getRow } from '../rows';
+import type { Page } from '../sqlHelpers';
+import { type RejectedRecord, rejectedRecords, type ReviewFlag, reviewFlags } from '../tables/reviewTables';
+import type { WriteContext } from '../writeContext';
+
+const isOpenFlag = eq(reviewFlags.reviewed, false);
+const isOpenRecord = eq(rejectedRecords.status, 'open');
+
+export interface ReviewCounts {
+  flaggedCount: number;
+  rejectedCount: number;
+}
+
+export async function getReviewCounts(db: Db): Promise<ReviewCounts> {
+  return {
+    flaggedCount: await db.$count(reviewFlags, isOpenFlag),
+    rejectedCount: await db.$count(rejectedRecords, isOpenRecord),
+  };
+}
+
+export function listOpenFlags(db: Db, { offset, limit }: Page): Promise<ReviewFlag[]> {
+  return db
+    .select()
+    .from(reviewFlags)
+    .where(isOpenFlag)
+    .orderBy(desc(reviewFlags.created_at), reviewFlags.id)
+    .limit(limit)
+    .offset(offset);
+}
+
+/** Lists records in the order in which they were sent, so a farmer comes before their receipts. */
+export function listOpenRejectedRecords(db: Db, { offset, limit }: Page): Promise<RejectedRecord[]> {
+  return db
+    .select()
+    .from(rejectedRecords)
+    .where(isOpenRecord)
+    .orderBy(rejectedRecords.position)
+    .limit(limit)
+    .offset(offset);
+}
+
+export function markReviewed(context: WriteContext, id: string): Promise<void> {
+  const payload = { id, reviewed: true as const };
+  return enqueueItem(context, {
+    operation: markReviewedOperation,
+    payload,
+    changes: [buildUpdateChange('review_flags', payload)],
+  });
+}
+
+/** Decides an open record, together with its author's other open writes to the same row, as the server will. */
+export async function decideRejectedRecord(
+  context: WriteContext,
+  id: string,
+  status: 'accepted' | 'dismissed',
+): Promise<void> {
+  const { db } = context;
+  const record = await getRow(db, rejectedRecords, id);
+  if (record.status !== 'open') return;
+  const relatedRecords = await db
+    .select({ id: rejectedRecords.id })
+    .from(rejectedRecords)
+    .where(
+      and(
+        isOpenRecord,
+        eq(rejectedRecords.member_id, record.member_id),
+        eq(rejectedRecords.row_id, record.row_id),
+      ),
+    );
+  await enqueueItem(context, {
+    operation: decideRejectedRecordOperation,
+    payload: { id, status },
+    changes: relatedRecords.map((related) =>
+      buildUpdateChange('rejected_records', { id: related.id, status }),
+    ),
+  });
+}
