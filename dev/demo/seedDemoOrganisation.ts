@@ -8,6 +8,8 @@ import { SimulatedDevice } from '../simulation/SimulatedDevice';
 import { addDemoCollections, addDemoReferenceData } from './demoCollections';
 import { addDemoFarms } from './demoFarms';
 import { demoLogins } from './demoLogins';
+import { addDemoStockHistory, addDemoStockReferenceData } from './demoStock';
+import { addDemoTrips } from './demoTrips';
 import { SeededRandom } from './SeededRandom';
 
 const HISTORY_DAY_COUNT = 21;
@@ -63,7 +65,10 @@ export async function seedDemoOrganisation(backend: Backend): Promise<void> {
   await writeAsRole(backend, 'field', (context) =>
     addDemoFarms(context, random, ids.farmerIds.slice(0, MAPPED_FARMER_COUNT)),
   );
+  await writeAsRole(backend, 'admin', addDemoStockReferenceData);
   await writeAsRole(backend, 'collector', (context) =>
     addDemoCollections(context, random, ids, { dayCount: HISTORY_DAY_COUNT, averageDailyCount: 12 }),
   );
+  await writeAsRole(backend, 'warehouse', (context) => addDemoStockHistory(context, HISTORY_DAY_COUNT));
+  await writeAsRole(backend, 'logistics', addDemoTrips);
 }

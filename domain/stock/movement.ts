@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { v5 as createNameBasedUuid } from 'uuid';
 
-import { sumDecimals } from '../decimal';
+import { roundToHundredths, sumDecimals } from '../decimal';
 import { DomainError } from '../errors';
 import type { StockLine } from './stockLine';
 
@@ -48,6 +48,10 @@ export function isOutgoing(movement: { qty_kg: string }): boolean {
 
 export function negateQuantity(qtyKg: string): string {
   return new Big(qtyKg).neg().toFixed(2);
+}
+
+export function calculateSaleValue(qtyKg: string, saleRatePerKg: string): string {
+  return roundToHundredths(new Big(qtyKg).abs().times(saleRatePerKg));
 }
 
 /** Returns the balance after `movement`. Throws `insufficient_stock` when an outgoing movement takes it below 0. */

@@ -20,3 +20,8 @@ export function formatRupees(value: Big.BigSource, decimalPlaces = 2): string {
 export function formatPhoneNumber(phoneNumber: string): string {
   return `+91 ${getNationalNumber(phoneNumber).replace(/^\d{5}/, '$& ')}`;
 }
+
+/** Formats a stored decimal as the text of an input field: without grouping or trailing zeros, and '' for none. */
+export function formatInputNumber(value: string | null | undefined): string {
+  return value ? new Big(value).toFixed() : '';
+}

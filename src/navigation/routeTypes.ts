@@ -8,18 +8,21 @@ import type { ImportParamList } from '../components/farmerImport/importRoutes';
 import type { FarmerParamList } from '../components/farmers/farmerRoutes';
 import type { FarmParamList } from '../components/farms/farmRoutes';
 import type { SettingsParamList } from '../components/settings/settingsRoutes';
+import type { StockParamList } from '../components/stock/stockRoutes';
+import type { TripParamList } from '../components/trips/tripRoutes';
 
 export type TabParamList = { Home: undefined; Sync: undefined; Profile: undefined };
 
 export type MainParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  TripList: undefined;
   NotFound: undefined;
 } & FarmerParamList &
   ImportParamList &
   FarmParamList &
   CollectionParamList &
-  SettingsParamList;
+  SettingsParamList &
+  StockParamList &
+  TripParamList;
 
 export type RouteName = keyof MainParamList;
 export type ScreenProps<Name extends RouteName> = StackScreenProps<MainParamList, Name>;

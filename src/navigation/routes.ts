@@ -3,6 +3,8 @@ import { importRoutes } from '../components/farmerImport/importRoutes';
 import { farmerRoutes } from '../components/farmers/farmerRoutes';
 import { farmRoutes } from '../components/farms/farmRoutes';
 import { settingsRoutes } from '../components/settings/settingsRoutes';
+import { stockRoutes } from '../components/stock/stockRoutes';
+import { tripRoutes } from '../components/trips/tripRoutes';
 import { NotFoundScreen } from './ErrorScreens';
 import type { RouteDefinitions, RouteName } from './routeTypes';
 
@@ -13,7 +15,7 @@ export const routes: RouteDefinitions<Exclude<RouteName, 'Tabs'>> = {
   ...farmRoutes,
   ...collectionRoutes,
   ...settingsRoutes,
-  // This version has no trip screens, but the link is guarded like any other.
-  TripList: { component: NotFoundScreen, path: 'trips', permission: 'manageTrips' },
+  ...stockRoutes,
+  ...tripRoutes,
   NotFound: { component: NotFoundScreen, path: '*', permission: null },
 };

@@ -10,10 +10,18 @@ interface ListScreenProps extends ScreenFrameProps {
   /** Search and filters, which stay above the list. */
   toolbar?: ReactNode;
   floatingAction?: ButtonProps;
+  /** Stays below the list. */
+  footer?: ReactNode;
 }
 
 /** A page whose child is a list that scrolls by itself and ends above the keyboard. */
-export function ListScreen({ toolbar, floatingAction, children, ...frameProps }: ListScreenProps): ReactNode {
+export function ListScreen({
+  toolbar,
+  floatingAction,
+  footer,
+  children,
+  ...frameProps
+}: ListScreenProps): ReactNode {
   const bottomInset = useBottomInset();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -21,6 +29,11 @@ export function ListScreen({ toolbar, floatingAction, children, ...frameProps }:
         {toolbar ? <View className="gap-1 px-5 pb-1 pt-1">{toolbar}</View> : null}
         <View className="flex-1" style={{ marginBottom: bottomInset }}>
           {children}
+          {footer ? (
+            <View className="gap-2 rounded-t-3xl bg-white px-5 py-3" style={shadows.footer}>
+              {footer}
+            </View>
+          ) : null}
           {floatingAction && (
             <View className="absolute bottom-5 right-5 rounded-full bg-white" style={shadows.floating}>
               <Button icon="plus" {...floatingAction} />

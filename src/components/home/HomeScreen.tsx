@@ -10,6 +10,8 @@ import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
 import { RoleBadges } from '../common/RoleBadges';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
+import { WarehouseShortcuts } from '../stock/WarehouseShortcuts';
+import { TripShortcuts } from '../trips/TripShortcuts';
 import { SyncBanner } from './SyncBanner';
 import { TileGrid } from './TileGrid';
 
@@ -17,6 +19,8 @@ export function HomeScreen(): ReactNode {
   const { member, organisation } = useProfile();
   const refreshControl = useSyncRefreshControl();
   const canCollect = usePermission('recordCollections');
+  const canManageStock = usePermission('manageStock');
+  const canManageTrips = usePermission('manageTrips');
   const isAdmin = member.roles.includes('admin');
 
   return (
@@ -38,6 +42,8 @@ export function HomeScreen(): ReactNode {
       {canCollect && <CollectionSummaryCard agentId={isAdmin ? undefined : member.id} />}
       <TileGrid />
       {canCollect && !isAdmin && <RecentCollections agentId={member.id} />}
+      {canManageStock && !isAdmin && <WarehouseShortcuts />}
+      {canManageTrips && !isAdmin && <TripShortcuts />}
     </Screen>
   );
 }

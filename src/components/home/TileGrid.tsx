@@ -6,7 +6,6 @@ import { hasPermission } from '../../../domain/permissions';
 import { useMainNavigation } from '../../navigation/routeTypes';
 import { ArtDisc } from '../common/Art';
 import { Card } from '../common/Card';
-import { EmptyState } from '../common/EmptyState';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { useProfile } from '../common/hooks/useSession';
 import { useToday } from '../common/hooks/useToday';
@@ -46,11 +45,8 @@ function Tile({ tile, isWide }: { tile: HomeTile; isWide: boolean }): ReactNode 
 }
 
 export function TileGrid(): ReactNode {
-  const { t } = useTranslation();
   const { member } = useProfile();
   const tiles = homeTiles.filter((tile) => hasPermission(member, tile.permission));
-  if (tiles.length === 0)
-    return <EmptyState art="compass" title={t('home.noTiles.title')} message={t('home.noTiles.message')} />;
   return (
     <View className="flex-row flex-wrap gap-3">
       {tiles.map((tile, index) => (

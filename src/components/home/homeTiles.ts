@@ -2,6 +2,8 @@ import { collectionsTile } from '../collections/collectionsTile';
 import { farmersTile } from '../farmers/farmersTile';
 import { farmsTile, observationsTile } from '../farms/farmTiles';
 import { settingsTile } from '../settings/settingsTile';
+import { warehouseTile } from '../stock/warehouseTile';
+import { tripsTile } from '../trips/tripsTile';
 import type { HomeTile } from './homeTile';
 
 export const homeTiles: HomeTile[] = [
@@ -9,5 +11,7 @@ export const homeTiles: HomeTile[] = [
   farmsTile,
   observationsTile,
   collectionsTile,
+  warehouseTile,
+  tripsTile,
   settingsTile,
 ];

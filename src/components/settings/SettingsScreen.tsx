@@ -11,6 +11,9 @@ const entries = [
   { route: 'CommodityList', art: 'wheat', textKey: 'settings.commodities' },
   { route: 'RateList', art: 'priceTag', textKey: 'settings.rates' },
   { route: 'CollectionPointList', art: 'pushpin', textKey: 'settings.points' },
+  { route: 'WarehouseSettingsList', art: 'warehouse', textKey: 'settings.warehouses' },
+  { route: 'VehicleList', art: 'truck', textKey: 'settings.vehicles' },
+  { route: 'BuyerList', art: 'shop', textKey: 'settings.buyers' },
 ] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {

@@ -7,9 +7,18 @@ import {
   saveCollectionPointOperation,
   saveCommodityOperation,
 } from '../../../domain/referenceData';
+import { archiveWarehouseOperation, saveWarehouseOperation } from '../../../domain/stock/warehouse';
+import {
+  archiveBuyerOperation,
+  archiveVehicleOperation,
+  saveBuyerOperation,
+  saveVehicleOperation,
+} from '../../../domain/trips/tripReferenceData';
 import type { ArchiveOperation, ReferenceTable } from '../../database/repositories/referenceRepository';
 import { findRow } from '../../database/rows';
 import { collectionPoints, commodities } from '../../database/tables/referenceTables';
+import { warehouses } from '../../database/tables/stockTables';
+import { buyers, vehicles } from '../../database/tables/tripTables';
 import { formatDate, formatRatePerKg, joinDetails } from '../../i18n/format';
 import type { ArtName } from '../common/Art';
 import { getCommodityArt } from '../common/commodityArt';
@@ -42,6 +51,27 @@ export const settingsDescribers: ItemDescriber[] = [
     openEditor: (navigation) => navigation.navigate('CollectionPointForm', { id }),
   })),
   defineArchiveDescriber(archiveCollectionPointOperation, collectionPoints, 'pushpin'),
+  defineItemDescriber(saveWarehouseOperation, (_db, { id, name }) => ({
+    art: 'warehouse',
+    title: t('fields.warehouse_id'),
+    summary: name,
+    openEditor: (navigation) => navigation.navigate('WarehouseForm', { id }),
+  })),
+  defineArchiveDescriber(archiveWarehouseOperation, warehouses, 'warehouse'),
+  defineItemDescriber(saveVehicleOperation, (_db, { id, name }) => ({
+    art: 'truck',
+    title: t('fields.vehicle_id'),
+    summary: name,
+    openEditor: (navigation) => navigation.navigate('VehicleForm', { id }),
+  })),
+  defineArchiveDescriber(archiveVehicleOperation, vehicles, 'truck'),
+  defineItemDescriber(saveBuyerOperation, (_db, { id, name }) => ({
+    art: 'shop',
+    title: t('fields.buyer_id'),
+    summary: name,
+    openEditor: (navigation) => navigation.navigate('BuyerForm', { id }),
+  })),
+  defineArchiveDescriber(archiveBuyerOperation, buyers, 'shop'),
   defineItemDescriber(addGradeRateOperation, async (db, rate) => ({
     art: 'priceTag',
     title: t('fields.rate_per_kg'),

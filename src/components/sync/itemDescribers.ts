@@ -2,6 +2,8 @@ import { collectionDescribers } from '../collections/collectionDescribers';
 import { farmerDescribers } from '../farmers/farmerDescribers';
 import { farmDescribers } from '../farms/farmDescribers';
 import { settingsDescribers } from '../settings/settingsDescribers';
+import { stockDescribers } from '../stock/stockDescribers';
+import { tripDescribers } from '../trips/tripDescribers';
 import type { ItemDescriber } from './itemDescriber';
 
 /** One for each operation that the app can queue. */
@@ -10,4 +12,6 @@ export const itemDescribers: ItemDescriber[] = [
   ...farmDescribers,
   ...collectionDescribers,
   ...settingsDescribers,
+  ...stockDescribers,
+  ...tripDescribers,
 ];

@@ -82,7 +82,7 @@ export const stockMigration = `
   CREATE INDEX stock_movements_balance ON stock_movements (warehouse_id, commodity_id, grade, sequence);
   CREATE INDEX stock_movements_commodity ON stock_movements (warehouse_id, commodity_id, sequence, kind);
   CREATE INDEX stock_movements_kind ON stock_movements (warehouse_id, kind, sequence, commodity_id);
-  CREATE INDEX stock_movements_time ON stock_movements (warehouse_id, created_at);
+  CREATE INDEX stock_movements_time ON stock_movements (warehouse_id, created_at, sequence, commodity_id, kind);
   CREATE INDEX stock_movements_collection ON stock_movements (collection_id) WHERE collection_id IS NOT NULL;
   CREATE INDEX stock_movements_trip ON stock_movements (trip_id) WHERE trip_id IS NOT NULL;
 

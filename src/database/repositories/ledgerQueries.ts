@@ -40,12 +40,7 @@ export interface LedgerEntry {
 }
 
 /** Reads entries as they are stored, without the running balance of provisional movements. */
-export function selectLedgerEntries(
-  db: Db,
-  condition: SQL | undefined,
-  order: SQL,
-  { offset, limit }: Page,
-): Promise<LedgerEntry[]> {
+export function selectLedgerEntries(db: Db, condition: SQL | undefined, order: SQL): Promise<LedgerEntry[]> {
   const { id, origin, destination, origin_warehouse_id, dest_warehouse_id, status } = trips;
   return db
     .select({
@@ -63,9 +58,7 @@ export function selectLedgerEntries(
     .leftJoin(buyers, eq(buyers.id, stockMovements.buyer_id))
     .leftJoin(trips, eq(trips.id, stockMovements.trip_id))
     .where(condition)
-    .orderBy(order)
-    .limit(limit)
-    .offset(offset);
+    .orderBy(order);
 }
 
 async function withCurrentBalances(
@@ -93,19 +86,29 @@ export async function listLedgerEntries(db: Db, filter: LedgerFilter, page: Page
     dateRange &&
       lt(stockMovements.created_at, getBusinessDayStart(addBusinessDays(dateRange.to, 1)).toISOString()),
   );
-  const entries = await selectLedgerEntries(db, condition, desc(getOperand(stockMovements.sequence)), page);
+  // The page is chosen from an index alone, so that only its rows are read and joined.
+  const pageRowIds = db
+    .select({ rowid: sql`rowid` })
+    .from(stockMovements)
+    .where(condition)
+    .orderBy(desc(getOperand(stockMovements.sequence)))
+    .limit(page.limit)
+    .offset(page.offset);
+  const entries = await selectLedgerEntries(
+    db,
+    sql`${stockMovements}.rowid IN ${pageRowIds}`,
+    desc(stockMovements.sequence),
+  );
   return withCurrentBalances(db, warehouseId, entries);
 }
 
 export async function findLedgerEntry(db: Db, movementId: string): Promise<LedgerEntry | undefined> {
   const movement = await findRow(db, stockMovements, movementId);
   if (!movement) return undefined;
-  const page = { offset: 0, limit: 1 };
   const entries = await selectLedgerEntries(
     db,
     eq(stockMovements.id, movementId),
-    desc(stockMovements.id),
-    page,
+    desc(stockMovements.sequence),
   );
   return (await withCurrentBalances(db, movement.warehouse_id, entries))[0];
 }

@@ -99,7 +99,6 @@ export async function getProduceTrace(db: Db, collection: Collection): Promise<P
       isInList(stockMovements.id, [...outflowsByMovementId.keys()]),
     ),
     asc(stockMovements.created_at),
-    { offset: 0, limit: shares.length + 1 },
   );
 
   const steps = entries

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getVoidError } from '../../../../domain/collection';
+import { hasPermission } from '../../../../domain/permissions';
 import { findReceipt, type Receipt } from '../../../database/repositories/collectionQueries';
 import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTypes';
 import { Button } from '../../common/Button';
@@ -14,6 +15,7 @@ import { useProfile } from '../../common/hooks/useSession';
 import { LocationStamp } from '../../common/LocationStamp';
 import { QueryScreen } from '../../common/QueryScreen';
 import { Screen } from '../../common/Screen';
+import { ProduceTraceSection } from '../../stock/ProduceTraceSection';
 import { getReceiptContent } from './getReceiptContent';
 import { ReceiptCard } from './ReceiptCard';
 import { ReceiptStatusBanners } from './ReceiptStatusBanners';
@@ -79,6 +81,7 @@ function ReceiptPage({ receipt, isNewlyIssued }: { receipt: Receipt; isNewlyIssu
           />
         )}
       </View>
+      {hasPermission(member, 'readStock') && <ProduceTraceSection collection={collection} />}
     </Screen>
   );
 }

@@ -74,6 +74,8 @@ export function OptionList({ title, options, selectedValue, onSelect, onClose }:
 
 interface SelectFieldProps<Values extends FieldValues, Output> extends ControlledFieldProps<Values, Output> {
   options: SelectOption[];
+  /** Called after the user chooses another value. */
+  onChange?: (value: string) => void;
 }
 
 /** A choice among reference data. It opens a full-screen list, which is searchable when it is long. */
@@ -81,6 +83,7 @@ export function SelectField<Values extends FieldValues, Output>({
   control,
   name,
   options,
+  onChange,
   ...frameProps
 }: SelectFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
@@ -105,6 +108,7 @@ export function SelectField<Values extends FieldValues, Output>({
             selectedValue={field.value}
             onSelect={(value) => {
               field.onChange(value);
+              if (value !== selectedOption?.value) onChange?.(value);
               closeList();
             }}
             onClose={closeList}

@@ -1,0 +1,196 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { Db } from '../../database/LocalDatabase';
+import {
+  countAvailableCollections,
+  type LedgerEntry,
+  listLedgerEntries,
+} from '../../database/repositories/ledgerQueries';
+import { findWarehouseStock, type WarehouseStock } from '../../database/repositories/stockBalances';
+import { formatKg, formatQuintals, joinDetails } from '../../i18n/format';
+import { formatNumber } from '../../i18n/numberFormat';
+import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
+import { ArtDisc } from '../common/Art';
+import { Banner } from '../common/Banner';
+import { Card } from '../common/Card';
+import { getCommodityArt } from '../common/commodityArt';
+import { EmptyState } from '../common/EmptyState';
+import { useLocalQuery } from '../common/hooks/useLocalQuery';
+import { useSyncRefreshControl } from '../common/hooks/useSyncRefreshControl';
+import { Icon, type IconName } from '../common/Icon';
+import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
+import { ListRow } from '../common/ListRow';
+import { QueryScreen } from '../common/QueryScreen';
+import { Screen } from '../common/Screen';
+import { SectionHeader } from '../common/SectionHeader';
+import { Text } from '../common/Text';
+import { CapacityMeter } from './CapacityMeter';
+import { type CommodityStock, groupByCommodity } from './commodityStocks';
+import { MovementRow } from './MovementRow';
+
+const RECENT_ENTRIES = { offset: 0, limit: 5 };
+const MAX_SHOWN_COUNT = 99;
+
+interface WarehouseOverview extends WarehouseStock {
+  recentEntries: LedgerEntry[];
+  availableCount: number;
+}
+
+async function loadOverview(db: Db, warehouseId: string): Promise<WarehouseOverview | undefined> {
+  const stock = await findWarehouseStock(db, warehouseId);
+  if (!stock) return undefined;
+  return {
+    ...stock,
+    recentEntries: await listLedgerEntries(db, { warehouseId }, RECENT_ENTRIES),
+    availableCount: await countAvailableCollections(db, MAX_SHOWN_COUNT + 1),
+  };
+}
+
+interface ActionTileProps {
+  icon: IconName;
+  label: string;
+  isPrimary?: boolean;
+  onPress: () => void;
+}
+
+function ActionTile({ icon, label, isPrimary, onPress }: ActionTileProps): ReactNode {
+  const color = isPrimary ? 'white' : 'text';
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className={`flex-1 items-center justify-center rounded-2xl px-1 py-2.5 active:opacity-70 ${isPrimary ? 'bg-button-background' : 'bg-input-background'}`}
+    >
+      <Icon name={icon} size={26} color={color} />
+      <Text variant="label" color={color} className="text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+function CommodityRow({ stock, onPress }: { stock: CommodityStock; onPress: () => void }): ReactNode {
+  return (
+    <ListRow
+      leading={<ArtDisc name={getCommodityArt(stock.icon)} />}
+      title={stock.name}
+      subtitle={joinDetails(
+        ...stock.balances.map(({ grade, qty_kg }) => `${grade}\u00a0${formatNumber(qty_kg)}`),
+      )}
+      trailing={
+        <>
+          <Text variant="strong">{formatKg(stock.totalKg)}</Text>
+          <View className="flex-row items-center gap-1.5">
+            <View className="h-2 w-2 rounded-full" style={{ backgroundColor: stock.color }} />
+            <Text variant="secondary">{formatQuintals(stock.totalKg)}</Text>
+          </View>
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function WarehousePage({ recentEntries, availableCount, ...stock }: WarehouseOverview): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
+  const refreshControl = useSyncRefreshControl();
+  const { warehouse, balances, totalKg } = stock;
+  const params = { warehouseId: warehouse.id };
+  const openLedger = (commodityId?: string): void =>
+    navigation.navigate('StockLedger', { ...params, commodityId });
+  const countText = availableCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(availableCount);
+
+  return (
+    <Screen
+      title={warehouse.name}
+      action={{ icon: 'history', label: t('stock.ledger.title'), onPress: () => openLedger() }}
+      refreshControl={refreshControl}
+    >
+      <IncompleteDataBanner />
+      <Card className="gap-3">
+        <View className="flex-row items-center gap-3">
+          <ArtDisc name="warehouse" size={56} variant="tile" />
+          <View accessible className="flex-1">
+            <Text testID="warehouse-total" variant="figure">
+              {formatKg(totalKg)}
+            </Text>
+            <Text variant="secondary">
+              {t('stock.capacity.of', { capacity: formatKg(warehouse.capacity_kg) })}
+            </Text>
+          </View>
+        </View>
+        <CapacityMeter {...stock} />
+      </Card>
+      {warehouse.archived && (
+        <Banner tone="neutral" icon="archive-outline" message={t('stock.archivedMessage')} />
+      )}
+      {warehouse.sync_state === 'rejected' ? (
+        <Banner
+          tone="danger"
+          title={t('sync.states.rejected')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Sync' })}
+        />
+      ) : (
+        <View className="flex-row gap-2">
+          {!warehouse.archived && (
+            <ActionTile
+              isPrimary
+              icon="tray-arrow-down"
+              label={joinDetails(t('stock.receive.action'), availableCount > 0 && countText)}
+              onPress={() => navigation.navigate('ReceiveStock', params)}
+            />
+          )}
+          <ActionTile
+            icon="tray-arrow-up"
+            label={t('stock.dispatch.action')}
+            onPress={() => navigation.navigate('DispatchStock', params)}
+          />
+          <ActionTile
+            icon="tune-variant"
+            label={t('stock.adjust.action')}
+            onPress={() => navigation.navigate('AdjustStock', params)}
+          />
+        </View>
+      )}
+      {recentEntries.length === 0 ? (
+        <EmptyState art="sack" title={t('stock.empty.title')} message={t('stock.empty.message')} />
+      ) : (
+        <View>
+          <SectionHeader
+            title={t('stock.stock')}
+            detail={balances.length === 0 ? t('stock.empty.title') : undefined}
+          />
+          {groupByCommodity(balances).map((commodityStock) => (
+            <CommodityRow
+              key={commodityStock.id}
+              stock={commodityStock}
+              onPress={() => openLedger(commodityStock.id)}
+            />
+          ))}
+          <SectionHeader
+            title={t('stock.ledger.title')}
+            action={{ label: t('stock.seeAll'), onPress: () => openLedger() }}
+          />
+          {recentEntries.map((entry) => (
+            <MovementRow key={entry.movement.id} entry={entry} showsDate />
+          ))}
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+export function WarehouseScreen({ route }: ScreenProps<'Warehouse'>): ReactNode {
+  const { t } = useTranslation();
+  const { warehouseId } = route.params;
+  const query = useLocalQuery(['warehouseOverview', warehouseId], (db) => loadOverview(db, warehouseId));
+  return (
+    <QueryScreen title={t('stock.title')} skeleton="detail" query={query}>
+      {(overview) => <WarehousePage {...overview} />}
+    </QueryScreen>
+  );
+}

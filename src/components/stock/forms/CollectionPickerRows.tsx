@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { getBusinessDate } from '../../../../domain/date';
+import type { CollectionListItem } from '../../../database/repositories/collectionQueries';
+import { Icon, type IconName } from '../../common/Icon';
+import { Text } from '../../common/Text';
+
+/** The collections of one collection point and day. */
+export interface CollectionGroup {
+  key: string;
+  date: string;
+  pointName: string;
+  items: CollectionListItem[];
+}
+
+export type PickerRow = CollectionGroup | CollectionListItem;
+
+/** Puts each group before its collections. `items` are newest first, and so are the groups. */
+export function buildPickerRows(items: CollectionListItem[]): PickerRow[] {
+  const groupsByKey = new Map<string, CollectionGroup>();
+  for (const item of items) {
+    const date = getBusinessDate(new Date(item.collection.collected_at));
+    const key = `${date} ${item.collection.collection_point_id}`;
+    const group = groupsByKey.get(key) ?? { key, date, pointName: item.collection.point_name, items: [] };
+    group.items.push(item);
+    groupsByKey.set(key, group);
+  }
+  return [...groupsByKey.values()].flatMap((group) => [group, ...group.items]);
+}
+
+export type CheckState = boolean | 'mixed';
+
+function getCheckIcon(state: CheckState): IconName {
+  if (state === 'mixed') return 'minus-box';
+  return state ? 'checkbox-marked' : 'checkbox-blank-outline';
+}
+
+interface CheckRowProps {
+  state: CheckState;
+  onPress: () => void;
+  title: string;
+  subtitle: string;
+  isHeading?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function CheckRow({
+  state,
+  onPress,
+  title,
+  subtitle,
+  isHeading,
+  leading,
+  trailing,
+}: CheckRowProps): ReactNode {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={state}
+      onPress={onPress}
+      className={`flex-row items-center gap-3 px-3 py-2 active:opacity-60 ${isHeading ? 'mt-2 rounded-2xl bg-input-background' : 'min-h-[68px] border-b border-border'}`}
+    >
+      <Icon name={getCheckIcon(state)} size={26} color={state ? 'accent' : 'text-muted'} />
+      {leading}
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="secondary">{subtitle}</Text>
+      </View>
+      {trailing}
+    </Pressable>
+  );
+}

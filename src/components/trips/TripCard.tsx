@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Trip } from '../../database/tables/tripTables';
+import { formatRelativeDate, joinDetails } from '../../i18n/format';
+import { useMainNavigation } from '../../navigation/routeTypes';
+import { Card } from '../common/Card';
+import { useToday } from '../common/hooks/useToday';
+import { Icon } from '../common/Icon';
+import { SyncBadge } from '../common/SyncBadge';
+import { Text } from '../common/Text';
+import { summarizeLoad } from './tripFormat';
+import { TripStatusBadge } from './TripStatusBadge';
+
+export function TripCard({ trip }: { trip: Trip }): ReactNode {
+  const navigation = useMainNavigation();
+  const today = useToday();
+  return (
+    <Card className="gap-2" onPress={() => navigation.navigate('Trip', { tripId: trip.id })}>
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 flex-row gap-3">
+          <View aria-hidden className="items-center py-2">
+            <View className="h-2.5 w-2.5 rounded-full bg-accent" />
+            <View className="w-0.5 grow bg-border-strong" />
+            <View className="h-2.5 w-2.5 rounded-full bg-info" />
+          </View>
+          <View className="flex-1">
+            <Text color="text-muted">{trip.origin}</Text>
+            <Text variant="strong">{trip.destination}</Text>
+          </View>
+        </View>
+        <View className="items-end gap-1">
+          <TripStatusBadge status={trip.status} />
+          <Text variant="secondary">{formatRelativeDate(trip.planned_date, today)}</Text>
+        </View>
+      </View>
+      <View className="flex-row items-center gap-2.5 border-t border-border pt-2">
+        <Icon name="truck-outline" color="text-muted" />
+        <View className="flex-1">
+          <Text variant="label">{summarizeLoad(trip.load)}</Text>
+          <Text variant="secondary">{joinDetails(trip.vehicle_no, trip.driver_name)}</Text>
+        </View>
+        <SyncBadge state={trip.sync_state} />
+      </View>
+    </Card>
+  );
+}

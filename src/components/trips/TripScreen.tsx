@@ -1,0 +1,150 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { nextStatusesByStatus, type TargetStatus } from '../../../domain/trips/trip';
+import type { TripDetails } from '../../database/repositories/tripQueries';
+import { changeTripStatus } from '../../database/repositories/tripRepository';
+import { getFailureMessage } from '../../i18n/errorMessages';
+import { joinDetails } from '../../i18n/format';
+import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { useConfirmation } from '../common/ConfirmationProvider';
+import { useAction } from '../common/hooks/useAction';
+import { useAdapters } from '../common/hooks/useAdapters';
+import { useMemberSession, usePermission } from '../common/hooks/useSession';
+import { useSyncRefreshControl } from '../common/hooks/useSyncRefreshControl';
+import { Screen } from '../common/Screen';
+import { SectionHeader } from '../common/SectionHeader';
+import { SyncBadge } from '../common/SyncBadge';
+import { Text } from '../common/Text';
+import { MapPanel } from '../maps/MapPanel';
+import { buildTripMap } from './buildTripMap';
+import { describeStockEffect, formatRoute } from './tripFormat';
+import { LoadRows, TripSourcesSection } from './TripLoadSections';
+import { TripQueryScreen } from './TripQueryScreen';
+import { TripStatusBadge } from './TripStatusBadge';
+import { TripTimeline } from './TripTimeline';
+import { usePositionStamp } from './usePositionStamp';
+
+const MAP_HEIGHT = 200;
+
+function RouteCard(details: TripDetails): ReactNode {
+  const { t } = useTranslation();
+  const { trip } = details;
+  const route = buildTripMap(details);
+  return (
+    <Card>
+      {route.markers.length > 0 && (
+        <View className="-mx-4 -mt-4 mb-3 overflow-hidden rounded-t-2xl">
+          <MapPanel height={MAP_HEIGHT} {...route} />
+        </View>
+      )}
+      <Text variant="title">{formatRoute(trip)}</Text>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Text variant="secondary" className="grow">
+          {joinDetails(trip.vehicle_no, t('trips.driver', { name: trip.driver_name }))}
+        </Text>
+        <TripStatusBadge status={trip.status} />
+        <SyncBadge state={trip.sync_state} />
+      </View>
+      {route.markers.length === 0 && <Text variant="secondary">{t('trips.noPositions')}</Text>}
+    </Card>
+  );
+}
+
+function TripPage(details: TripDetails): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
+  const session = useMemberSession();
+  const { playSuccessHaptic } = useAdapters();
+  const requestConfirmation = useConfirmation();
+  const refreshControl = useSyncRefreshControl();
+  const { statusLine, getStamp } = usePositionStamp();
+  const { trip, blockedItem, iconsByCommodityId } = details;
+  const params = { tripId: trip.id };
+
+  const nextStatuses = usePermission('manageTrips') && !blockedItem ? nextStatusesByStatus[trip.status] : [];
+  const forwardStatus = nextStatuses.find((status) => status !== 'cancelled');
+
+  const statusChange = useAction(async (status: TargetStatus) => {
+    if (status === 'delivered') return navigation.navigate('TripDelivery', params);
+    const isConfirmed = await requestConfirmation({
+      title: t(`trips.confirm.${status}.title`),
+      message: [describeStockEffect(trip, status), t(`trips.confirm.${status}.message`)]
+        .filter(Boolean)
+        .join('\n'),
+      confirmLabel: t(`trips.actions.${status}`),
+      cancelLabel: t('common.notNow'),
+      isDestructive: status === 'cancelled',
+    });
+    if (!isConfirmed) return;
+    await session.write((context) => changeTripStatus(context, { id: trip.id, status, ...getStamp() }));
+    playSuccessHaptic();
+  });
+
+  return (
+    <Screen
+      title={t('trips.itemTitle')}
+      action={{
+        icon: 'file-document-outline',
+        label: t('trips.challan.title'),
+        onPress: () => navigation.navigate('TripChallan', params),
+      }}
+      refreshControl={refreshControl}
+      footer={
+        forwardStatus && (
+          <Button
+            label={t(`trips.actions.${forwardStatus}`)}
+            onPress={() => statusChange.run(forwardStatus)}
+          />
+        )
+      }
+    >
+      {blockedItem && (
+        <Banner
+          tone="danger"
+          title={t('sync.states.rejected')}
+          message={blockedItem.last_error ? getFailureMessage(blockedItem.last_error) : t('sync.heldMessage')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Sync' })}
+        />
+      )}
+      <RouteCard {...details} />
+      <TripTimeline {...details} />
+      <View>
+        <SectionHeader title={t('fields.load')} />
+        <LoadRows load={trip.load} weighedLoad={trip.weighed_load} iconsByCommodityId={iconsByCommodityId} />
+      </View>
+      <TripSourcesSection trip={trip} />
+      {nextStatuses.includes('cancelled') && (
+        <View>
+          {statusLine}
+          {trip.status === 'planned' && (
+            <Button
+              variant="outline"
+              icon="pencil-outline"
+              label={t('trips.form.edit')}
+              onPress={() => navigation.navigate('TripForm', params)}
+            />
+          )}
+          <Button
+            variant="dangerLink"
+            label={t('trips.actions.cancelled')}
+            onPress={() => statusChange.run('cancelled')}
+          />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+export function TripScreen({ route }: ScreenProps<'Trip'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TripQueryScreen title={t('trips.itemTitle')} tripId={route.params.tripId}>
+      {(details) => <TripPage {...details} />}
+    </TripQueryScreen>
+  );
+}
