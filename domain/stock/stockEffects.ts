@@ -34,7 +34,7 @@ export interface StockCollection extends CollectionState, WeighedCollection {
 }
 
 export interface StockEffects {
-  /** In posting order. */
+  /** In posting order, and all in one warehouse. */
   movements: NewMovement[];
   collectionUpdates: CollectionState[];
 }

@@ -39,6 +39,24 @@ describe('a trip from a warehouse', () => {
     );
   });
 
+  it('loads none of its lines when one exceeds its balance', async () => {
+    const load = [stock.buildLine('100.00'), stock.buildLine('1.00', 'B')];
+    await coordinator.push(...buildJourneyItems(stock.buildTripItem('0', { load }), ['loaded']));
+    expect(await stock.getBalance()).toBe('10000.00');
+  });
+
+  it('keeps the grades of a mixed load apart', async () => {
+    await manager.push(stock.buildAdjustmentItem('increase', '50', { grade: 'B' }));
+    const load = [stock.buildLine('100.00'), stock.buildLine('20.00', 'B')];
+    await coordinator.push(...buildJourneyItems(stock.buildTripItem('0', { load })));
+    const statement =
+      'SELECT grade, collection_id, remaining_kg FROM stock_lots WHERE warehouse_id = $1 ORDER BY grade';
+    expect(await stock.query(statement, [stock.nashikId])).toEqual([
+      { grade: 'A', collection_id: collection.id, remaining_kg: '100.00' },
+      { grade: 'B', collection_id: null, remaining_kg: '20.00' },
+    ]);
+  });
+
   it('returns the load to the origin when it is cancelled after loading', async () => {
     await coordinator.push(...buildJourneyItems(stock.buildTripItem('5000.00'), ['loaded', 'cancelled']));
     expect(await stock.getBalance()).toBe('10000.00');

@@ -1,4 +1,4 @@
-/** Single-row statements. Policies and column defaults supply the organisation. */
+/** Statements on the rows of one table. Policies and column defaults supply the organisation. */
 import pg, { type QueryResultRow } from 'pg';
 
 import { DomainError } from '../../../domain/errors';
@@ -34,6 +34,17 @@ export async function insertRow(transaction: Transaction, table: string, row: ob
   await transaction.query(
     `INSERT INTO ${escapeIdentifier(table)} (${columns.join(', ')}) VALUES (${placeholders.join(', ')})`,
     Object.values(row),
+  );
+}
+
+/** Inserts `rows`, which all have the same keys, in order and in one statement. */
+export async function insertRows(transaction: Transaction, table: string, rows: object[]): Promise<void> {
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]).map(escapeIdentifier).join(', ');
+  const tableName = escapeIdentifier(table);
+  await transaction.query(
+    `INSERT INTO ${tableName} (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::${tableName}, $1)`,
+    [JSON.stringify(rows)],
   );
 }
 

@@ -2,7 +2,7 @@
 import Big from 'big.js';
 
 import type { NewMovement } from '../../../domain/stock/movement';
-import { insertRow } from '../database/rows';
+import { insertRows } from '../database/rows';
 import type { Transaction } from '../database/transaction';
 
 const LOT_BATCH_SIZE = 200;
@@ -20,9 +20,9 @@ async function updateCollectionStatuses(transaction: Transaction, lotIds: number
   );
 }
 
-export function createLot(transaction: Transaction, movement: NewMovement): Promise<void> {
-  const { id, warehouse_id, commodity_id, grade, collection_id, qty_kg } = movement;
-  return insertRow(transaction, 'stock_lots', {
+/** Gives each of `movements` one lot. */
+export function createLots(transaction: Transaction, movements: NewMovement[]): Promise<void> {
+  const lots = movements.map(({ id, warehouse_id, commodity_id, grade, collection_id, qty_kg }) => ({
     movement_id: id,
     warehouse_id,
     commodity_id,
@@ -31,7 +31,8 @@ export function createLot(transaction: Transaction, movement: NewMovement): Prom
     is_intake: collection_id !== null,
     qty_kg,
     remaining_kg: qty_kg,
-  });
+  }));
+  return insertRows(transaction, 'stock_lots', lots);
 }
 
 /** Gives a delivered `movement` one lot for each that its trip drew on, so that every part keeps its collection. */

@@ -1,14 +1,19 @@
 /** Stores the effects of a warehouse action or a trip. The organisation's version lock settles every race. */
 import { DomainError } from '../../../domain/errors';
-import { calculateBalanceAfter, isOutgoing, type NewMovement } from '../../../domain/stock/movement';
-import type { StockEffects } from '../../../domain/stock/stockEffects';
-import type { StockKey } from '../../../domain/stock/stockLine';
+import {
+  calculateBalanceAfter,
+  isOutgoing,
+  negateQuantity,
+  type NewMovement,
+} from '../../../domain/stock/movement';
+import type { CollectionState, StockEffects } from '../../../domain/stock/stockEffects';
+import { formatStockKey, type StockKey } from '../../../domain/stock/stockLine';
 import { capTimestamp } from '../../../domain/sync/timestamps';
 import type { MemberContext } from '../auth/authenticateMember';
-import { getRow, insertRow, updateRow } from '../database/rows';
+import { getRow, insertRows } from '../database/rows';
 import type { Transaction } from '../database/transaction';
 import type { Member } from '../members/membersTable';
-import { allocateLots, createLot, createTransferredLots, releaseAllocations } from './lots';
+import { allocateLots, createLots, createTransferredLots, releaseAllocations } from './lots';
 import type { StockMovement } from './stockSchemas';
 
 /** Finds the movement whose `balance_kg` is the current balance. */
@@ -37,7 +42,7 @@ async function getWarehouseState(
   return rows[0];
 }
 
-/** A refusal names the latest outflow, which the member's device may not have known. */
+/** Applies `movement` to the stored balance. A refusal names the latest outflow, which the member's device may not have known. */
 async function getBalanceAfter(
   transaction: Transaction,
   movement: NewMovement,
@@ -49,7 +54,7 @@ async function getBalanceAfter(
   } catch (error) {
     if (!(error instanceof DomainError) || !latest || !isOutgoing(latest)) throw error;
     const author = await getRow<Member>(transaction, 'members', latest.created_by);
-    const outflow = { last_outflow_kg: latest.qty_kg.replace('-', ''), last_outflow_by: author.name };
+    const outflow = { last_outflow_kg: negateQuantity(latest.qty_kg), last_outflow_by: author.name };
     throw new DomainError(error.code, { ...error.params, ...outflow });
   }
 }
@@ -58,7 +63,7 @@ async function findTransferOut(
   transaction: Transaction,
   movement: NewMovement,
 ): Promise<StockMovement | undefined> {
-  if (movement.kind !== 'transfer_in' || movement.collection_id !== null) return undefined;
+  if (movement.kind !== 'transfer_in') return undefined;
   const { rows } = await transaction.query<StockMovement>(
     `SELECT * FROM stock_movements WHERE trip_id = $1 AND kind = 'transfer_out' AND commodity_id = $2 AND grade = $3`,
     [movement.trip_id, movement.commodity_id, movement.grade],
@@ -66,7 +71,7 @@ async function findTransferOut(
   return rows[0];
 }
 
-async function updateLots(
+async function updateMovementLots(
   transaction: Transaction,
   movement: NewMovement,
   inboundIds: string[],
@@ -76,11 +81,49 @@ async function updateLots(
     return allocateLots(transaction, movement, inboundIds.length > 0 ? inboundIds : null);
 
   const transferOut = await findTransferOut(transaction, movement);
-  if (!transferOut) return createLot(transaction, movement);
+  if (!transferOut) return createLots(transaction, [movement]);
   const isReversal = transferOut.warehouse_id === movement.warehouse_id;
   return isReversal
     ? releaseAllocations(transaction, transferOut.id)
     : createTransferredLots(transaction, movement, transferOut.id);
+}
+
+async function updateCollections(
+  transaction: Transaction,
+  updates: CollectionState[],
+  now: Date,
+): Promise<void> {
+  if (updates.length === 0) return;
+  const { rowCount } = await transaction.query(
+    `UPDATE collections SET status = updates.status, trip_id = updates.trip_id, updated_at = $2
+     FROM json_populate_recordset(NULL::collections, $1) AS updates
+     WHERE collections.id = ANY($3) AND collections.id = updates.id`,
+    [JSON.stringify(updates), now, updates.map((update) => update.id)],
+  );
+  // PostgreSQL reports no error for the rows that a policy filters out.
+  if (rowCount !== updates.length) throw new DomainError('permission_denied');
+}
+
+/** Gives each of `movements`, which are all in one warehouse, its sequence number and balance, and inserts them. */
+async function insertMovements(transaction: Transaction, movements: NewMovement[], now: Date): Promise<void> {
+  if (!movements[0]) return;
+  const warehouse = await getWarehouseState(transaction, movements[0].warehouse_id);
+  const balancesByStockKey = new Map<string, string>();
+  const rows = [];
+  for (const [index, movement] of movements.entries()) {
+    const earlierBalanceKg = balancesByStockKey.get(formatStockKey(movement));
+    const balance_kg = earlierBalanceKg
+      ? calculateBalanceAfter(earlierBalanceKg, movement, warehouse.name)
+      : await getBalanceAfter(transaction, movement, warehouse.name);
+    balancesByStockKey.set(formatStockKey(movement), balance_kg);
+    rows.push({
+      ...movement,
+      balance_kg,
+      sequence: warehouse.next_sequence + index,
+      created_at: capTimestamp(movement.created_at, now),
+    });
+  }
+  await insertRows(transaction, 'stock_movements', rows);
 }
 
 export async function postEffects(
@@ -88,18 +131,15 @@ export async function postEffects(
   { movements, collectionUpdates }: StockEffects,
 ): Promise<void> {
   const now = getCurrentTime();
-  for (const update of collectionUpdates)
-    await updateRow(transaction, 'collections', { ...update, updated_at: now });
+  await updateCollections(transaction, collectionUpdates, now);
+  await insertMovements(transaction, movements, now);
 
+  await createLots(
+    transaction,
+    movements.filter((movement) => movement.collection_id !== null),
+  );
   const inboundIds = movements.filter((movement) => !isOutgoing(movement)).map((movement) => movement.id);
-  for (const movement of movements) {
-    const warehouse = await getWarehouseState(transaction, movement.warehouse_id);
-    await insertRow(transaction, 'stock_movements', {
-      ...movement,
-      sequence: warehouse.next_sequence,
-      balance_kg: await getBalanceAfter(transaction, movement, warehouse.name),
-      created_at: capTimestamp(movement.created_at, now),
-    });
-    await updateLots(transaction, movement, inboundIds);
+  for (const movement of movements.filter(({ collection_id }) => collection_id === null)) {
+    await updateMovementLots(transaction, movement, inboundIds);
   }
 }

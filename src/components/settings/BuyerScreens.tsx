@@ -82,13 +82,7 @@ export function BuyerFormScreen({ route }: ScreenProps<'BuyerForm'>): ReactNode 
             isOptional
             hint={t('settings.buyers.addressHint')}
           />
-          <PositionField
-            control={control}
-            name="position"
-            label={t('fields.position')}
-            hint={t('settings.positionHint')}
-            isOptional
-          />
+          <PositionField control={control} name="position" label={t('fields.position')} isOptional />
         </>
       )}
     />

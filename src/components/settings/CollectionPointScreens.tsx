@@ -59,13 +59,7 @@ export function CollectionPointFormScreen({ route }: ScreenProps<'CollectionPoin
             hint={t('settings.points.nameHint')}
             inputProps={{ autoFocus: !rowId }}
           />
-          <PositionField
-            control={control}
-            name="position"
-            label={t('fields.position')}
-            hint={t('settings.positionHint')}
-            isOptional
-          />
+          <PositionField control={control} name="position" label={t('fields.position')} isOptional />
         </>
       )}
     />

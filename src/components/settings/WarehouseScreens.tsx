@@ -73,13 +73,7 @@ export function WarehouseFormScreen({ route }: ScreenProps<'WarehouseForm'>): Re
             suffix={t('units.kgSymbol')}
             hint={t('settings.warehouses.capacityHint')}
           />
-          <PositionField
-            control={control}
-            name="position"
-            label={t('fields.position')}
-            hint={t('settings.positionHint')}
-            isOptional
-          />
+          <PositionField control={control} name="position" label={t('fields.position')} isOptional />
         </>
       )}
     />

@@ -44,11 +44,13 @@ function RouteCard(details: TripDetails): ReactNode {
       )}
       <Text variant="title">{formatRoute(trip)}</Text>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Text variant="secondary" className="grow">
+        <Text variant="secondary" className="shrink grow">
           {joinDetails(trip.vehicle_no, t('trips.driver', { name: trip.driver_name }))}
         </Text>
-        <TripStatusBadge status={trip.status} />
-        <SyncBadge state={trip.sync_state} />
+        <View className="flex-row gap-2">
+          <TripStatusBadge status={trip.status} />
+          <SyncBadge state={trip.sync_state} />
+        </View>
       </View>
       {route.markers.length === 0 && <Text variant="secondary">{t('trips.noPositions')}</Text>}
     </Card>
@@ -67,6 +69,7 @@ function TripPage(details: TripDetails): ReactNode {
   const params = { tripId: trip.id };
 
   const nextStatuses = usePermission('manageTrips') && !blockedItem ? nextStatusesByStatus[trip.status] : [];
+  const canCancel = nextStatuses.includes('cancelled');
   const forwardStatus = nextStatuses.find((status) => status !== 'cancelled');
 
   const statusChange = useAction(async (status: TargetStatus) => {
@@ -112,18 +115,13 @@ function TripPage(details: TripDetails): ReactNode {
         />
       )}
       <RouteCard {...details} />
+      {canCancel && <View className="-my-3">{statusLine}</View>}
       <TripTimeline {...details} />
-      <View>
-        <SectionHeader title={t('fields.load')} />
-        <LoadRows load={trip.load} weighedLoad={trip.weighed_load} iconsByCommodityId={iconsByCommodityId} />
-      </View>
-      <TripSourcesSection trip={trip} />
-      {nextStatuses.includes('cancelled') && (
-        <View>
-          {statusLine}
+      {canCancel && (
+        <View className="flex-row flex-wrap justify-evenly gap-x-4">
           {trip.status === 'planned' && (
             <Button
-              variant="outline"
+              variant="link"
               icon="pencil-outline"
               label={t('trips.form.edit')}
               onPress={() => navigation.navigate('TripForm', params)}
@@ -131,11 +129,17 @@ function TripPage(details: TripDetails): ReactNode {
           )}
           <Button
             variant="dangerLink"
+            icon="close-circle-outline"
             label={t('trips.actions.cancelled')}
             onPress={() => statusChange.run('cancelled')}
           />
         </View>
       )}
+      <View>
+        <SectionHeader title={t('fields.load')} />
+        <LoadRows load={trip.load} weighedLoad={trip.weighed_load} iconsByCommodityId={iconsByCommodityId} />
+      </View>
+      <TripSourcesSection trip={trip} />
     </Screen>
   );
 }

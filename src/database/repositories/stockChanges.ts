@@ -1,5 +1,5 @@
 import { DomainError } from '../../../domain/errors';
-import { calculateBalanceAfter } from '../../../domain/stock/movement';
+import { calculateBalanceAfter, type NewMovement } from '../../../domain/stock/movement';
 import type { StockEffects } from '../../../domain/stock/stockEffects';
 import { findByStockKey } from '../../../domain/stock/stockLine';
 import type { Db } from '../LocalDatabase';
@@ -21,27 +21,33 @@ export function markProvisional(change: LocalChange): LocalChange {
   return { ...change, is_provisional: true };
 }
 
+async function buildMovementChanges(
+  { db, memberId }: WriteContext,
+  movements: NewMovement[],
+): Promise<LocalChange[]> {
+  if (!movements[0]) return [];
+  const warehouse = await getRow(db, warehouses, movements[0].warehouse_id);
+  const { balances, nextProvisionalSequence } = await getBalanceState(db, warehouse.id);
+  return movements.map((movement, index) => {
+    const balance = findByStockKey(balances, movement);
+    if (!balance) throw new DomainError('row_not_found');
+    balance.qty_kg = calculateBalanceAfter(balance.qty_kg, movement, warehouse.name);
+    const posting = {
+      sequence: nextProvisionalSequence + index,
+      balance_kg: balance.qty_kg,
+      created_by: memberId,
+    };
+    return buildCreateChange('stock_movements', { ...movement, ...posting });
+  });
+}
+
 /** Converts the effects of one action into local changes. Throws `insufficient_stock` as the server would. */
 export async function buildStockChanges(
-  { db, memberId }: WriteContext,
-  { movements, collectionUpdates }: StockEffects,
+  context: WriteContext,
+  effects: StockEffects,
 ): Promise<LocalChange[]> {
-  const changes = collectionUpdates.map((update) => buildUpdateChange('collections', update));
-
-  for (const warehouseId of new Set(movements.map((movement) => movement.warehouse_id))) {
-    const warehouse = await getRow(db, warehouses, warehouseId);
-    const { balances, nextProvisionalSequence } = await getBalanceState(db, warehouseId);
-    for (const [index, movement] of movements.filter((item) => item.warehouse_id === warehouseId).entries()) {
-      const balance = findByStockKey(balances, movement);
-      if (!balance) throw new DomainError('row_not_found');
-      balance.qty_kg = calculateBalanceAfter(balance.qty_kg, movement, warehouse.name);
-      const posting = {
-        sequence: nextProvisionalSequence + index,
-        balance_kg: balance.qty_kg,
-        created_by: memberId,
-      };
-      changes.push(buildCreateChange('stock_movements', { ...movement, ...posting }));
-    }
-  }
-  return changes.map(markProvisional);
+  return [
+    ...effects.collectionUpdates.map((update) => buildUpdateChange('collections', update)),
+    ...(await buildMovementChanges(context, effects.movements)),
+  ].map(markProvisional);
 }

@@ -28,7 +28,6 @@ import type { ScanResult } from '../../common/QrScannerPage';
 import { SearchField } from '../../common/SearchField';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Skeleton } from '../../common/Skeleton';
-import { Text } from '../../common/Text';
 import { formatStockName } from '../stockFormat';
 import { buildPickerRows, CheckRow, type CheckState, type PickerRow } from './CollectionPickerRows';
 import type { CollectionSelection } from './useCollectionSelection';
@@ -106,11 +105,7 @@ export function CollectionPickerPage({
     const rowProps = {
       state: getCheckState(targets),
       onPress: () => toggleItems(targets),
-      trailing: (
-        <Text variant="strong">
-          {formatKg(sumDecimals(targets.map(({ collection }) => collection.net_kg)))}
-        </Text>
-      ),
+      quantity: formatKg(sumDecimals(targets.map(({ collection }) => collection.net_kg))),
     };
     if ('items' in row) {
       const subtitle = joinDetails(

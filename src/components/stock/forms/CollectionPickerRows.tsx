@@ -43,7 +43,7 @@ interface CheckRowProps {
   subtitle: string;
   isHeading?: boolean;
   leading?: ReactNode;
-  trailing?: ReactNode;
+  quantity: string;
 }
 
 export function CheckRow({
@@ -53,7 +53,7 @@ export function CheckRow({
   subtitle,
   isHeading,
   leading,
-  trailing,
+  quantity,
 }: CheckRowProps): ReactNode {
   return (
     <Pressable
@@ -65,12 +65,12 @@ export function CheckRow({
       <Icon name={getCheckIcon(state)} size={26} color={state ? 'accent' : 'text-muted'} />
       {leading}
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text variant="strong">{title}</Text>
+          <Text variant="strong">{quantity}</Text>
+        </View>
         <Text variant="secondary">{subtitle}</Text>
       </View>
-      {trailing}
     </Pressable>
   );
 }

@@ -42,7 +42,7 @@ function DispatchForm({
     defaultValues: {
       stock_key: getDefaultStockKey(rejected, balances.filter(hasStock)),
       qty_kg: formatInputNumber(rejected?.qty_kg),
-      buyer_id: rejected?.buyer_id ?? '',
+      buyer_id: activeBuyers.find(({ id }) => id === rejected?.buyer_id)?.id ?? '',
       sale_rate_per_kg: formatInputNumber(rejected?.sale_rate_per_kg),
     },
     save: (context, { stock_key, ...fields }) => dispatchStock(context, { ...ids, ...stock_key, ...fields }),

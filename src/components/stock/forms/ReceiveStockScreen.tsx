@@ -8,6 +8,7 @@ import { findByStockKey, sumQuantities } from '../../../../domain/stock/stockLin
 import { receiveCollectionsOperation, type ReceivePayload } from '../../../../domain/stock/stockOperations';
 import { receiveCollections } from '../../../database/repositories/stockRepository';
 import type { ScreenProps } from '../../../navigation/routeTypes';
+import { Banner } from '../../common/Banner';
 import { FailureBanner } from '../../common/FailureBanner';
 import { SaveFooter } from '../../common/form/SaveFooter';
 import { useCloseAfterSave } from '../../common/form/useCloseAfterSave';
@@ -17,9 +18,10 @@ import { Screen } from '../../common/Screen';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Text } from '../../common/Text';
 import { CapacityStatus } from '../CapacityMeter';
+import { formatStockLine } from '../stockFormat';
 import { BalancePreview } from './BalancePreview';
 import { CollectionPickerPage } from './CollectionPickerPage';
-import { formatLineQuantities, lineQuantitiesField, parseLineQuantities } from './lineQuantities';
+import { lineQuantitiesField, parseLineQuantities } from './lineQuantities';
 import { useCollectionSelection } from './useCollectionSelection';
 import { type StockFormData, useStockFormData } from './useStockFormData';
 import { useWeighingConfirmation, WeighingFields } from './WeighingFields';
@@ -38,7 +40,7 @@ function ReceiveForm({ ids, warehouse, balances, rejectedItem }: StockFormData<R
 
   const saveForm = useSaveForm({
     schema: formSchema,
-    defaultValues: { weighed: formatLineQuantities(rejectedItem?.payload.weighed_load ?? []) },
+    defaultValues: { weighed: {} },
     hasInput: () => hasChangedChoice && chosenIds.length > 0,
     confirmSave: ({ weighed }) => confirmWeighing(load, parseLineQuantities(load, weighed)),
     save: (context, { weighed }) =>
@@ -80,6 +82,8 @@ function ReceiveForm({ ids, warehouse, balances, rejectedItem }: StockFormData<R
     );
   }
 
+  // Not filled in: it may include a collection that caused the rejection, which would then be counted twice.
+  const earlierWeighing = rejectedItem?.payload.weighed_load.map(formatStockLine).join(', ');
   const intakeLoad = load.map((line) => findByStockKey(weighedLoad, line) ?? line);
   return (
     <Screen
@@ -96,6 +100,9 @@ function ReceiveForm({ ids, warehouse, balances, rejectedItem }: StockFormData<R
         title={warehouse.name}
         detail={t('collections.receiptCount', { count: selection.ids.length })}
       />
+      {earlierWeighing ? (
+        <Banner tone="info" title={earlierWeighing} message={t('stock.weighing.earlier')} />
+      ) : null}
       <WeighingFields
         control={control}
         name="weighed"

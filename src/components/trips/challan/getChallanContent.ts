@@ -8,6 +8,8 @@ import { formatDate, formatDateTime, formatKg, joinDetails } from '../../../i18n
 import { formatPhoneNumber } from '../../../i18n/numberFormat';
 import { formatStockName } from '../../stock/stockFormat';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface ChallanLine {
   label: string;
   value: string;
@@ -44,7 +46,10 @@ export function getChallanContent(
       {
         label: t('fields.destination'),
         name: trip.destination,
-        details: joinDetails(buyer?.address, buyer?.phone && formatPhoneNumber(buyer.phone)),
+        details: joinDetails(
+          buyer?.address,
+          buyer?.phone && formatPhoneNumber(buyer.phone).replace(/ /g, NO_BREAK_SPACE),
+        ),
       },
     ],
     details: [

@@ -115,7 +115,8 @@ function TripForm({ title, data }: { title: string; data: TripFormData }): React
           ),
           ...listOptions(data.points, 'pushpin', () => t('fields.collection_point_id')),
         ]}
-        onChange={() => {
+        onChange={(id) => {
+          if (id === destinationId) setValue('destination_id', '');
           for (const key of Object.keys(quantities)) setValue(`quantities.${key}`, '');
           setValue('collection_ids', []);
         }}
