@@ -2,7 +2,17 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   // ../domain must resolve these from this package, whether or not the app's packages are installed.
-  resolve: { dedupe: ['zod', 'big.js', 'libphonenumber-js', '@turf/turf', 'geographiclib-geodesic', 'uuid'] },
+  resolve: {
+    dedupe: [
+      'zod',
+      'big.js',
+      'libphonenumber-js',
+      '@turf/centroid',
+      '@turf/kinks',
+      'geographiclib-geodesic',
+      'uuid',
+    ],
+  },
   oxc: { tsconfig: false },
   test: {
     include: ['test/**/*.test.ts'],

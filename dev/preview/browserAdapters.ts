@@ -9,8 +9,8 @@ import { browserFileAdapters } from './browserFileAdapters';
 import { browserLocation } from './browserLocation';
 import { browserMapAdapters } from './browserMapAdapters';
 import { browserNetwork, httpDefaults } from './browserNetwork';
-import { browserQrScanner } from './browserQrScanner';
 import { browserPhotoSource } from './browserPhotoSource';
+import { browserQrScanner } from './browserQrScanner';
 import { openBrowserFileStore } from './openBrowserFileStore';
 
 export const browserAdapters: DeviceAdapters = {

@@ -1,9 +1,9 @@
 import { auditEndpoint } from './audit/auditEndpoint';
-import { deviceEndpoints } from './members/deviceEndpoints';
 import { authEndpoints } from './auth/authEndpoints';
 import { importEndpoints } from './farmerImport/importEndpoints';
 import type { Endpoint } from './http/endpoint';
 import { healthEndpoint } from './http/healthEndpoint';
+import { deviceEndpoints } from './members/deviceEndpoints';
 import { photoEndpoints } from './observations/photoEndpoints';
 import { pullEndpoint } from './sync/pullEndpoint';
 import { pushEndpoint } from './sync/pushEndpoint';

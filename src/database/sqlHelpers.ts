@@ -11,6 +11,8 @@ export interface Page {
   limit: number;
 }
 
+export const ALL_ROWS: Page = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
+
 const MAX_SEARCH_TERM_COUNT = 8;
 
 /** Like drizzle's `inArray`, but binds one parameter, so the list has no size limit. */

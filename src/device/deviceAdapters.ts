@@ -5,8 +5,8 @@ import type { View } from 'react-native';
 import type { FileAdapters } from './fileAdapters';
 import type { FileStore, FileStoreLocation } from './fileStore';
 import type { MapAdapters } from './mapAdapters';
-import type { QrScanner } from './qrScanner';
 import type { PhotoSource } from './photoSource';
+import type { QrScanner } from './qrScanner';
 
 export type SqlValue = string | number | null;
 

@@ -31,7 +31,9 @@ export function MemberSessionProvider({ session, profile, children }: MemberSess
   useEffect(() => {
     const cleanUps = [
       connectSession(session, dispatch),
-      session.database.subscribe(() => void queryClient.invalidateQueries()),
+      session.database.subscribe(
+        () => void queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isServerQuery }),
+      ),
       startSyncScheduler(session, network),
     ];
     return () => cleanUps.forEach((cleanUp) => cleanUp());

@@ -7,6 +7,7 @@ import type { CollectionParamList } from '../components/collections/collectionRo
 import type { ImportParamList } from '../components/farmerImport/importRoutes';
 import type { FarmerParamList } from '../components/farmers/farmerRoutes';
 import type { FarmParamList } from '../components/farms/farmRoutes';
+import type { AdministrationParamList } from '../components/members/administrationRoutes';
 import type { SettingsParamList } from '../components/settings/settingsRoutes';
 import type { StockParamList } from '../components/stock/stockRoutes';
 import type { TripParamList } from '../components/trips/tripRoutes';
@@ -18,6 +19,7 @@ export type MainParamList = {
   NotFound: undefined;
 } & FarmerParamList &
   ImportParamList &
+  AdministrationParamList &
   FarmParamList &
   CollectionParamList &
   SettingsParamList &

@@ -2,6 +2,7 @@ import { collectionRoutes } from '../components/collections/collectionRoutes';
 import { importRoutes } from '../components/farmerImport/importRoutes';
 import { farmerRoutes } from '../components/farmers/farmerRoutes';
 import { farmRoutes } from '../components/farms/farmRoutes';
+import { administrationRoutes } from '../components/members/administrationRoutes';
 import { settingsRoutes } from '../components/settings/settingsRoutes';
 import { stockRoutes } from '../components/stock/stockRoutes';
 import { tripRoutes } from '../components/trips/tripRoutes';
@@ -15,6 +16,7 @@ export const routes: RouteDefinitions<Exclude<RouteName, 'Tabs'>> = {
   ...farmRoutes,
   ...collectionRoutes,
   ...settingsRoutes,
+  ...administrationRoutes,
   ...stockRoutes,
   ...tripRoutes,
   NotFound: { component: NotFoundScreen, path: '*', permission: null },

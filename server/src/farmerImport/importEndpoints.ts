@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { DomainError } from '../../../domain/errors';
 import {
   buildFieldRecord,
   importFields,
@@ -9,22 +8,18 @@ import {
   UPLOAD_MEDIA_TYPE,
   XLSX_MEDIA_TYPE,
 } from '../../../domain/farmerImport/importFile';
-import { type Actor, hasPermission } from '../../../domain/permissions';
 import { defineMemberEndpoint, type Endpoint, fileSchema } from '../http/endpoint';
 import { createTemplate, templateLanguages } from './createTemplate';
 import { parseFarmerFile } from './parseFarmerFile';
 
 const indexParameter = z.coerce.number().int().min(0).optional();
 
-function assertImportPermission(member: Actor): void {
-  if (!hasPermission(member, 'importFarmers')) throw new DomainError('permission_denied');
-}
-
 const parseFileEndpoint = defineMemberEndpoint(
   {
     method: 'post',
     path: '/farmers/import/parse',
     summary: 'Parses a CSV or XLSX file of farmers, and stores nothing',
+    permission: 'importFarmers',
     inputSchema: z.object({
       sheet_index: indexParameter,
       ...buildFieldRecord(() =>
@@ -34,8 +29,7 @@ const parseFileEndpoint = defineMemberEndpoint(
     upload: { mediaType: UPLOAD_MEDIA_TYPE, maxByteCount: MAX_FILE_BYTE_COUNT },
     outputSchema: parsedFarmerFileSchema.meta({ id: 'ParsedFarmerFile' }),
   },
-  async ({ member }, query, uploadedFile) => {
-    assertImportPermission(member);
+  async (_context, query, uploadedFile) => {
     const hasMapping = importFields.some((field) => query[field] !== undefined);
     const mapping = hasMapping ? buildFieldRecord((field) => query[field] ?? null) : undefined;
     return parseFarmerFile(uploadedFile, { sheetIndex: query.sheet_index, mapping });
@@ -47,12 +41,12 @@ const templateEndpoint = defineMemberEndpoint(
     method: 'get',
     path: '/farmers/import/template',
     summary: 'Returns an empty workbook with the headers of a farmer import',
+    permission: 'importFarmers',
     inputSchema: z.object({ language: z.enum(templateLanguages).default('en') }),
     outputSchema: fileSchema,
     outputMediaType: XLSX_MEDIA_TYPE,
   },
-  async ({ member }, { language }) => {
-    assertImportPermission(member);
+  async (_context, { language }) => {
     return createTemplate(language);
   },
 );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ALL_ROWS } from '../../database/sqlHelpers';
 import { ArtDisc } from '../common/Art';
 import { Button } from '../common/Button';
 import { useAction } from '../common/hooks/useAction';
@@ -15,8 +16,6 @@ import { Text } from '../common/Text';
 import { listDescribedItems } from '../sync/listDescribedItems';
 import { UnsyncedItemRow } from '../sync/UnsyncedItemRow';
 import { renderUnsyncedRecordsHtml } from './renderUnsyncedRecordsHtml';
-
-const ALL_ROWS = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
 /** Shows a deactivated member the records that never reached the server, before they sign out. */
 export function DeactivatedScreen(): ReactNode {
@@ -37,7 +36,24 @@ export function DeactivatedScreen(): ReactNode {
   });
 
   return (
-    <ListScreen>
+    <ListScreen
+      footer={
+        <>
+          <Button
+            icon="share-variant-outline"
+            label={t('auth.deactivated.share')}
+            onPress={sharing.run}
+            isBusy={sharing.isRunning}
+          />
+          <Button
+            variant="outline"
+            label={t('profile.signOut')}
+            onPress={signOut.run}
+            isBusy={signOut.isRunning}
+          />
+        </>
+      }
+    >
       <PagedList
         query={query}
         getKey={({ item }) => item.id}
@@ -58,20 +74,6 @@ export function DeactivatedScreen(): ReactNode {
           </>
         }
       />
-      <View className="gap-2 border-t border-border px-5 py-3">
-        <Button
-          icon="share-variant-outline"
-          label={t('auth.deactivated.share')}
-          onPress={sharing.run}
-          isBusy={sharing.isRunning}
-        />
-        <Button
-          variant="outline"
-          label={t('profile.signOut')}
-          onPress={signOut.run}
-          isBusy={signOut.isRunning}
-        />
-      </View>
     </ListScreen>
   );
 }

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getFailureMessage } from '../../i18n/errorMessages';
+import type { Failure } from '../../services/api/apiTypes';
 import { ArtDisc, type ArtName } from './Art';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
@@ -40,14 +42,32 @@ export function NoResultsState(): ReactNode {
   );
 }
 
-export function LoadErrorState({ onRetry }: { onRetry: () => void }): ReactNode {
+/** `requestFailure` is absent when the device's storage failed. */
+export function LoadErrorState({
+  onRetry,
+  requestFailure,
+}: {
+  onRetry: () => void;
+  requestFailure?: Failure;
+}): ReactNode {
   const { t } = useTranslation();
+  const action = { label: t('common.retry'), onPress: onRetry };
+  if (requestFailure) {
+    return (
+      <EmptyState
+        art="antenna"
+        title={t('common.needsNetwork')}
+        message={getFailureMessage(requestFailure)}
+        action={action}
+      />
+    );
+  }
   return (
     <EmptyState
       art="warning"
       title={t('common.loadError.title')}
       message={t('common.loadError.message')}
-      action={{ label: t('common.retry'), onPress: onRetry }}
+      action={action}
     />
   );
 }

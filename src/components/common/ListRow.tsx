@@ -14,12 +14,30 @@ interface ListRowProps {
   subtitle?: string;
   /** A figure, a badge or both. A pressable row without it shows a chevron. */
   trailing?: ReactNode;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
   onPress?: () => void;
 }
 
-export function ListRow({ leading, title, excerpt, subtitle, trailing, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  leading,
+  title,
+  excerpt,
+  subtitle,
+  trailing,
+  isChecked,
+  onPress,
+}: ListRowProps): ReactNode {
+  const isCheckbox = isChecked !== undefined;
   const content = (
     <>
+      {isCheckbox && (
+        <Icon
+          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={26}
+          color={isChecked ? 'accent' : 'text-muted'}
+        />
+      )}
       {leading}
       <View className="flex-1">
         <Text variant="strong" numberOfLines={2}>
@@ -35,13 +53,18 @@ export function ListRow({ leading, title, excerpt, subtitle, trailing, onPress }
       {trailing ? (
         <View className="items-end gap-0.5">{trailing}</View>
       ) : (
-        onPress && <Icon name="chevron-right" color="text-muted" />
+        onPress && !isCheckbox && <Icon name="chevron-right" color="text-muted" />
       )}
     </>
   );
   if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
   return (
-    <Pressable role="button" onPress={onPress} className={`${ROW_CLASSES} active:opacity-60`}>
+    <Pressable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isChecked}
+      onPress={onPress}
+      className={`${ROW_CLASSES} active:opacity-60`}
+    >
       {content}
     </Pressable>
   );

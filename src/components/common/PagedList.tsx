@@ -33,7 +33,7 @@ export function PagedList<Item>({
   const { items, status } = query;
   const placeholders = {
     pending: <Skeleton shape="list" />,
-    error: <LoadErrorState onRetry={query.refetch} />,
+    error: <LoadErrorState onRetry={query.refetch} requestFailure={query.requestFailure} />,
     success: emptyState,
   };
   return (
@@ -45,6 +45,7 @@ export function PagedList<Item>({
       renderItem={({ item, index }) => renderRow(item, items[index - 1])}
       ListHeaderComponent={<View className="gap-3 pt-1">{header}</View>}
       ListEmptyComponent={<View>{placeholders[status]}</View>}
+      ListFooterComponent={status === 'error' && items.length > 0 ? placeholders.error : null}
       onEndReached={query.loadNextPage}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

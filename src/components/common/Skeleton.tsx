@@ -25,6 +25,7 @@ const field = (
 );
 
 const shapes = {
+  row,
   list: renderRepeated(7, row),
   form: renderRepeated(4, field),
   detail: (

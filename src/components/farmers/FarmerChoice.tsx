@@ -9,7 +9,30 @@ import { FullScreenModal } from '../common/FullScreenModal';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { usePermission } from '../common/hooks/useSession';
 import { FarmerCard } from './FarmerCard';
+import { FarmerCardScanner } from './FarmerCardScanner';
 import { FarmerSearchPage } from './FarmerSearchPage';
+
+interface FarmerPickerProps {
+  onSelect: (farmerId: string) => void;
+  onAdd?: () => void;
+  onBack?: () => void;
+}
+
+function FarmerPicker(props: FarmerPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [isScanning, setIsScanning] = useState(false);
+  return (
+    <>
+      <FarmerSearchPage
+        {...props}
+        title={t('collections.chooseFarmer')}
+        action={{ icon: 'qrcode-scan', label: t('farmers.scan.title'), onPress: () => setIsScanning(true) }}
+        autoFocus
+      />
+      {isScanning && <FarmerCardScanner onSelect={props.onSelect} onClose={() => setIsScanning(false)} />}
+    </>
+  );
+}
 
 interface FarmerChoiceProps {
   /** '' while none is chosen. */
@@ -31,19 +54,15 @@ export function FarmerChoice({ farmerId, onChange, children }: FarmerChoiceProps
     { keepsPreviousData: true },
   );
   const closePicker = (): void => setIsChanging(false);
-  const pickerProps = {
-    title: t('collections.chooseFarmer'),
-    autoFocus: true,
-    onSelect(selectedFarmerId: string) {
-      onChange(selectedFarmerId);
-      closePicker();
-    },
-  };
+  function selectFarmer(selectedFarmerId: string): void {
+    onChange(selectedFarmerId);
+    closePicker();
+  }
 
   if (farmerId === '' || (farmer === null && !isPlaceholderData)) {
     return (
-      <FarmerSearchPage
-        {...pickerProps}
+      <FarmerPicker
+        onSelect={selectFarmer}
         onAdd={canAddFarmer ? () => navigation.navigate('FarmerForm') : undefined}
       />
     );
@@ -58,7 +77,7 @@ export function FarmerChoice({ farmerId, onChange, children }: FarmerChoiceProps
       )}
       {isChanging && (
         <FullScreenModal onClose={closePicker}>
-          <FarmerSearchPage {...pickerProps} onBack={closePicker} />
+          <FarmerPicker onSelect={selectFarmer} onBack={closePicker} />
         </FullScreenModal>
       )}
     </>,

@@ -9,6 +9,7 @@ import { type Farmer, farmers } from '../../database/tables/farmers';
 import { formatQuintals } from '../../i18n/format';
 import { formatPhoneNumber, formatRupees } from '../../i18n/numberFormat';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
+import { HistoryButton } from '../audit/HistoryButton';
 import { CollectionList, useCollectionListQuery } from '../collections/CollectionList';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -57,6 +58,7 @@ function FarmerActions({ farmer }: { farmer: Farmer }): ReactNode {
         label={t('farmers.card')}
         onPress={() => navigation.navigate('FarmerCards', { farmerId: farmer.id })}
       />
+      <HistoryButton rowId={farmer.id} />
       <DeleteButton
         label={t('farmers.delete')}
         question={t('farmers.deleteTitle', { name: farmer.name })}

@@ -13,6 +13,7 @@ import { listSeasons } from '../../database/repositories/seasonRepository';
 import type { CropSeason } from '../../database/tables/farmTables';
 import { joinDetails } from '../../i18n/format';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
+import { HistoryButton } from '../audit/HistoryButton';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { DeleteButton } from '../common/DeleteButton';
@@ -126,6 +127,7 @@ function FarmDetail({ farm, farmerName, village, seasons, observations }: FarmDe
       </View>
 
       <FarmOfficerRow farm={farm} />
+      <HistoryButton rowId={farmId} />
       {canEdit && (
         <DeleteButton
           label={t('farms.delete')}

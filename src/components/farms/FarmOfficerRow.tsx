@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { assignFarm } from '../../database/repositories/farmRepository';
+import { assignFarms } from '../../database/repositories/farmRepository';
+import { listAllMembers } from '../../database/repositories/memberRepository';
 import type { Farm } from '../../database/tables/farmTables';
-import { members } from '../../database/tables/organisationTables';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { OptionList } from '../common/form/SelectField';
@@ -21,16 +21,14 @@ export function FarmOfficerRow({ farm }: { farm: Farm }): ReactNode {
   const session = useMemberSession();
   const canAssign = usePermission('assignFarms') && !farm.deleted;
   const [isChoosing, setIsChoosing] = useState(false);
-  const { data: allMembers } = useLocalQuery(['members'], (db) =>
-    db.select().from(members).orderBy(members.name),
-  );
+  const { data: allMembers } = useLocalQuery(['members'], listAllMembers);
   const closeList = (): void => setIsChoosing(false);
 
   const assignment = useAction(async (memberId: string) => {
     closeList();
     const assigneeId = memberId === UNASSIGNED ? null : memberId;
     if (assigneeId !== farm.assigned_to)
-      await session.write((context) => assignFarm(context, farm.id, assigneeId));
+      await session.write((context) => assignFarms(context, [farm.id], assigneeId));
   });
 
   if (!allMembers) return null;

@@ -10,8 +10,10 @@ import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
 import { RoleBadges } from '../common/RoleBadges';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
+import { ReviewBanner } from '../review/ReviewBanner';
 import { WarehouseShortcuts } from '../stock/WarehouseShortcuts';
 import { TripShortcuts } from '../trips/TripShortcuts';
+import { SetupChecklist } from './SetupChecklist';
 import { SyncBanner } from './SyncBanner';
 import { TileGrid } from './TileGrid';
 
@@ -39,6 +41,8 @@ export function HomeScreen(): ReactNode {
       </View>
       <SyncBanner />
       <IncompleteDataBanner />
+      {isAdmin && <ReviewBanner />}
+      {isAdmin && <SetupChecklist />}
       {canCollect && <CollectionSummaryCard agentId={isAdmin ? undefined : member.id} />}
       <TileGrid />
       {canCollect && !isAdmin && <RecentCollections agentId={member.id} />}

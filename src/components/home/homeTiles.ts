@@ -1,6 +1,7 @@
 import { collectionsTile } from '../collections/collectionsTile';
 import { farmersTile } from '../farmers/farmersTile';
 import { farmsTile, observationsTile } from '../farms/farmTiles';
+import { membersTile } from '../members/membersTile';
 import { settingsTile } from '../settings/settingsTile';
 import { warehouseTile } from '../stock/warehouseTile';
 import { tripsTile } from '../trips/tripsTile';
@@ -13,5 +14,6 @@ export const homeTiles: HomeTile[] = [
   collectionsTile,
   warehouseTile,
   tripsTile,
+  membersTile,
   settingsTile,
 ];

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { getQueueCounts } from '../../database/queue/queueStatus';
 import { formatPhoneNumber } from '../../i18n/numberFormat';
+import { useMainNavigation } from '../../navigation/routeTypes';
+import { ArtDisc } from '../common/Art';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -13,6 +15,7 @@ import { useAction } from '../common/hooks/useAction';
 import { useAdapters } from '../common/hooks/useAdapters';
 import { useMemberSession, useProfile, useSessionManager } from '../common/hooks/useSession';
 import { LanguageChips } from '../common/LanguageChips';
+import { ListRow } from '../common/ListRow';
 import { RoleBadges } from '../common/RoleBadges';
 import { Screen } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
@@ -20,6 +23,7 @@ import { Text } from '../common/Text';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useMainNavigation();
   const { appVersion } = useAdapters();
   const { member, organisation } = useProfile();
   const { database } = useMemberSession();
@@ -59,6 +63,11 @@ export function ProfileScreen(): ReactNode {
         <SectionHeader title={t('profile.language')} />
         <LanguageChips />
       </View>
+      <ListRow
+        leading={<ArtDisc name="lock" />}
+        title={t('privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
       <View className="grow justify-end gap-3">
         <Button variant="outline" icon="logout" label={t('profile.signOut')} onPress={signOut.run} />
         <Text variant="secondary" className="text-center">

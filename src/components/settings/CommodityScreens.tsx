@@ -21,6 +21,7 @@ import { Screen } from '../common/Screen';
 import { showToast } from '../common/ToastHost';
 import { ArchiveButton } from './ArchiveButton';
 import { CommodityArtPicker } from './CommodityArtPicker';
+import { CommoditySuggestions } from './CommoditySuggestions';
 import { ReferenceListPage } from './ReferenceListPage';
 
 export function CommodityListScreen({ navigation }: ScreenProps<'CommodityList'>): ReactNode {
@@ -63,7 +64,7 @@ function CommodityForm({
       else navigation.replace('RateForm', { commodityId: id });
     },
   });
-  const { control } = saveForm.form;
+  const { control, setValue } = saveForm.form;
   const name = useWatch({ control, name: 'name' });
 
   return (
@@ -84,6 +85,12 @@ function CommodityForm({
         label={t('fields.name')}
         inputProps={{ autoFocus: !commodity }}
       />
+      {!commodity && (
+        <CommoditySuggestions
+          typedText={name}
+          onSelect={(text) => setValue('name', text, { shouldValidate: true })}
+        />
+      )}
       <CommodityArtPicker value={chosenIcon ?? suggestCommodityArt(name)} onChange={setChosenIcon} />
       {commodity && <ArchiveButton operation={archiveCommodityOperation} row={commodity} />}
     </Screen>

@@ -14,6 +14,9 @@ const entries = [
   { route: 'WarehouseSettingsList', art: 'warehouse', textKey: 'settings.warehouses' },
   { route: 'VehicleList', art: 'truck', textKey: 'settings.vehicles' },
   { route: 'BuyerList', art: 'shop', textKey: 'settings.buyers' },
+  { route: 'OrganisationForm', art: 'office', textKey: 'settings.organisation' },
+  { route: 'Review', art: 'flag', textKey: 'review' },
+  { route: 'AuditLog', art: 'scroll', textKey: 'audit' },
 ] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {

@@ -1,6 +1,7 @@
 import { collectionDescribers } from '../collections/collectionDescribers';
 import { farmerDescribers } from '../farmers/farmerDescribers';
 import { farmDescribers } from '../farms/farmDescribers';
+import { administrationDescribers } from '../members/administrationDescribers';
 import { settingsDescribers } from '../settings/settingsDescribers';
 import { stockDescribers } from '../stock/stockDescribers';
 import { tripDescribers } from '../trips/tripDescribers';
@@ -12,6 +13,7 @@ export const itemDescribers: ItemDescriber[] = [
   ...farmDescribers,
   ...collectionDescribers,
   ...settingsDescribers,
+  ...administrationDescribers,
   ...stockDescribers,
   ...tripDescribers,
 ];

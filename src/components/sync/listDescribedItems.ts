@@ -10,13 +10,19 @@ export interface DescribedItem {
   description: ItemDescription;
 }
 
+export async function describeItem(
+  db: Db,
+  item: { table: string; op: string; action: string; payload: { id: string } },
+): Promise<ItemDescription> {
+  const operationKey = getOperationKey(item);
+  const describer = itemDescribers.find((candidate) => candidate.operationKey === operationKey);
+  if (!describer) throw new Error(`No item describer is registered for ${operationKey}`);
+  return describer.describe(db, item.payload);
+}
+
 export async function listDescribedItems(db: Db, page: Page): Promise<DescribedItem[]> {
   const describedItems: DescribedItem[] = [];
-  for (const item of await listUnsyncedItems(db, page)) {
-    const operationKey = getOperationKey(item);
-    const describer = itemDescribers.find((candidate) => candidate.operationKey === operationKey);
-    if (!describer) throw new Error(`No item describer is registered for ${operationKey}`);
-    describedItems.push({ item, description: await describer.describe(db, item.payload) });
-  }
+  for (const item of await listUnsyncedItems(db, page))
+    describedItems.push({ item, description: await describeItem(db, item) });
   return describedItems;
 }

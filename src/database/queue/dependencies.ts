@@ -39,25 +39,34 @@ export function listDependentItems(db: Db, itemId: string): Promise<SyncItem[]> 
     .orderBy(syncItems.position);
 }
 
+interface RowUse {
+  changedRowIds: string[];
+  referencedRowIds: string[];
+}
+
 /**
- * Lists the items that a new item depends on: those that create a row which it changes or references,
- * and pending ones that change the same rows. A change that is rolled back makes no dependency.
+ * For each new item, lists the items that it depends on: those that create a row which it changes or
+ * references, and pending ones that change the same rows. A change that is rolled back makes no dependency.
  */
-export async function listPrerequisiteIds(
-  db: Db,
-  changedRowIds: string[],
-  referencedRowIds: string[],
-): Promise<string[]> {
+export async function listPrerequisiteIds(db: Db, rowUses: RowUse[]): Promise<string[][]> {
+  const changedIds = rowUses.flatMap((use) => use.changedRowIds);
   const createsNeededRow = and(
     eq(localChanges.kind, 'create'),
-    isInList(localChanges.row_id, [...changedRowIds, ...referencedRowIds]),
+    isInList(localChanges.row_id, [...changedIds, ...rowUses.flatMap((use) => use.referencedRowIds)]),
     ne(syncItems.status, 'applied'),
   );
-  const changesSameRow = and(isInList(localChanges.row_id, changedRowIds), eq(syncItems.status, 'pending'));
-  const items = await db
-    .selectDistinct({ id: syncItems.id })
+  const changesSameRow = and(isInList(localChanges.row_id, changedIds), eq(syncItems.status, 'pending'));
+  const changes = await db
+    .select({ itemId: syncItems.id, rowId: localChanges.row_id, kind: localChanges.kind })
     .from(localChanges)
     .innerJoin(syncItems, eq(syncItems.id, localChanges.item_id))
     .where(and(or(createsNeededRow, changesSameRow), not(isRolledBackChange)));
-  return items.map((item) => item.id);
+
+  return rowUses.map(({ changedRowIds, referencedRowIds }) => {
+    const [changed, referenced] = [new Set(changedRowIds), new Set(referencedRowIds)];
+    const prerequisites = changes.filter(
+      ({ rowId, kind }) => changed.has(rowId) || (kind === 'create' && referenced.has(rowId)),
+    );
+    return [...new Set(prerequisites.map((change) => change.itemId))];
+  });
 }

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, max, sql } from 'drizzle-orm';
 
 import { parseInput } from '../../../domain/fields';
 import type { SyncOperation } from '../../../domain/sync/operation';
@@ -70,52 +70,106 @@ async function saveServerCopies(db: Db, keys: RowKey[]): Promise<void> {
   }
 }
 
-/** Validates a write, appends it to the queue and applies its changes to the local rows. */
-export async function enqueueItem<Payload extends { id: string }>(
+/** Stores items with their dependencies and changes, and returns their ids. No item depends on `excludedIds`. */
+async function appendItems<Payload extends { id: string }>(
   { db, now, createUuid }: WriteContext,
-  { operation, payload, changes, referencedRowIds = [], replacedItemId }: NewItem<Payload>,
-): Promise<void> {
-  const id = createUuid();
-  const dependents = replacedItemId ? await listDependentItems(db, replacedItemId) : [];
-  const excludedIds = new Set([replacedItemId, ...dependents.map((item) => item.id)]);
-  const changedRowIds = changes.map((change) => change.row_id);
-  const prerequisiteIds = await listPrerequisiteIds(db, changedRowIds, referencedRowIds);
+  items: NewItem<Payload>[],
+  excludedIds: string[],
+): Promise<string[]> {
+  const prerequisiteIds = await listPrerequisiteIds(
+    db,
+    items.map(({ changes, referencedRowIds = [] }) => ({
+      changedRowIds: changes.map((change) => change.row_id),
+      referencedRowIds,
+    })),
+  );
+  const lastItem = await db
+    .select({ position: max(syncItems.position) })
+    .from(syncItems)
+    .get();
+  const entries = items.map((item, index) => ({
+    ...item,
+    id: createUuid(),
+    position: (lastItem?.position ?? 0) + index + 1,
+    dependsOnIds: prerequisiteIds[index]?.filter((itemId) => !excludedIds.includes(itemId)) ?? [],
+  }));
 
-  await db.insert(syncItems).values({
-    id,
-    position: nextPosition,
-    table: operation.table as TableName,
-    op: operation.op,
-    action: operation.action,
-    row_id: payload.id,
-    payload: parseInput(operation.payloadSchema, payload),
-    status: 'pending',
-    attempts: 0,
-    created_at: now.toISOString(),
-  });
+  await replaceRows(
+    db,
+    syncItems,
+    entries.map(({ id, position, operation: { table, op, action, payloadSchema }, payload }) => ({
+      id,
+      position,
+      table,
+      op,
+      action,
+      row_id: payload.id,
+      payload: parseInput(payloadSchema, payload),
+      status: 'pending',
+      attempts: 0,
+      created_at: now.toISOString(),
+    })),
+  );
   await replaceRows(
     db,
     syncItemDependencies,
-    prerequisiteIds
-      .filter((itemId) => !excludedIds.has(itemId))
-      .map((itemId) => ({ item_id: id, depends_on_id: itemId })),
+    entries.flatMap(({ id, dependsOnIds }) =>
+      dependsOnIds.map((itemId) => ({ item_id: id, depends_on_id: itemId })),
+    ),
   );
-  await saveServerCopies(db, changes);
+  await saveServerCopies(
+    db,
+    items.flatMap((item) => item.changes),
+  );
   await replaceRows(
     db,
     localChanges,
-    changes.map((change) => ({ ...change, item_id: id })),
+    entries.flatMap(({ id, changes }) => changes.map((change) => ({ ...change, item_id: id }))),
   );
+  return entries.map((entry) => entry.id);
+}
 
-  if (replacedItemId) {
-    await db
-      .update(syncItemDependencies)
-      .set({ depends_on_id: id })
-      .where(eq(syncItemDependencies.depends_on_id, replacedItemId));
-    for (const dependent of dependents) {
-      await db.update(syncItems).set({ position: nextPosition }).where(eq(syncItems.id, dependent.id));
-    }
-    await deleteItems(db, [replacedItemId]);
+/** Queues a correction. The dependents of the rejected item then wait for it, at the end of the queue. */
+async function replaceItem<Payload extends { id: string }>(
+  context: WriteContext,
+  item: NewItem<Payload>,
+  replacedItemId: string,
+): Promise<void> {
+  const { db } = context;
+  const dependentIds = (await listDependentItems(db, replacedItemId)).map((dependent) => dependent.id);
+  const ids = await appendItems(context, [item], [replacedItemId, ...dependentIds]);
+  await db
+    .update(syncItemDependencies)
+    .set({ depends_on_id: ids[0] })
+    .where(eq(syncItemDependencies.depends_on_id, replacedItemId));
+  for (const dependentId of dependentIds) {
+    await db.update(syncItems).set({ position: nextPosition }).where(eq(syncItems.id, dependentId));
   }
-  await rebuildRows(db, dependents.length > 0 ? await listChangedRows(db, [id]) : changes);
+  await deleteItems(db, [replacedItemId]);
+  await rebuildRows(db, await listChangedRows(db, ids));
+}
+
+/**
+ * Validates writes, appends them to the queue and applies their changes to the local rows, in a number
+ * of statements that does not grow with `items`. No item may change or reference a row that another changes.
+ */
+export async function enqueueItems<Payload extends { id: string }>(
+  context: WriteContext,
+  items: NewItem<Payload>[],
+): Promise<void> {
+  for (const item of items) if (item.replacedItemId) await replaceItem(context, item, item.replacedItemId);
+  const newItems = items.filter((item) => !item.replacedItemId);
+  if (newItems.length === 0) return;
+  await appendItems(context, newItems, []);
+  await rebuildRows(
+    context.db,
+    newItems.flatMap((item) => item.changes),
+  );
+}
+
+export function enqueueItem<Payload extends { id: string }>(
+  context: WriteContext,
+  item: NewItem<Payload>,
+): Promise<void> {
+  return enqueueItems(context, [item]);
 }

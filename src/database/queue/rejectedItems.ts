@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { getOperationKey, type SyncOperation } from '../../../domain/sync/operation';
 import type { TableName } from '../../services/api/apiTypes';
 import type { Db } from '../LocalDatabase';
+import { isInList } from '../sqlHelpers';
 import { type SyncItem, syncItems } from '../tables/queueTables';
 import type { WriteContext } from '../writeContext';
 import { listDependentItems } from './dependencies';
@@ -10,24 +11,31 @@ import { deleteItems, listChangedRows, rebuildRows } from './rebuildRows';
 
 export type RejectedItem<Payload> = Omit<SyncItem, 'payload'> & { payload: Payload };
 
+export async function listRejectedItems<Payload extends { id: string }>(
+  db: Db,
+  operation: SyncOperation<Payload>,
+  rowIds: string[],
+): Promise<RejectedItem<Payload>[]> {
+  const items = await db
+    .select()
+    .from(syncItems)
+    .where(
+      and(
+        isInList(syncItems.row_id, rowIds),
+        eq(syncItems.table, operation.table as TableName),
+        eq(syncItems.action, operation.action),
+        eq(syncItems.status, 'rejected'),
+      ),
+    );
+  return items as RejectedItem<Payload>[];
+}
+
 export async function findRejectedItem<Payload extends { id: string }>(
   db: Db,
   operation: SyncOperation<Payload>,
   rowId: string,
 ): Promise<RejectedItem<Payload> | undefined> {
-  const item = await db
-    .select()
-    .from(syncItems)
-    .where(
-      and(
-        eq(syncItems.row_id, rowId),
-        eq(syncItems.table, operation.table as TableName),
-        eq(syncItems.action, operation.action),
-        eq(syncItems.status, 'rejected'),
-      ),
-    )
-    .get();
-  return item as RejectedItem<Payload> | undefined;
+  return (await listRejectedItems(db, operation, [rowId]))[0];
 }
 
 /** Lists the later items of the same operation and row, which wait behind `rejectedItem`, in queue order. */

@@ -158,6 +158,6 @@ export async function findReceipt(db: Db, collectionId: string): Promise<Receipt
     agentName: (await findRow(db, members, collection.agent_id))?.name,
     commodityIcon: (await findRow(db, commodities, collection.commodity_id))?.icon,
     isHeld: await hasHeldItem(db, collectionId),
-    reviewReasons: flags.map((flag) => flag.reason),
+    reviewReasons: flags.filter((flag) => !flag.reviewed).map((flag) => flag.reason),
   };
 }

@@ -11,7 +11,7 @@ import {
 } from '../../../domain/farm';
 import { type Actor, hasPermission } from '../../../domain/permissions';
 import type { Db } from '../LocalDatabase';
-import { buildUpdateChange, enqueueItem } from '../queue/enqueueItem';
+import { buildUpdateChange, enqueueItem, enqueueItems } from '../queue/enqueueItem';
 import { enqueueSave } from '../queue/enqueueSave';
 import { matchesSearch, type Page } from '../sqlHelpers';
 import { farmers } from '../tables/farmers';
@@ -24,7 +24,8 @@ export interface FarmFilter {
   member: Actor;
   searchText?: string;
   farmerId?: string;
-  assigneeId?: string;
+  /** null matches unassigned farms. */
+  assigneeId?: string | null;
 }
 
 /** The farmer's fields are null while a pull has not delivered the farmer. */
@@ -54,7 +55,7 @@ function buildFilterCondition({
       : or(eq(farms.assigned_to, member.id), eq(farms.created_by, member.id)),
     matchesSearch([farms.name, farms.survey_no, farmers.name, farmers.village], searchText),
     farmerId ? eq(farms.farmer_id, farmerId) : undefined,
-    assigneeId ? eq(farms.assigned_to, assigneeId) : undefined,
+    assigneeId === undefined ? undefined : sql`${farms.assigned_to} IS ${assigneeId}`,
   );
 }
 
@@ -67,6 +68,15 @@ export function listFarms(db: Db, filter: FarmFilter, { offset, limit }: Page): 
     .orderBy(farms.name, farms.id)
     .limit(limit)
     .offset(offset);
+}
+
+export async function listFarmIds(db: Db, filter: FarmFilter): Promise<string[]> {
+  const rows = await db
+    .select({ id: farms.id })
+    .from(farms)
+    .leftJoin(farmers, eq(farmers.id, farms.farmer_id))
+    .where(buildFilterCondition(filter));
+  return rows.map((row) => row.id);
 }
 
 export function findFarmListItem(db: Db, farmId: string): Promise<FarmListItem | undefined> {
@@ -144,14 +154,21 @@ export async function saveFarm(context: WriteContext, id: string, fields: FarmFi
   });
 }
 
-export function assignFarm(context: WriteContext, id: string, assigneeId: string | null): Promise<void> {
-  const payload = { id, assigned_to: assigneeId };
-  return enqueueItem(context, {
-    operation: assignFarmOperation,
-    payload,
-    changes: [buildUpdateChange('farms', payload)],
-    referencedRowIds: assigneeId ? [assigneeId] : [],
+export function assignFarms(
+  context: WriteContext,
+  farmIds: string[],
+  assigneeId: string | null,
+): Promise<void> {
+  const items = farmIds.map((id) => {
+    const payload = { id, assigned_to: assigneeId };
+    return {
+      operation: assignFarmOperation,
+      payload,
+      changes: [buildUpdateChange('farms', payload)],
+      referencedRowIds: assigneeId ? [assigneeId] : [],
+    };
   });
+  return enqueueItems(context, items);
 }
 
 export function deleteFarm(context: WriteContext, id: string): Promise<void> {

@@ -1,11 +1,10 @@
-import { DomainError } from '../../../domain/errors';
 import { applyChanges, type RowPlan, type StoredFarmer } from '../../../domain/farmerImport/planImport';
 import type { Db } from '../LocalDatabase';
-import { findRow } from '../rows';
+import { listRowsByIds } from '../rows';
 import { farmers } from '../tables/farmers';
 import type { WriteContext } from '../writeContext';
 import { isRegisteredFarmer } from './farmerCardQueries';
-import { saveFarmer } from './farmerRepository';
+import { type FarmerSave, saveFarmers } from './farmerRepository';
 
 /** `skipped`: another device took the member ID or removed the farmer after the preview. */
 export type RowOutcome = 'added' | 'updated' | 'skipped';
@@ -19,19 +18,25 @@ export function listStoredFarmers(db: Db): Promise<StoredFarmer[]> {
     .where(isRegisteredFarmer);
 }
 
-export async function savePlannedRow(context: WriteContext, plan: RowPlan): Promise<RowOutcome> {
-  if (plan.kind === 'update') {
-    // The farmer is read again, so that an edit which arrived after the preview keeps its other fields.
-    const farmer = await findRow(context.db, farmers, plan.farmer.id);
-    if (!farmer || farmer.deleted) return 'skipped';
-    await saveFarmer(context, farmer.id, applyChanges(farmer, plan.fields, plan.changedFields));
-    return 'updated';
-  }
-  try {
-    await saveFarmer(context, context.createUuid(), plan.fields);
-    return 'added';
-  } catch (error) {
-    if (error instanceof DomainError && error.code === 'duplicate_member_code') return 'skipped';
-    throw error;
-  }
+export async function savePlannedRows(context: WriteContext, plans: RowPlan[]): Promise<RowOutcome[]> {
+  // The farmers are read again, so that an edit which arrived after the preview keeps its other fields.
+  const updatedIds = plans.flatMap((plan) => (plan.kind === 'update' ? [plan.farmer.id] : []));
+  const storedFarmers = await listRowsByIds(context.db, farmers, updatedIds);
+
+  const writes = plans.map((plan): { outcome: RowOutcome; save?: FarmerSave } => {
+    if (plan.kind !== 'update')
+      return { outcome: 'added', save: { ...plan.fields, id: context.createUuid() } };
+    const farmer = storedFarmers.find(({ id, deleted }) => id === plan.farmer.id && !deleted);
+    return {
+      outcome: 'updated',
+      save: farmer && { ...applyChanges(farmer, plan.fields, plan.changedFields), id: farmer.id },
+    };
+  });
+  const savedFarmers = new Set(
+    await saveFarmers(
+      context,
+      writes.flatMap(({ save }) => save ?? []),
+    ),
+  );
+  return writes.map(({ outcome, save }) => (save && savedFarmers.has(save) ? outcome : 'skipped'));
 }

@@ -1,13 +1,14 @@
-import { and, count, desc, eq, ne, or, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { DomainError } from '../../../domain/errors';
 import { deleteFarmerOperation, type FarmerFields, saveFarmerOperation } from '../../../domain/farmer';
+import { parseFarmerCardCode } from '../../../domain/farmerCard';
 import { normalizePhoneNumber } from '../../../domain/phone';
 import { convertToAsciiDigits, normalizeText } from '../../../domain/text';
 import type { Db } from '../LocalDatabase';
 import { buildUpdateChange, enqueueItem } from '../queue/enqueueItem';
-import { enqueueSave } from '../queue/enqueueSave';
-import { containsText, matchesSearch, type Page } from '../sqlHelpers';
+import { enqueueSaves } from '../queue/enqueueSave';
+import { containsText, isInList, matchesSearch, type Page } from '../sqlHelpers';
 import { type Farmer, farmers } from '../tables/farmers';
 import type { WriteContext } from '../writeContext';
 
@@ -85,17 +86,53 @@ export async function findLikelyDuplicate(
   return farmer && { farmer, reason: phoneNumber && farmer.phone === phoneNumber ? 'phone' : 'name' };
 }
 
+/** Finds a farmer by the code on their card, or by their member ID. */
+export function findFarmerByCode(db: Db, code: string): Promise<Farmer | undefined> {
+  const farmerId = parseFarmerCardCode(code);
+  const hasMemberCode = and(isNotDeleted, eq(farmers.member_code, convertToAsciiDigits(normalizeText(code))));
+  return db
+    .select()
+    .from(farmers)
+    .where(farmerId ? eq(farmers.id, farmerId) : hasMemberCode)
+    .get();
+}
+
+export type FarmerSave = FarmerFields & { id: string };
+
+/** Saves distinct farmers, except those whose member ID another farmer has. Returns the saves that were made. */
+export async function saveFarmers(context: WriteContext, saves: FarmerSave[]): Promise<FarmerSave[]> {
+  const holders = await context.db
+    .select({ id: farmers.id, memberCode: farmers.member_code })
+    .from(farmers)
+    // A unary plus keeps SQLite on the index of member_code.
+    .where(
+      and(
+        isInList(
+          farmers.member_code,
+          saves.map((save) => save.member_code),
+        ),
+        sql`+${isNotDeleted}`,
+        ne(farmers.sync_state, 'rejected'),
+      ),
+    );
+  const validSaves = saves.filter(
+    ({ id, member_code }) =>
+      !holders.some(
+        (holder) => holder.id !== id && holder.memberCode.toLowerCase() === member_code.toLowerCase(),
+      ),
+  );
+  const creationDefaults = { created_by: context.memberId, deleted: false };
+  await enqueueSaves(
+    context,
+    { table: 'farmers', operation: saveFarmerOperation, creationDefaults },
+    validSaves,
+  );
+  return validSaves;
+}
+
 export async function saveFarmer(context: WriteContext, id: string, fields: FarmerFields): Promise<void> {
-  const hasSameCode = and(eq(farmers.member_code, fields.member_code), ne(farmers.id, id), isNotDeleted);
-  if (await context.db.$count(farmers, and(hasSameCode, ne(farmers.sync_state, 'rejected')))) {
-    throw new DomainError('duplicate_member_code', { field: 'member_code' });
-  }
-  await enqueueSave(context, {
-    table: 'farmers',
-    operation: saveFarmerOperation,
-    fields: { ...fields, id },
-    creationDefaults: { created_by: context.memberId, deleted: false },
-  });
+  const savedFarmers = await saveFarmers(context, [{ ...fields, id }]);
+  if (savedFarmers.length === 0) throw new DomainError('duplicate_member_code', { field: 'member_code' });
 }
 
 export function deleteFarmer(context: WriteContext, id: string): Promise<void> {

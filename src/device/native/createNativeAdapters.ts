@@ -15,8 +15,8 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { networkMonitor } from './networkMonitor';
 import { openDatabase } from './openDatabase';
 import { openFileStore } from './openFileStore';
-import { qrScanner } from './qrScanner';
 import { photoSource } from './photoSource';
+import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
 
 const appConfigSchema = z.object({

@@ -1,10 +1,10 @@
 import type { RowPlan } from '../../../domain/farmerImport/planImport';
-import { type RowOutcome, savePlannedRow } from '../../database/repositories/farmerImportRepository';
+import { type RowOutcome, savePlannedRows } from '../../database/repositories/farmerImportRepository';
 import type { MemberSession } from '../session/MemberSession';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** A chunk is one transaction, during which screens and sync wait for the database. */
-const CHUNK_ROW_COUNT = 50;
+const CHUNK_ROW_COUNT = 200;
 
 export type OutcomeCounts = Record<RowOutcome, number>;
 
@@ -25,10 +25,9 @@ export async function saveImportRows(
 ): Promise<void> {
   const counts = { ...initialOutcomeCounts };
   for (let offset = 0; offset < plans.length && !signal.aborted; offset += CHUNK_ROW_COUNT) {
-    await session.write(async (context) => {
-      for (const plan of plans.slice(offset, offset + CHUNK_ROW_COUNT))
-        counts[await savePlannedRow(context, plan)] += 1;
-    });
+    const chunk = plans.slice(offset, offset + CHUNK_ROW_COUNT);
+    for (const outcome of await session.write((context) => savePlannedRows(context, chunk)))
+      counts[outcome] += 1;
     onProgress({ ...counts });
     await yieldToEventLoop();
   }

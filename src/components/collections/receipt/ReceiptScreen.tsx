@@ -6,6 +6,7 @@ import { getVoidError } from '../../../../domain/collection';
 import { hasPermission } from '../../../../domain/permissions';
 import { findReceipt, type Receipt } from '../../../database/repositories/collectionQueries';
 import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTypes';
+import { HistoryButton } from '../../audit/HistoryButton';
 import { Button } from '../../common/Button';
 import { getCommodityArt } from '../../common/commodityArt';
 import { useAction } from '../../common/hooks/useAction';
@@ -82,6 +83,7 @@ function ReceiptPage({ receipt, isNewlyIssued }: { receipt: Receipt; isNewlyIssu
         )}
       </View>
       {hasPermission(member, 'readStock') && <ProduceTraceSection collection={collection} />}
+      <HistoryButton rowId={collection.id} />
     </Screen>
   );
 }

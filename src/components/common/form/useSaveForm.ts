@@ -67,11 +67,12 @@ export function useSaveForm<Values extends FieldValues, Output>(
     resolver: zodResolver(options.schema),
     defaultValues: (options.restoredValues ?? options.defaultValues) as DefaultValues<Values>,
   });
-  const customHasInput = useWatch({
+  // This renders the form again when typing changes the answer. The answer may also depend on the caller's state.
+  useWatch({
     control: form.control,
     compute: (values: Values) => options.hasInput?.(values),
   });
-  const hasInput = customHasInput ?? form.formState.isDirty;
+  const hasInput = options.hasInput?.(form.getValues()) ?? form.formState.isDirty;
   const closeDraft = useDraft(form, options.draft, hasInput);
 
   usePreventRemove(hasInput, async ({ data }) => {

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Db } from '../../../database/LocalDatabase';
 import type { Page } from '../../../database/sqlHelpers';
+import type { Failure } from '../../../services/api/apiTypes';
 import { useMemberSession } from './useSession';
 
 const PAGE_SIZE = 30;
@@ -22,6 +23,8 @@ export interface PagedQuery<Item> {
   resultKey: string | undefined;
   loadNextPage: () => void;
   refetch: () => void;
+  /** Set when a list that pages from the server could not be read. */
+  requestFailure?: Failure;
 }
 
 /** Reads a list from SQLite page by page, and again after every write. */

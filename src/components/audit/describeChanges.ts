@@ -1,0 +1,130 @@
+import { t } from 'i18next';
+
+import type { Db } from '../../database/LocalDatabase';
+import { findRow } from '../../database/rows';
+import { farmers } from '../../database/tables/farmers';
+import { farms } from '../../database/tables/farmTables';
+import { members } from '../../database/tables/organisationTables';
+import { warehouses } from '../../database/tables/stockTables';
+import type { SyncedTable } from '../../database/tables/syncedTables';
+import { buyers } from '../../database/tables/tripTables';
+import { formatDate, formatDateTime, formatKg, formatRatePerKg } from '../../i18n/format';
+import { formatPhoneNumber, formatRupees } from '../../i18n/numberFormat';
+import type { Schemas } from '../../services/api/apiTypes';
+import { formatHectares } from '../maps/formatArea';
+import { formatRoles } from '../members/formatRoles';
+
+/** Formats a column's value, which the log stores as text. */
+type FormatValue = (value: string, context: { db: Db; tableName: string }) => string | Promise<string>;
+
+const keepText: FormatValue = (value) => value;
+const formatWeight: FormatValue = (value) => formatKg(value);
+const formatBoolean: FormatValue = (value) => (value === 'true' ? t('audit.yes') : t('audit.no'));
+
+function createNameLookup(table: SyncedTable): FormatValue {
+  return async (id, { db }) => String((await findRow(db, table, id))?.name ?? t('audit.otherRecord'));
+}
+
+function createTranslation(keyPrefix: string): FormatValue {
+  return (value) => t(`${keyPrefix}.${value}`, { defaultValue: value });
+}
+
+const statusKeyPrefixes: Record<string, string> = {
+  collections: 'collections.statuses',
+  crop_seasons: 'seasons.statuses',
+  trips: 'trips.statuses',
+  rejected_records: 'review.statuses',
+};
+
+function formatLoad(json: string): string {
+  const lots: { commodity: string; grade: string; qty_kg: string }[] = JSON.parse(json);
+  return lots.map((lot) => `${lot.commodity} ${lot.grade} ${formatKg(lot.qty_kg)}`).join(', ');
+}
+
+/** The columns that an entry shows, in this order. The others are ids or values derived from these. */
+const columnFormats: Record<string, FormatValue> = {
+  status: (value, context) => createTranslation(statusKeyPrefixes[context.tableName] ?? '')(value, context),
+  name: keepText,
+  farmer_id: createNameLookup(farmers),
+  farm_id: createNameLookup(farms),
+  warehouse_id: createNameLookup(warehouses),
+  buyer_id: createNameLookup(buyers),
+  assigned_to: createNameLookup(members),
+  roles: (value) => formatRoles(JSON.parse(value)),
+  phone: formatPhoneNumber,
+  email: keepText,
+  village: keepText,
+  district: keepText,
+  state: keepText,
+  address: keepText,
+  member_code: keepText,
+  bank_last4: keepText,
+  commodity: keepText,
+  grade: keepText,
+  point_name: keepText,
+  bags: keepText,
+  gross_kg: formatWeight,
+  tare_kg: formatWeight,
+  rate_per_kg: formatRatePerKg,
+  amount: (value) => formatRupees(value),
+  valid_from: formatDate,
+  void_reason: keepText,
+  survey_no: keepText,
+  area_ha: formatHectares,
+  crop: keepText,
+  variety: keepText,
+  sowing_date: formatDate,
+  expected_harvest: formatDate,
+  expected_yield_kg: formatWeight,
+  type: createTranslation('observations.types'),
+  severity: keepText,
+  note: keepText,
+  photo_paths: (value) => String(JSON.parse(value).length),
+  capacity_kg: formatWeight,
+  kind: createTranslation('stock.kinds'),
+  qty_kg: formatWeight,
+  sale_rate_per_kg: formatRatePerKg,
+  reason: keepText,
+  vehicle_no: keepText,
+  driver_name: keepText,
+  origin: keepText,
+  destination: keepText,
+  load: formatLoad,
+  planned_date: formatDate,
+  lat: keepText,
+  lng: keepText,
+  icon: createTranslation('commodityArt'),
+  active: formatBoolean,
+  archived: formatBoolean,
+  deleted: formatBoolean,
+  reviewed: formatBoolean,
+  revoked_at: (value) => formatDateTime(value),
+};
+
+/** A new row's initial state and position say nothing that the admin looks for. */
+const OMITTED_ON_CREATION = ['status', 'active', 'archived', 'deleted', 'photo_paths', 'icon', 'lat', 'lng'];
+
+export interface ColumnChange {
+  label: string;
+  /** Absent for a new row. */
+  previousText?: string;
+  newText: string;
+}
+
+export async function describeChanges(db: Db, entry: Schemas['AuditEntry']): Promise<ColumnChange[]> {
+  const isCreation = entry.action === 'created';
+  const changes: ColumnChange[] = [];
+  for (const [column, formatValue] of Object.entries(columnFormats)) {
+    if (!(column in entry.new_values) || (isCreation && OMITTED_ON_CREATION.includes(column))) continue;
+    const formatText = async (value: string | null | undefined): Promise<string> =>
+      value ? formatValue(value, { db, tableName: entry.table_name }) : t('audit.blank');
+    changes.push({
+      label: t(`fields.${column}`, { defaultValue: column }),
+      previousText: isCreation ? undefined : await formatText(entry.previous_values[column]),
+      newText: await formatText(entry.new_values[column]),
+    });
+  }
+  if (!isCreation && 'boundary' in entry.new_values)
+    changes.push({ label: t('fields.boundary'), newText: t('audit.redrawn') });
+  return changes;
+}

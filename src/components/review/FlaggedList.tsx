@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Db } from '../../database/LocalDatabase';
+import { findReceipt, type Receipt } from '../../database/repositories/collectionQueries';
+import { listOpenFlags, markReviewed } from '../../database/repositories/reviewRepository';
+import type { Page } from '../../database/sqlHelpers';
+import type { ReviewFlag } from '../../database/tables/reviewTables';
+import { formatDateTime, formatRatePerKg, joinDetails } from '../../i18n/format';
+import { CollectionRow } from '../collections/CollectionRow';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { useAction } from '../common/hooks/useAction';
+import { usePagedQuery } from '../common/hooks/usePagedQuery';
+import { useMemberSession } from '../common/hooks/useSession';
+import { PagedList } from '../common/PagedList';
+import { Text } from '../common/Text';
+
+interface FlaggedReceipt {
+  flag: ReviewFlag;
+  receipt: Receipt | undefined;
+}
+
+async function listFlaggedReceipts(db: Db, page: Page): Promise<FlaggedReceipt[]> {
+  const items: FlaggedReceipt[] = [];
+  for (const flag of await listOpenFlags(db, page))
+    items.push({ flag, receipt: await findReceipt(db, flag.row_id) });
+  return items;
+}
+
+function FlagCard({ flag, receipt }: FlaggedReceipt): ReactNode {
+  const { t } = useTranslation();
+  const session = useMemberSession();
+  const review = useAction(() => session.write((context) => markReviewed(context, flag.id)));
+  return (
+    <Card className="mb-3 gap-2">
+      <Banner tone="warning" icon="flag-outline" message={t(`reviewReasons.${flag.reason}`)} />
+      {receipt && (
+        <>
+          <CollectionRow
+            collection={receipt.collection}
+            farmerName={receipt.farmer?.name ?? null}
+            commodityIcon={receipt.commodityIcon ?? null}
+          />
+          <Text variant="secondary">
+            {joinDetails(
+              formatRatePerKg(receipt.collection.rate_per_kg),
+              receipt.agentName,
+              formatDateTime(receipt.collection.collected_at),
+            )}
+          </Text>
+        </>
+      )}
+      <Button variant="outline" icon="check" label={t('review.markReviewed')} onPress={review.run} />
+    </Card>
+  );
+}
+
+/** Receipts that the server accepted and flagged. */
+export function FlaggedList({ emptyState }: { emptyState: ReactNode }): ReactNode {
+  const query = usePagedQuery(['flaggedReceipts'], listFlaggedReceipts);
+  return (
+    <PagedList
+      query={query}
+      getKey={({ flag }) => flag.id}
+      renderRow={(item) => <FlagCard {...item} />}
+      emptyState={emptyState}
+    />
+  );
+}
