@@ -2,10 +2,7 @@ import { expect, test } from '../support/fixtures';
 
 test('starts the next member on their own Home', async ({ app, page, organisation }) => {
   await app.signIn(organisation.admin);
-  await app.openTab('Profile');
-  await app.pressButton('Sign out');
-  await expect(app.getText('Sign out?')).toBeVisible();
-  await app.pressButton('Sign out');
+  await app.signOut();
 
   await app.submitSignIn(await organisation.addMember(['collector']));
 

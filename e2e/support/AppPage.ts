@@ -56,6 +56,14 @@ export class AppPage {
     await this.openTab('Home');
   }
 
+  async signOut() {
+    await this.openTab('Profile');
+    await this.pressButton('Sign out');
+    await expect(this.getText('Sign out?')).toBeVisible();
+    await this.pressButton('Sign out');
+    await expect(this.getButton('Send code')).toBeVisible();
+  }
+
   /** From a screen with a "New collection" button, fills in 10 bags of 520 kg gross and 5 kg tare. */
   async fillCollection(farmerName = 'Ramesh Patil') {
     await this.pressButton('New collection');

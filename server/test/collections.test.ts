@@ -61,11 +61,12 @@ describe('recording', () => {
   it('keeps a rejected collection for the admin, once', async () => {
     const item = buildCollectionItem();
     await runAsOwner(admin, `UPDATE members SET roles = '{field}' WHERE id = $1`, [collector.id]);
-    await collector.push(item, { ...item, id: randomUUID() });
-    const rows = await runAsOwner(admin, 'SELECT * FROM rejected_records WHERE row_id = $1', [
-      item.payload.id,
-    ]);
-    expect(rows).toMatchObject([{ payload: item.payload, error_code: 'permission_denied' }]);
+    await collector.push(item);
+    await collector.push({ ...item, id: randomUUID() });
+    const openRecords = (await admin.listRows('rejected_records')).filter(
+      (record) => record.status === 'open',
+    );
+    expect(openRecords).toMatchObject([{ payload: item.payload, error: { code: 'permission_denied' } }]);
   });
 });
 

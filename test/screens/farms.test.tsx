@@ -1,11 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { assignFarm } from '../../src/database/repositories/farmRepository';
+import { assignFarms } from '../../src/database/repositories/farmRepository';
+import { defineStoredValue } from '../../src/database/storedValues';
 import { collections } from '../../src/database/tables/collections';
 import { cropSeasons, farms } from '../../src/database/tables/farmTables';
 import { addFarm, addSeason } from '../support/farms';
 import { addCollection, addReferenceData } from '../support/records';
-import { expectText, fillFields, pressControl, renderApp } from '../support/renderApp';
+import { expectText, fillFields, mountApp, pressControl, renderApp } from '../support/renderApp';
 
 async function seedFarm(context) {
   const referenceIds = await addReferenceData(context);
@@ -47,7 +48,7 @@ describe('farms', () => {
     const { listRows, server } = await renderFarm({
       roles: ['admin', 'field'],
       seed: (context) =>
-        seedFarm(context).then((ids) => assignFarm(context, ids.farmId, null).then(() => ids)),
+        seedFarm(context).then((ids) => assignFarms(context, [ids.farmId], null).then(() => ids)),
     });
     await pressControl('Assign farm');
     await pressControl(/Sagar Bhosale/);
@@ -120,4 +121,20 @@ describe('seasons', () => {
     await screen.findByTestId('receipt');
     expect(await listRows(collections)).toMatchObject([{ season_id: ids.seasonId }]);
   });
+});
+
+it('reopens the boundary editor of a new farm after a restart, with nothing typed', async () => {
+  const { adapters, read } = await renderFarm({
+    path: ({ referenceIds }) => `farms/form?farmerId=${referenceIds.farmer_id}`,
+  });
+  await pressControl('Draw boundary');
+  await pressControl('Type coordinates');
+  await fillFields({ 'Latitude, longitude': '18.52, 73.85\n18.52, 73.851\n18.521, 73.851' });
+  await pressControl('Show on map');
+  await waitFor(async () => expect(await read(defineStoredValue('farmDraft:new').get)).toBeDefined());
+  screen.unmount();
+
+  mountApp(adapters, 'farms/form');
+
+  await expectText('Use this boundary');
 });

@@ -1,4 +1,4 @@
-import { assignFarm, deleteFarm, saveFarm } from '../../src/database/repositories/farmRepository';
+import { assignFarms, deleteFarm, saveFarm } from '../../src/database/repositories/farmRepository';
 import { setSeasonStatus } from '../../src/database/repositories/seasonRepository';
 import { cropSeasons, farms, observations } from '../../src/database/tables/farmTables';
 import { listLocalRows, listQueue } from '../support/devices';
@@ -18,13 +18,13 @@ beforeEach(async () => {
     farmId = await addFarm(context, farmerId);
     seasonId = await addSeason(context, farmId);
     await addObservation(context, farmId);
-    await assignFarm(context, farmId, firstOfficer.id);
+    await assignFarms(context, [farmId], firstOfficer.id);
   });
   firstDevice = await organisation.createDevice(firstOfficer);
 });
 
 const reassignFarm = () =>
-  organisation.writeAsAdmin((context) => assignFarm(context, farmId, secondOfficer.id));
+  organisation.writeAsAdmin((context) => assignFarms(context, [farmId], secondOfficer.id));
 
 async function synchronizeAndCountRows(device) {
   await device.synchronize();
