@@ -68,6 +68,8 @@ async function startDevelopment(): Promise<void> {
   });
   await seedDemoOrganisation(backend);
   await importDemoWeather(backend);
+  // The codes that the seed used are spent, and must not show beside the preview.
+  backend.inbox.messages.length = 0;
   backend.inbox.onMessage = ({ recipient, code }) => console.log(`Sign-in code for ${recipient}: ${code}`);
 
   const deviceApiUrl = process.env.KOTHAR_API_URL || `http://${getLanAddress()}:${apiPort}`;
