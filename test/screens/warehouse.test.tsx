@@ -1,9 +1,18 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { listNextBatch, storePushResults } from '../../src/database/queue/pushQueue';
+import { voidCollection } from '../../src/database/repositories/collectionRepository';
 import { collections } from '../../src/database/tables/collections';
 import { stockMovements, warehouses } from '../../src/database/tables/stockTables';
 import { expectText, fillFields, pressControl, renderApp } from '../support/renderApp';
-import { addPickup, addStockedWarehouse, addStockReferenceData, getStockKg } from '../support/stockRecords';
+import {
+  addPickup,
+  addReceipt,
+  buildLine,
+  addStockedWarehouse,
+  addStockReferenceData,
+  getStockKg,
+} from '../support/stockRecords';
 
 function renderWarehouse(subpath, options = {}) {
   return renderApp({
@@ -69,6 +78,25 @@ describe('receiving', () => {
   it('does not offer a collection that is loaded on a trip', async () => {
     await renderReceive({ queue: (context, ids) => addPickup(context, ids, { statuses: ['loaded'] }) });
     await expectText('1 waiting');
+  });
+
+  it('retries a rejected intake with the collections that are still available, and without its weight', async () => {
+    const app = await renderApp({
+      seed: addStockReferenceData,
+      async queue(context, ids) {
+        await addReceipt(context, ids, { weighed_load: [buildLine(ids, '810')] });
+        const [{ id }] = await listNextBatch(context.db, 1);
+        const error = { code: 'collection_not_available', params: { receipt_no: 'R', status: 'void' } };
+        await storePushResults(context.db, { version: 1, results: [{ id, status: 'rejected', error }] });
+        await voidCollection(context, ids.collectionIds[1], 'Wrong weight');
+      },
+      path: 'sync',
+    });
+    await pressControl('Edit and retry');
+    await expectText('1 receipt');
+    await pressControl('Continue');
+    await pressControl('Add to stock');
+    await expectStock(app, '515.00');
   });
 
   it('takes a typed receipt number when the camera is blocked', async () => {
