@@ -26,6 +26,7 @@ export const errorMessages = {
 
   // Farms and observations
   invalid_season_transition: 'A season moves only forward, and not at all once it is harvested or abandoned',
+  sowing_date_in_future: 'A season whose sowing_date is in the future can only be planned or abandoned',
   invalid_photo: 'The body is not a readable JPEG image',
   photo_missing: 'The photo file does not exist on the device',
 

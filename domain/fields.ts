@@ -28,13 +28,13 @@ export const dateField = z.iso.date('invalid_date').refine(isInSupportedYears, '
 export const latitudeField = z.number().min(-90).max(90);
 export const longitudeField = z.number().min(-180).max(180);
 
-export function createTextField(maxLength: number): z.ZodString {
+export function createTextField(maxLength: number, normalize = normalizeText): z.ZodString {
   return z
     .string('required')
-    .overwrite(normalizeText)
+    .overwrite(normalize)
     .min(1, 'required')
     .max(maxLength, 'too_long')
-    .refine((text) => !UNSTORABLE_CHARACTERS.test(text), 'invalid_characters');
+    .refine((text) => !UNSTORABLE_CHARACTERS.test(text.replace(/\n/g, '')), 'invalid_characters');
 }
 
 /** Wraps `field` so that null and blank text both give null. */

@@ -9,6 +9,7 @@ import {
   timestampField,
 } from './fields';
 import { defineOperation, type PayloadOf } from './sync/operation';
+import { normalizeMultilineText } from './text';
 
 export const observationTypes = ['pest', 'disease', 'growth', 'water', 'other'] as const;
 export type ObservationType = (typeof observationTypes)[number];
@@ -27,7 +28,9 @@ export const observationFieldsSchema = z.object({
   season_id: createOptionalField(idField),
   type: z.enum(observationTypes, 'required'),
   severity: z.int('required').min(1, 'required').max(5, 'required'),
-  note: createOptionalField(createTextField(NOTE_MAX_LENGTH)).transform((note) => note ?? ''),
+  note: createOptionalField(createTextField(NOTE_MAX_LENGTH, normalizeMultilineText)).transform(
+    (note) => note ?? '',
+  ),
   photo_ids: z
     .array(idField)
     .max(MAX_PHOTO_COUNT, 'too_many_photos')

@@ -13,6 +13,15 @@ export function convertToAsciiDigits(text: string): string {
   });
 }
 
+/** Normalises each line like `normalizeText`, and keeps the line breaks between them. */
+export function normalizeMultilineText(text: string): string {
+  return text
+    .split(/\r\n?|\n/)
+    .map(normalizeText)
+    .join('\n')
+    .trim();
+}
+
 /** Returns `text` in NFC, trimmed, with single spaces and without invisible characters. */
 export function normalizeText(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();

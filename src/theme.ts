@@ -13,6 +13,8 @@ export const colors = {
   /** For fills only: too light for text. */
   'accent-light': '#2AAD7A',
   highlight: '#FFCF3F',
+  temperature: '#D97706',
+  rain: '#1A73E8',
   'art-background': '#F1F7EA',
   'tile-icon-background': '#463081',
   'tile-icon-border': '#382A73',

@@ -75,17 +75,15 @@ export async function addDemoFarms(
     await setSeasonStatus(context, seasonId, 'growing');
 
     if (index % 2 === 1) continue;
-    await recordObservation(
-      { ...context, now: new Date(context.now.getTime() - random.nextInteger(1, 240) * HOUR_MS) },
-      {
-        ...random.pickItem(REPORTS),
-        ...center,
-        id: context.createUuid(),
-        farm_id: farmId,
-        season_id: seasonId,
-        accuracy_m: 6,
-        photo_ids: [],
-      },
-    );
+    await recordObservation(context, {
+      observed_at: new Date(context.now.getTime() - random.nextInteger(1, 240) * HOUR_MS).toISOString(),
+      ...random.pickItem(REPORTS),
+      ...center,
+      id: context.createUuid(),
+      farm_id: farmId,
+      season_id: seasonId,
+      accuracy_m: 6,
+      photo_ids: [],
+    });
   }
 }

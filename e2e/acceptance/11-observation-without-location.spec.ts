@@ -39,7 +39,7 @@ test('saves an observation as "No location" and shows its photos on another devi
   await app.pressButton('Farms');
   await app.pressButton('Canal plot');
   await app.pressButton('Add observation');
-  await expect(app.getText('No location: access is turned off')).toBeVisible();
+  await expect(app.getText('No location: precise access is turned off')).toBeVisible();
   await page.getByRole('radio', { name: '4' }).click();
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), app.pressButton('Gallery')]);
   await fileChooser.setFiles([await createPhotoFile(4000, 3000, 6), await createPhotoFile(800, 600, 1)]);

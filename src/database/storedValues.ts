@@ -35,3 +35,8 @@ export function defineStoredValue<Value>(key: string): StoredValue<Value> {
     },
   };
 }
+
+export async function listStoredKeys(db: Db): Promise<string[]> {
+  const rows = await db.select({ key: storedValues.key }).from(storedValues);
+  return rows.map((row) => row.key);
+}

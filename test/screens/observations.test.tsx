@@ -66,6 +66,44 @@ it('restores the note and photo after the app is killed with the camera open', a
   expect(await screen.findByTestId('photo')).toBeOnTheScreen();
 });
 
+it('keeps the time and position of a draft that is finished later and elsewhere', async () => {
+  const stamp = { observed_at: '2026-06-01T05:00:00.000Z', fix: { lat: 18.52, lng: 73.85, accuracyM: 6 } };
+  const location = {
+    getPermission: async () => 'granted',
+    watchPosition: (onFix) => onFix({ lat: 19, lng: 74, accuracyM: 3 }),
+  };
+  const { listRows } = await renderApp({
+    roles: ['field'],
+    seed: seedFarm,
+    queue: ({ db }, farm_id) =>
+      observationDraft.set(db, {
+        ...stamp,
+        farm_id,
+        season_id: '',
+        type: 'pest',
+        severity: 3,
+        note: '',
+        photo_ids: [],
+      }),
+    adapters: { location },
+  });
+  await pressControl(/unfinished observation/);
+  await pressControl('Save observation');
+  await expectText('Latest observations');
+  expect(await listRows(observations)).toMatchObject([
+    { observed_at: stamp.observed_at, lat: 18.52, lng: 73.85 },
+  ]);
+});
+
+it('keeps the lines of a note', async () => {
+  const { listRows } = await openForm();
+  await pressControl('2', 'radio');
+  await fillFields({ Note: '1. Neem  oil \r\n2. Traps\n' });
+  await pressControl('Save observation');
+  await expectText('Latest observations');
+  expect(await listRows(observations)).toMatchObject([{ note: '1. Neem oil\n2. Traps' }]);
+});
+
 it('adds a photo that was picked while the app was ended', async () => {
   await openForm({ takeInterruptedSelection: async () => listUris(1) });
   expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();

@@ -46,6 +46,12 @@ export async function addObservation(context, farmId, overrides = {}) {
     lng: null,
     accuracy_m: null,
   };
-  await recordObservation(context, { ...fields, id, farm_id: farmId, ...overrides });
+  await recordObservation(context, {
+    ...fields,
+    observed_at: context.now.toISOString(),
+    id,
+    farm_id: farmId,
+    ...overrides,
+  });
   return id;
 }

@@ -7,7 +7,7 @@ import { farms } from '../../database/tables/farmTables';
 import { members } from '../../database/tables/organisationTables';
 import { warehouses } from '../../database/tables/stockTables';
 import type { SyncedTable } from '../../database/tables/syncedTables';
-import { buyers } from '../../database/tables/tripTables';
+import { buyers, trips } from '../../database/tables/tripTables';
 import { formatDate, formatDateTime, formatKg, formatRatePerKg } from '../../i18n/format';
 import { formatPhoneNumber, formatRupees } from '../../i18n/numberFormat';
 import type { Schemas } from '../../services/api/apiTypes';
@@ -49,6 +49,7 @@ const columnFormats: Record<string, FormatValue> = {
   farm_id: createNameLookup(farms),
   warehouse_id: createNameLookup(warehouses),
   buyer_id: createNameLookup(buyers),
+  trip_id: async (id, { db }) => (await findRow(db, trips, id))?.vehicle_no ?? t('audit.otherRecord'),
   assigned_to: createNameLookup(members),
   roles: (value) => formatRoles(JSON.parse(value)),
   phone: formatPhoneNumber,

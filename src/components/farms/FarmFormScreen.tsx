@@ -27,6 +27,7 @@ import { showToast } from '../common/ToastHost';
 import { FarmerChoice } from '../farmers/FarmerChoice';
 import { BoundaryEditor, hasBoundaryDraft } from '../maps/BoundaryEditor';
 import { BoundaryField, type FarmFormValues } from './BoundaryField';
+import { getFarmDraftKey } from './farmDraft';
 
 /** What an earlier run of the app left unfinished, and where the map of a new farm starts. */
 interface FormStart {
@@ -149,7 +150,7 @@ function FarmForm({
 export function FarmFormScreen({ route }: ScreenProps<'FarmForm'>): ReactNode {
   const { t } = useTranslation();
   const { farmId, farmerId } = route.params ?? {};
-  const draft = useMemo(() => defineStoredValue<FarmFormValues>(`farmDraft:${farmId ?? 'new'}`), [farmId]);
+  const draft = useMemo(() => defineStoredValue<FarmFormValues>(getFarmDraftKey(farmId)), [farmId]);
   const rowQuery = useEditedRow(farms, saveFarmOperation, farmId);
   const startQuery = useLocalQuery(['farmFormStart', route.key], (db) => loadFormStart(db, draft));
   const pageProps = { title: farmId ? t('farms.edit') : t('farms.new'), skeleton: 'form' } as const;

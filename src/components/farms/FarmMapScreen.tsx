@@ -30,11 +30,19 @@ export function FarmMapScreen({ navigation }: ScreenProps<'FarmMap'>): ReactNode
     },
   );
   const items = query.data;
-  const polygons = useMemo(
-    () => items?.slice(0, MAX_MAPPED_FARM_COUNT).map(({ farm }) => ({ id: farm.id, points: farm.boundary })),
-    [items],
-  );
   const selectedItem = items?.find(({ farm }) => farm.id === selectedFarmId);
+  const hasSelection = selectedItem !== undefined;
+  const polygons = useMemo(
+    () =>
+      items
+        ?.slice(0, MAX_MAPPED_FARM_COUNT)
+        .map(({ farm }) => ({
+          id: farm.id,
+          points: farm.boundary,
+          isMuted: hasSelection && farm.id !== selectedFarmId,
+        })),
+    [items, hasSelection, selectedFarmId],
+  );
 
   function renderPlaceholder(): ReactNode {
     if (query.isError) return <LoadErrorState onRetry={query.refetch} />;
@@ -73,7 +81,12 @@ export function FarmMapScreen({ navigation }: ScreenProps<'FarmMap'>): ReactNode
     >
       {polygons?.length ? (
         <View className="flex-1">
-          <MapPanel polygons={polygons} isInteractive onPolygonPress={setSelectedFarmId} />
+          <MapPanel
+            fitKey={searchText}
+            polygons={polygons}
+            isInteractive
+            onPolygonPress={setSelectedFarmId}
+          />
         </View>
       ) : (
         <View className="flex-1 px-5">{renderPlaceholder()}</View>

@@ -13,11 +13,14 @@ import { PagedList } from '../common/PagedList';
 import { SearchField } from '../common/SearchField';
 import { FarmRow } from './FarmRow';
 
+interface FarmSearchPageProps extends HeaderProps {
+  onSelect: (farmId: string) => void;
+  /** For a modal, under which the farm form would open. */
+  hidesAddAction?: boolean;
+}
+
 /** The searchable list of the member's farms, as the Farms screen and as a form's picker. */
-export function FarmSearchPage({
-  onSelect,
-  ...headerProps
-}: HeaderProps & { onSelect: (farmId: string) => void }): ReactNode {
+export function FarmSearchPage({ onSelect, hidesAddAction, ...headerProps }: FarmSearchPageProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const [searchText, setSearchText] = useState('');
@@ -36,7 +39,7 @@ export function FarmSearchPage({
       toolbar={
         <SearchField placeholder={t('farms.searchPlaceholder')} value={searchText} onChange={setSearchText} />
       }
-      floatingAction={hasNoFarms ? undefined : addAction}
+      floatingAction={hasNoFarms || hidesAddAction ? undefined : addAction}
     >
       <PagedList
         query={query}

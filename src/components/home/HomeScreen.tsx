@@ -16,6 +16,7 @@ import { TripShortcuts } from '../trips/TripShortcuts';
 import { SetupChecklist } from './SetupChecklist';
 import { SyncBanner } from './SyncBanner';
 import { TileGrid } from './TileGrid';
+import { UnfinishedEntryBanners } from './UnfinishedEntryBanners';
 
 export function HomeScreen(): ReactNode {
   const { member, organisation } = useProfile();
@@ -41,6 +42,7 @@ export function HomeScreen(): ReactNode {
       </View>
       <SyncBanner />
       <IncompleteDataBanner />
+      <UnfinishedEntryBanners />
       {isAdmin && <ReviewBanner />}
       {isAdmin && <SetupChecklist />}
       {canCollect && <CollectionSummaryCard agentId={isAdmin ? undefined : member.id} />}

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { View } from 'react-native';
+
 import { useMainNavigation } from '../../navigation/routeTypes';
 import { useAppSelector } from '../../store/store';
 import { Banner } from '../common/Banner';
@@ -9,7 +11,9 @@ import { Banner } from '../common/Banner';
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
-  const { isOnline, waitingCount, rejectedCount, failure } = useAppSelector((state) => state.sync);
+  const { isOnline, waitingCount, rejectedCount, failure, initialPullPhase } = useAppSelector(
+    (state) => state.sync,
+  );
   const openSyncStatus = (): void => navigation.navigate('Tabs', { screen: 'Sync' });
   const waitingText = t('sync.waitingCount', { count: waitingCount });
 
@@ -39,6 +43,8 @@ export function SyncBanner(): ReactNode {
     );
   }
 
+  // The counts are not read yet, and "0 changes" would be a false assurance.
+  if (initialPullPhase === null) return <View className="h-touch rounded-2xl bg-input-background" />;
   return (
     <>
       {renderConnectionBanner()}

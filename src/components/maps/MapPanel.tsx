@@ -6,7 +6,7 @@ import { type GeoPoint, getBoxCorners } from '../../../domain/geometry';
 import type { MapScene } from '../../device/mapAdapters';
 import { MapButton, MapButtonGroup } from './MapButton';
 import { MapCanvas } from './MapCanvas';
-import { createPlaceMarker, type MapMarker } from './markers';
+import { createLabeledMarker, type MapMarker } from './markers';
 import { createPolygonShapes, findPressedPolygon, type MapPolygon, measurePolygon } from './panelPolygons';
 import { createUniformInsets, type Insets } from './projection';
 import { useMapViewport } from './useMapViewport';
@@ -27,10 +27,12 @@ export interface MapPanelProps {
   height?: number;
   /** Allows pan, zoom and presses. Otherwise touches pass through to the page. */
   isInteractive?: boolean;
+  /** A new value fits the map to its content again, also after the user moved it. */
+  fitKey?: string;
   onPolygonPress?: (id: string) => void;
 }
 
-const SHAPE_INSETS = createUniformInsets(18);
+const SHAPE_INSETS = { ...createUniformInsets(16), bottom: 34 };
 const MARKER_INSETS: Insets = { top: 50, right: 68, bottom: 40, left: 68 };
 const CONTROL_INSETS: Insets = { top: 56, right: 76, bottom: 72, left: 40 };
 /** Shows the village around a lone marker. */
@@ -43,6 +45,7 @@ export function MapPanel({
   polylines = [],
   height,
   isInteractive = false,
+  fitKey,
   onPolygonPress,
 }: MapPanelProps): ReactNode {
   const { t } = useTranslation();
@@ -57,13 +60,14 @@ export function MapPanel({
     defaultPoints: contentPoints,
     insets: isInteractive ? CONTROL_INSETS : staticInsets,
     singlePointZoom: SINGLE_MARKER_ZOOM,
+    fitKey,
   });
   const scene: MapScene = {
     ...createPolygonShapes(measuredPolygons, viewport),
     polylines: polylines
       .filter(({ points }) => points.length > 1)
       .map((polyline) => ({ ...polyline, color: 'accent', width: 3.5 })),
-    markers: markers.map(createPlaceMarker),
+    markers: markers.map(createLabeledMarker),
   };
 
   function reportPress(position: GeoPoint): void {

@@ -12,7 +12,7 @@ import { CoordinatesDialog } from './CoordinatesDialog';
 import { AccuracyBadge, LocationPermissionButton } from './LocationControls';
 import { MapCanvas } from './MapCanvas';
 import { MapFooter } from './MapModal';
-import { createLocationShapes, createPlaceMarker } from './markers';
+import { createLocationShapes, createLabeledMarker } from './markers';
 import { createUniformInsets } from './projection';
 import { StatusLine } from './StatusLine';
 import { useFirstFix } from './useFirstFix';
@@ -60,7 +60,7 @@ export function PositionPickerPage({
 
   const location = createLocationShapes(fix);
   const placedMarkers = position
-    ? [{ ...createPlaceMarker({ id: 'position', position, art: 'pushpin' }), drag: { onEnd: placeMarker } }]
+    ? [{ ...createLabeledMarker({ id: 'position', position, art: 'pushpin' }), drag: { onEnd: placeMarker } }]
     : [];
 
   return (

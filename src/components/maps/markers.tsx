@@ -22,7 +22,7 @@ function renderDot(backgroundColor: string): ReactNode {
 }
 
 /** A dot or an illustration, under its label. */
-export function createPlaceMarker({ id, position, label, art, color = 'accent' }: MapMarker): MarkerShape {
+export function createLabeledMarker({ id, position, label, art, color = 'accent' }: MapMarker): MarkerShape {
   const content = (
     // The bottom padding equals the label's height, which keeps the symbol on the position.
     <View className={`items-center ${label ? 'pb-6' : ''}`}>

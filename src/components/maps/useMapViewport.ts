@@ -21,6 +21,8 @@ interface MapViewportOptions {
   defaultPoints: readonly GeoPoint[];
   insets: Insets;
   singlePointZoom?: number;
+  /** A new value discards the camera that was set. */
+  fitKey?: string;
 }
 
 /** Holds the camera and the measured size of one `MapCanvas`. */
@@ -28,11 +30,18 @@ export function useMapViewport({
   defaultPoints,
   insets,
   singlePointZoom = FIELD_ZOOM,
+  fitKey,
 }: MapViewportOptions): MapViewport {
   const windowSize = useWindowDimensions();
   const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
   const [chosenCamera, setCamera] = useState<MapCamera | null>(null);
+  const [previousFitKey, setPreviousFitKey] = useState(fitKey);
   const { width, height } = measuredSize ?? windowSize;
+
+  if (fitKey !== previousFitKey) {
+    setPreviousFitKey(fitKey);
+    setCamera(null);
+  }
 
   function getFittedCamera(points: readonly GeoPoint[]): MapCamera {
     if (points.length === 0) return INDIA_CAMERA;

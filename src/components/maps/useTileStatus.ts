@@ -2,13 +2,14 @@ import { useEffect, useState } from 'react';
 
 import { useAppSelector } from '../../store/store';
 import { useAdapters } from '../common/hooks/useAdapters';
+import { useIsScreenFocused } from '../common/hooks/useIsScreenFocused';
 
 export const TILE_TIMEOUT_MS = 15_000;
 
 type LoadStatus = 'loading' | 'loaded' | 'timedOut';
 
 export interface TileStatus {
-  /** `unavailable`: the build has no Maps key, or the device is offline. */
+  /** `unavailable`: the build has no Maps key, the device is offline, or the screen is covered. */
   status: LoadStatus | 'unavailable';
   markLoaded: () => void;
   retry: () => void;
@@ -18,7 +19,9 @@ export interface TileStatus {
 export function useTileStatus(): TileStatus {
   const { TileMap } = useAdapters();
   const isOnline = useAppSelector((state) => state.sync.isOnline);
-  const isAvailable = TileMap !== null && isOnline;
+  // Android's map misses the removal of a shape while its screen is covered, so it is mounted anew afterwards.
+  const isFocused = useIsScreenFocused();
+  const isAvailable = TileMap !== null && isOnline && isFocused;
   const [loadStatus, setLoadStatus] = useState<LoadStatus>('loading');
   if (!isAvailable && loadStatus !== 'loading') setLoadStatus('loading');
   const status = isAvailable ? loadStatus : 'unavailable';

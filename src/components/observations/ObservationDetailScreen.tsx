@@ -97,7 +97,7 @@ function ObservationDetail({ observation, farmItem, season, authorName }: Observ
           />
         </View>
       )}
-      <LocationStamp lat={lat} lng={lng} />
+      <LocationStamp lat={lat} lng={lng} accuracyM={observation.accuracy_m} />
     </Screen>
   );
 }

@@ -1,13 +1,16 @@
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { observationFieldsSchema, observationTypes, severities } from '../../../domain/observation';
+import { observationTypes, severities } from '../../../domain/observation';
 import { findFarmListItem } from '../../database/repositories/farmRepository';
-import { observationDraft, type ObservationFormValues } from '../../database/repositories/observationDraft';
+import {
+  observationDraft,
+  observationFormSchema,
+  type ObservationFormValues,
+} from '../../database/repositories/observationDraft';
 import { recordObservation } from '../../database/repositories/observationRepository';
 import { listSeasons } from '../../database/repositories/seasonRepository';
-import type { GpsFix } from '../../device/deviceAdapters';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
 import { Button } from '../common/Button';
 import { ChipGroup } from '../common/Chips';
@@ -18,21 +21,26 @@ import { SaveFooter } from '../common/form/SaveFooter';
 import { SelectField } from '../common/form/SelectField';
 import { TextField } from '../common/form/TextField';
 import { useSaveForm } from '../common/form/useSaveForm';
+import { FullScreenModal } from '../common/FullScreenModal';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { useMemberSession } from '../common/hooks/useSession';
 import { ListRow } from '../common/ListRow';
-import { LocationStatus } from '../common/LocationStatus';
 import { QueryScreen } from '../common/QueryScreen';
 import { Screen } from '../common/Screen';
 import { showToast } from '../common/ToastHost';
 import { FarmSearchPage } from '../farms/FarmSearchPage';
 import { BoundaryThumbnail } from '../maps/BoundaryThumbnail';
 import { getSeasonOptions } from '../seasons/seasonText';
+import { ObservationStamp } from './ObservationStamp';
 import { PhotoField } from './PhotoField';
 import { usePhotoImport } from './usePhotoImport';
 
 /** No severity is preselected, so that each one is a judgement. */
 const NO_SEVERITY = 0;
+
+function hasInput(values: ObservationFormValues): boolean {
+  return values.severity !== NO_SEVERITY || Boolean(values.note) || values.photo_ids.length > 0;
+}
 
 function ObservationForm({
   farmId,
@@ -45,8 +53,7 @@ function ObservationForm({
   const navigation = useMainNavigation();
   const { createUuid } = useMemberSession();
   const [observationId] = useState(createUuid);
-  const fixRef = useRef<GpsFix | null>(null);
-  const storeFix = useCallback((fix: GpsFix | null) => void (fixRef.current = fix), []);
+  const [isChangingFarm, setIsChangingFarm] = useState(false);
 
   const blankValues: ObservationFormValues = {
     farm_id: farmId ?? '',
@@ -55,18 +62,24 @@ function ObservationForm({
     severity: NO_SEVERITY,
     note: '',
     photo_ids: [],
+    observed_at: null,
+    fix: null,
   };
   const saveForm = useSaveForm({
-    schema: observationFieldsSchema,
+    schema: observationFormSchema,
     defaultValues: blankValues,
     restoredValues: draftValues,
     draft: observationDraft,
-    hasInput: (values) =>
-      values.severity !== NO_SEVERITY || Boolean(values.note) || values.photo_ids.length > 0,
-    save(context, fields) {
-      const { lat = null, lng = null, accuracyM = null } = fixRef.current ?? {};
-      return recordObservation(context, { ...fields, id: observationId, lat, lng, accuracy_m: accuracyM });
-    },
+    hasInput,
+    save: (context, { fix, observed_at, ...fields }) =>
+      recordObservation(context, {
+        ...fields,
+        id: observationId,
+        observed_at: observed_at ?? context.now.toISOString(),
+        lat: fix?.lat ?? null,
+        lng: fix?.lng ?? null,
+        accuracy_m: fix?.accuracyM ?? null,
+      }),
     onSaved(fields) {
       showToast('success', t('common.saved'));
       // This returns to the farm's detail if the form was opened from it, and otherwise replaces the form with it.
@@ -84,12 +97,17 @@ function ObservationForm({
   );
   const { data: farmItem } = useLocalQuery(['farmWithSeasons', selectedFarmId], async (db) => {
     const item = await findFarmListItem(db, selectedFarmId);
-    return item && { ...item, seasons: await listSeasons(db, selectedFarmId) };
+    return item && !item.farm.deleted
+      ? { ...item, seasons: await listSeasons(db, selectedFarmId) }
+      : undefined;
   });
+
+  const closeFarmPicker = (): void => setIsChangingFarm(false);
 
   function selectFarm(newFarmId: string): void {
     setValue('farm_id', newFarmId);
     setValue('season_id', '');
+    closeFarmPicker();
   }
 
   if (selectedFarmId === '' || farmItem === null)
@@ -114,9 +132,12 @@ function ObservationForm({
           leading={<BoundaryThumbnail points={farmItem.farm.boundary} size={52} />}
           title={farmItem.farm.name}
           subtitle={farmItem.farmerName ?? undefined}
-          trailing={<Button variant="link" label={t('common.change')} onPress={() => selectFarm('')} />}
+          trailing={
+            <Button variant="link" label={t('common.change')} onPress={() => setIsChangingFarm(true)} />
+          }
         />
       )}
+      <ObservationStamp form={saveForm.form} hasInput={hasInput(getValues())} />
       <PickerField
         control={control}
         name="type"
@@ -156,7 +177,16 @@ function ObservationForm({
           options={getSeasonOptions(farmItem.seasons)}
         />
       )}
-      <LocationStatus explanation={t('observations.locationExplanation')} onFixChange={storeFix} />
+      {isChangingFarm && (
+        <FullScreenModal onClose={closeFarmPicker}>
+          <FarmSearchPage
+            title={t('observations.chooseFarm')}
+            onSelect={selectFarm}
+            onBack={closeFarmPicker}
+            hidesAddAction
+          />
+        </FullScreenModal>
+      )}
     </Screen>
   );
 }

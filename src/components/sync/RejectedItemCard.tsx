@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { discardRejectedItem, getDiscardImpact, retryRejectedItem } from '../../database/queue/rejectedItems';
+import { findReviewStatus } from '../../database/repositories/reviewRepository';
 import { getFailureMessage } from '../../i18n/errorMessages';
 import { joinDetails } from '../../i18n/format';
 import { useMainNavigation } from '../../navigation/routeTypes';
 import { Button } from '../common/Button';
 import { useConfirmation } from '../common/ConfirmationProvider';
 import { useAction } from '../common/hooks/useAction';
+import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { useMemberSession } from '../common/hooks/useSession';
 import { SyncBadge } from '../common/SyncBadge';
 import { Text } from '../common/Text';
@@ -24,6 +26,9 @@ export function RejectedItemCard({ item, description }: DescribedItem): ReactNod
   // Editing cannot restore a permission, and the form would not open.
   const openEditor = isPermissionDenied ? undefined : description.openEditor;
 
+  const { data: reviewStatus } = useLocalQuery(['reviewStatus', item.id], (db) =>
+    findReviewStatus(db, item.id),
+  );
   const retry = useAction(() => session.write((context) => retryRejectedItem(context, item.id)));
   const discard = useAction(async () => {
     const { dependentCount, dependentReceiptCount } = await session.database.read((db) =>
@@ -54,6 +59,11 @@ export function RejectedItemCard({ item, description }: DescribedItem): ReactNod
       <Text variant="secondary">{joinDetails(description.summary, description.details)}</Text>
       {item.last_error && (
         <Text>{isPermissionDenied ? t('sync.permissionLost') : getFailureMessage(item.last_error)}</Text>
+      )}
+      {reviewStatus && (
+        <Text variant="label" color="info">
+          {t(`sync.review.${reviewStatus}`)}
+        </Text>
       )}
       <View className="mt-2 flex-row gap-2">
         <Button variant="outline" className="grow" label={t('common.discard')} onPress={discard.run} />

@@ -17,8 +17,6 @@ import {
 import { hasRain, sumRainMm } from './forecastSummary';
 import { describeChart, formatRain, formatTemperature, formatWeekday } from './weatherFormat';
 
-const TEMPERATURE_COLOR = '#D97706';
-const RAIN_COLOR = '#1A73E8';
 const LABEL_WIDTH = 60;
 const LABEL_HEIGHT = 22;
 /** Labels have fixed positions and would overlap at a larger scale. */
@@ -62,12 +60,12 @@ function Plot({ hours, width }: { hours: ForecastHour[]; width: number }): React
           ))}
         <Line x1={0} x2={width} y1={CHART_HEIGHT} y2={CHART_HEIGHT} stroke={colors['border-strong']} />
         {getRainBars(hours, width).map((bar) => (
-          <Rect key={bar.x} {...bar} rx={2} fill={RAIN_COLOR} />
+          <Rect key={bar.x} {...bar} rx={2} fill={colors.rain} />
         ))}
         <Path
           d={buildCurvePath(points)}
           fill="none"
-          stroke={TEMPERATURE_COLOR}
+          stroke={colors.temperature}
           strokeWidth={2.5}
           strokeLinecap="round"
         />
@@ -78,7 +76,7 @@ function Plot({ hours, width }: { hours: ForecastHour[]; width: number }): React
             cy={y}
             r={3}
             fill={colors.white}
-            stroke={TEMPERATURE_COLOR}
+            stroke={colors.temperature}
             strokeWidth={2}
           />
         ))}
@@ -121,7 +119,7 @@ export function ForecastChart({ hours }: { hours: ForecastHour[] }): ReactNode {
       <View style={{ height: PLOT_HEIGHT }}>{width > 0 && <Plot hours={hours} width={width} />}</View>
       {hours.some(hasRain) && (
         <View className="mt-1 flex-row items-center gap-2">
-          <View className="h-3 w-1.5 rounded-sm" style={{ backgroundColor: RAIN_COLOR }} />
+          <View className="h-3 w-1.5 rounded-sm" style={{ backgroundColor: colors.rain }} />
           <Text variant="secondary" className="shrink">
             {t('weather.totalRain', { amount: formatRain(sumRainMm(hours)) })}
           </Text>

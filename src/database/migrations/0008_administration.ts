@@ -21,4 +21,5 @@ export const administrationMigration = `
     created_at TEXT NOT NULL
   );
   CREATE INDEX rejected_records_status ON rejected_records (status, position);
+  CREATE INDEX rejected_records_item ON rejected_records (item_id);
 `;

@@ -61,27 +61,26 @@ export function countRecentSevereObservations(db: Db, today: string): Promise<nu
   );
 }
 
-/** Queues an observation and an upload for each of its photos. A second call with the same `input.id` does nothing. */
+/** Queues an observation and an upload for each of its photos. A second call with the same `payload.id` does nothing. */
 export async function recordObservation(
   context: WriteContext,
-  input: Omit<RecordObservationPayload, 'observed_at'>,
+  payload: RecordObservationPayload,
 ): Promise<void> {
-  if (await findRow(context.db, observations, input.id)) return;
-  const payload = { ...input, observed_at: context.now.toISOString() };
+  if (await findRow(context.db, observations, payload.id)) return;
   await enqueueItem(context, {
     operation: recordObservationOperation,
     payload,
     changes: [
       buildCreateChange('observations', { ...payload, photo_paths: [], author_id: context.memberId }),
     ],
-    referencedRowIds: input.season_id ? [input.farm_id, input.season_id] : [input.farm_id],
+    referencedRowIds: payload.season_id ? [payload.farm_id, payload.season_id] : [payload.farm_id],
   });
-  for (const photoId of input.photo_ids) {
+  for (const photoId of payload.photo_ids) {
     await enqueueItem(context, {
       operation: uploadPhotoOperation,
-      payload: { id: photoId, observation_id: input.id },
+      payload: { id: photoId, observation_id: payload.id },
       changes: [],
-      referencedRowIds: [input.id],
+      referencedRowIds: [payload.id],
     });
   }
 }

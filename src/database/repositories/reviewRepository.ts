@@ -44,6 +44,16 @@ export function listOpenRejectedRecords(db: Db, { offset, limit }: Page): Promis
     .offset(offset);
 }
 
+/** Whether the admin has the rejected item `itemId` to decide on, or has dismissed it. */
+export async function findReviewStatus(db: Db, itemId: string): Promise<'open' | 'dismissed' | undefined> {
+  const record = await db
+    .select({ status: rejectedRecords.status })
+    .from(rejectedRecords)
+    .where(eq(rejectedRecords.item_id, itemId))
+    .get();
+  return record?.status === 'open' || record?.status === 'dismissed' ? record.status : undefined;
+}
+
 export function markReviewed(context: WriteContext, id: string): Promise<void> {
   const payload = { id, reviewed: true as const };
   return enqueueItem(context, {

@@ -7,7 +7,8 @@ import {
   type SeasonStatus,
   setSeasonStatusOperation,
 } from '../../../domain/cropSeason';
-import { addBusinessDays } from '../../../domain/date';
+import { addBusinessDays, getBusinessDate } from '../../../domain/date';
+import { DomainError } from '../../../domain/errors';
 import type { Db } from '../LocalDatabase';
 import { buildUpdateChange, enqueueItem } from '../queue/enqueueItem';
 import { enqueueSave } from '../queue/enqueueSave';
@@ -71,7 +72,11 @@ export async function setSeasonStatus(
   id: string,
   status: SeasonStatus,
 ): Promise<void> {
-  assertSeasonTransition((await getRow(context.db, cropSeasons, id)).status, status);
+  const season = await getRow(context.db, cropSeasons, id);
+  assertSeasonTransition(season.status, status);
+  if (status !== 'abandoned' && season.sowing_date > getBusinessDate(context.now)) {
+    throw new DomainError('sowing_date_in_future', { field: 'sowing_date' });
+  }
   const payload = { id, status };
   await enqueueItem(context, {
     operation: setSeasonStatusOperation,

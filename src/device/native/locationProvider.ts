@@ -23,11 +23,17 @@ async function startWatching(
   );
 }
 
+/** An approximate location is kilometres off, so it counts as refused. Only the system settings reliably change it. */
+function getPreciseStatus(response: Location.LocationPermissionResponse): PermissionStatus {
+  const isApproximate = response.android?.accuracy === 'coarse' || response.ios?.accuracy === 'reduced';
+  return response.granted && isApproximate ? 'blocked' : getPermissionStatus(response);
+}
+
 export const locationProvider: LocationProvider = {
   getPermission: async (): Promise<PermissionStatus> =>
-    getPermissionStatus(await Location.getForegroundPermissionsAsync()),
+    getPreciseStatus(await Location.getForegroundPermissionsAsync()),
   requestPermission: async (): Promise<PermissionStatus> =>
-    getPermissionStatus(await Location.requestForegroundPermissionsAsync()),
+    getPreciseStatus(await Location.requestForegroundPermissionsAsync()),
   watchPosition(onFix, onUnavailable) {
     const pendingSubscription = startWatching(onFix, onUnavailable).catch(onUnavailable);
     return () => void pendingSubscription.then((subscription) => subscription?.remove());

@@ -28,6 +28,7 @@ describe('locationProvider', () => {
     [{ granted: true, canAskAgain: true }, 'granted'],
     [{ granted: false, canAskAgain: true }, 'requestable'],
     [{ granted: false, canAskAgain: false }, 'blocked'],
+    [{ granted: true, canAskAgain: true, android: { accuracy: 'coarse' } }, 'blocked'],
   ])('maps the permission response %j to %s', async (response, expected) => {
     Location.requestForegroundPermissionsAsync.mockResolvedValue(response);
     expect(await locationProvider.requestPermission()).toBe(expected);

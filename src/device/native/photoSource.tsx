@@ -1,5 +1,5 @@
 import { Camera, CameraView } from 'expo-camera';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
 
@@ -51,6 +51,8 @@ export const photoSource: PhotoSource = {
     const file = new File(await resizeImage(uri));
     const content = await file.bytes();
     file.delete();
+    // The camera and the picker leave a full-size copy, with its metadata, in the app's cache.
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
     return content;
   },
 };

@@ -40,17 +40,17 @@ it('queues one sync item for each farmer', async () => {
 });
 
 it('reports progress after each chunk', async () => {
-  const reports = await savePlans(await planNewFarmers(120));
-  expect(reports.map((counts) => counts.added)).toEqual([50, 100, 120]);
+  const reports = await savePlans(await planNewFarmers(420));
+  expect(reports.map((counts) => counts.added)).toEqual([200, 400, 420]);
 });
 
 it('keeps the committed chunk when it is stopped', async () => {
   const controller = new AbortController();
-  await saveImportRows(device.session, await planNewFarmers(120), {
+  await saveImportRows(device.session, await planNewFarmers(420), {
     onProgress: () => controller.abort(),
     signal: controller.signal,
   });
-  expect(await device.read(listStoredFarmers)).toHaveLength(50);
+  expect(await device.read(listStoredFarmers)).toHaveLength(200);
 });
 
 it('recognises farmers that have not synced yet', async () => {

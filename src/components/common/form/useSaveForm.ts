@@ -75,16 +75,18 @@ export function useSaveForm<Values extends FieldValues, Output>(
   const hasInput = options.hasInput?.(form.getValues()) ?? form.formState.isDirty;
   const closeDraft = useDraft(form, options.draft, hasInput);
 
+  function confirmDiscard(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('common.discardInput.title'),
+      message: t('common.discardInput.message'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.discardInput.keepEditing'),
+      isDestructive: true,
+    });
+  }
+
   usePreventRemove(hasInput, async ({ data }) => {
-    const mayLeave =
-      isSavedRef.current ||
-      (await requestConfirmation({
-        title: t('common.discardInput.title'),
-        message: t('common.discardInput.message'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.discardInput.keepEditing'),
-        isDestructive: true,
-      }));
+    const mayLeave = isSavedRef.current || (await confirmDiscard());
     if (!mayLeave) return;
     void closeDraft();
     navigation.dispatch(data.action);
@@ -119,7 +121,8 @@ export function useSaveForm<Values extends FieldValues, Output>(
     await form.handleSubmit(saveOutput)();
   }, showFailure);
 
-  function discardRestoredDraft(): void {
+  async function discardRestoredDraft(): Promise<void> {
+    if (!(await confirmDiscard())) return;
     form.reset(options.defaultValues);
     setIsRestored(false);
   }

@@ -7,6 +7,8 @@ import { useConfirmation } from '../ConfirmationProvider';
 import { useAction } from './useAction';
 import { useAdapters } from './useAdapters';
 
+const RECHECK_INTERVAL_MS = 3000;
+
 type PositionState =
   | { status: 'found'; fix: GpsFix }
   | { status: 'searching' | 'unavailable' | Exclude<PermissionStatus, 'granted'>; fix: null };
@@ -36,7 +38,12 @@ export function useCurrentPosition(explanation: string): CurrentPosition {
 
     location.getPermission().then((permission) => {
       if (isCancelled) return;
-      setState({ status: permission === 'granted' ? 'searching' : permission, fix: null });
+      // While location is off, a recheck keeps that status, so that the text does not flicker.
+      setState((previous) =>
+        permission === 'granted' && previous.status === 'unavailable'
+          ? previous
+          : { status: permission === 'granted' ? 'searching' : permission, fix: null },
+      );
       if (permission !== 'granted') return;
       stopWatching = location.watchPosition((fix) => setState({ status: 'found', fix }), reportUnavailable);
     }, reportUnavailable);
@@ -46,6 +53,13 @@ export function useCurrentPosition(explanation: string): CurrentPosition {
       stopWatching?.();
     };
   }, [location, checkCount]);
+
+  // Android's quick settings switch location on without a change of the app's state.
+  useEffect(() => {
+    if (state.status !== 'unavailable') return undefined;
+    const timer = setTimeout(() => setCheckCount((count) => count + 1), RECHECK_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [state]);
 
   const permissionRequest = useAction(async () => {
     const isConfirmed = await requestConfirmation({

@@ -2,10 +2,11 @@ import { keepPreviousData, type QueryKey, useQuery, type UseQueryResult } from '
 import { useTranslation } from 'react-i18next';
 
 import type { Db } from '../../../database/LocalDatabase';
+import { useIsScreenFocused } from './useIsScreenFocused';
 import { useMemberSession } from './useSession';
 
 /**
- * Reads from SQLite, and again after every write. `queryKey` holds a name and each value that `read` uses.
+ * Reads from SQLite, and again after every write, or for a covered screen when it is shown. `queryKey` holds a name and each value that `read` uses.
  * A missing row is null. `keepsPreviousData` shows the last result while a changed key loads.
  */
 export function useLocalQuery<Data>(
@@ -17,6 +18,7 @@ export function useLocalQuery<Data>(
   const { i18n } = useTranslation();
   return useQuery({
     queryKey: [...queryKey, i18n.language],
+    enabled: useIsScreenFocused(),
     queryFn: async () => (await database.read(read)) ?? null,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });

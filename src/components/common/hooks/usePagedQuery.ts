@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import type { Db } from '../../../database/LocalDatabase';
 import type { Page } from '../../../database/sqlHelpers';
 import type { Failure } from '../../../services/api/apiTypes';
+import { useIsScreenFocused } from './useIsScreenFocused';
 import { useMemberSession } from './useSession';
 
 const PAGE_SIZE = 30;
@@ -20,7 +21,7 @@ export interface PagedQuery<Item> {
   status: QueryStatus;
   isEmpty: boolean;
   /** Identifies the query that produced `items`, which lags behind the key while a new search loads. */
-  resultKey: string | undefined;
+  resultKey: string;
   loadNextPage: () => void;
   refetch: () => void;
   /** Set when a list that pages from the server could not be read. */
@@ -36,6 +37,7 @@ export function usePagedQuery<Item>(
   const { i18n } = useTranslation();
   const { data, status, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [...queryKey, i18n.language],
+    enabled: useIsScreenFocused(),
     initialPageParam: 0,
     queryFn: async ({ pageParam }) => ({
       items: await database.read((db) => readPage(db, { offset: pageParam, limit: PAGE_SIZE })),
@@ -58,7 +60,7 @@ export function usePagedQuery<Item>(
     items,
     status,
     isEmpty: status === 'success' && items.length === 0,
-    resultKey: data?.pages[0]?.resultKey,
+    resultKey: data?.pages[0]?.resultKey ?? hashKey(queryKey),
     loadNextPage,
     refetch,
   };

@@ -22,7 +22,7 @@ import { ScreenFrame } from '../../common/ScreenFrame';
 import { CoordinatesDialog } from '../CoordinatesDialog';
 import { MapCanvas } from '../MapCanvas';
 import { shapeStyles } from '../mapStyles';
-import { createLocationShapes, createPlaceMarker } from '../markers';
+import { createLocationShapes, createLabeledMarker } from '../markers';
 import { createProjector, fitCamera, type Insets, isInViewport } from '../projection';
 import { useFirstFix } from '../useFirstFix';
 import { useMapViewport } from '../useMapViewport';
@@ -176,7 +176,7 @@ export function BoundaryEditorPage({
       const startMarkers = track
         .slice(0, 1)
         .map((start) =>
-          createPlaceMarker({ id: 'start', position: start, label: t('maps.walk.startPoint') }),
+          createLabeledMarker({ id: 'start', position: start, label: t('maps.walk.startPoint') }),
         );
       return {
         polygons: neighbours,
