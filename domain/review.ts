@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { farmerFieldsSchema } from './farmer';
 import { idField } from './fields';
 import { defineOperation } from './sync/operation';
 
@@ -29,5 +30,10 @@ export const decideRejectedRecordOperation = defineOperation({
   op: 'upsert',
   action: 'decide',
   permission: 'reviewRecords',
-  payloadSchema: z.object({ id: idField, status: z.enum(['accepted', 'dismissed']) }),
+  payloadSchema: z.object({
+    id: idField,
+    status: z.enum(['accepted', 'dismissed']),
+    /** Replaces the member ID of an accepted farmer. */
+    member_code: farmerFieldsSchema.shape.member_code.optional(),
+  }),
 });

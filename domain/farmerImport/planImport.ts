@@ -38,16 +38,12 @@ function listChangedFields(farmer: StoredFarmer, fields: FarmerFields): ImportFi
 }
 
 /**
- * Guards a farmer's receipts against a reused member ID. A corrected name keeps the phone number, or only adds, drops
- * or reorders words: relatives share all words but one.
+ * Guards a farmer's receipts against a reused member ID. Only the order and case of a name's words may differ,
+ * because a son's name contains his father's, and they often share a phone.
  */
 function isSamePerson(farmer: StoredFarmer, fields: FarmerFields): boolean {
-  if (fields.phone !== null && fields.phone === farmer.phone) return true;
-  const storedWords = farmer.name.toLowerCase().split(' ');
-  const words = fields.name.toLowerCase().split(' ');
-  return (
-    words.every((word) => storedWords.includes(word)) || storedWords.every((word) => words.includes(word))
-  );
+  const sortWords = (name: string): string => name.toLowerCase().split(' ').sort().join(' ');
+  return sortWords(farmer.name) === sortWords(fields.name);
 }
 
 function planStoredFarmerRow(row: ValidRow, farmer: StoredFarmer): RowPlan {

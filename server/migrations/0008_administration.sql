@@ -78,8 +78,11 @@ CREATE FUNCTION write_audit_entry(target_table text, entry_action text, old_row 
 LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO audit_entries (table_name, row_id, row_label, action, previous_values, new_values)
-  SELECT target_table, (new_row ->> 'id')::uuid,
-    coalesce(new_row ->> 'receipt_no', new_row ->> 'name', new_row ->> 'crop', new_row ->> 'vehicle_no', new_row ->> 'commodity', new_row ->> 'agent_short_id'),
+  -- A review decision is logged under the row that it is about.
+  SELECT target_table, coalesce(new_row ->> 'row_id', new_row ->> 'id')::uuid,
+    coalesce(new_row ->> 'receipt_no', new_row ->> 'name', new_row ->> 'crop', new_row ->> 'vehicle_no', new_row ->> 'commodity', new_row ->> 'agent_short_id',
+      new_row -> 'payload' ->> 'receipt_no', new_row -> 'payload' ->> 'name',
+      (SELECT receipt_no FROM collections WHERE id = (new_row ->> 'row_id')::uuid)),
     entry_action,
     coalesce(jsonb_object_agg(key, old_row ->> key) FILTER (WHERE old_row IS NOT NULL), '{}'),
     jsonb_object_agg(key, value)

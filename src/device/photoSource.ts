@@ -14,8 +14,8 @@ export interface ViewfinderProps {
 }
 
 export interface PhotoSource {
-  getCameraPermission(): Promise<PermissionStatus>;
-  requestCameraPermission(): Promise<PermissionStatus>;
+  getCameraPermission: () => Promise<PermissionStatus>;
+  requestCameraPermission: () => Promise<PermissionStatus>;
   /** The live camera image. It fills its parent. */
   Viewfinder: ComponentType<ViewfinderProps>;
   /** Resolves with the URIs of the chosen images, and with none when the user cancels. */

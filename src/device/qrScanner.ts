@@ -11,8 +11,8 @@ export interface QrPreviewProps {
 }
 
 export interface QrScanner {
-  getPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
+  getPermission: () => Promise<PermissionStatus>;
+  requestPermission: () => Promise<PermissionStatus>;
   /** Fills its parent, and holds the camera while it is mounted. */
   Preview: ComponentType<QrPreviewProps>;
 }

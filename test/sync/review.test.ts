@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
 
-import { retryRejectedItem } from '../../src/database/queue/rejectedItems';
+import { discardRejectedItem, retryRejectedItem } from '../../src/database/queue/rejectedItems';
 import { voidCollection } from '../../src/database/repositories/collectionRepository';
 import { assignFarms } from '../../src/database/repositories/farmRepository';
 import {
@@ -77,6 +77,16 @@ describe('40 receipts of a collector who lost the role while offline', () => {
     expect(entries).toMatchObject([{ member_id: organisation.adminDevice.session.memberId }]);
   });
 
+  it('are named by their number in the audit log once dismissed', async () => {
+    const [record] = await listOpenRecords();
+    await decideRecords('dismissed', 1);
+    const { entries } = await organisation.adminDevice.session.api.request({
+      url: '/audit',
+      params: { row_id: record.row_id },
+    });
+    expect(entries).toMatchObject([{ row_label: record.payload.receipt_no }]);
+  });
+
   it('are not stored when dismissed', async () => {
     await decideRecords('dismissed');
     expect([await listOpenRecords(), await organisation.listServerRows('collections')]).toEqual([[], []]);
@@ -109,6 +119,46 @@ it('accepts a receipt that waited behind its rejected farmer', async () => {
   await device.synchronize();
   expect(await organisation.listServerRows('collections')).toHaveLength(1);
   expect(await listQueue(device)).toEqual([]);
+});
+
+describe('a receipt that was issued after its farmer was rejected for a taken member ID', () => {
+  beforeEach(async () => {
+    const farmerId = await device.write((context) => addFarmer(context, { member_code: 'TAKEN' }));
+    await organisation.writeAsAdmin((context) => addFarmer(context, { member_code: 'TAKEN' }));
+    await organisation.setMemberRoles(member, ['collector']);
+    await device.synchronize();
+    await device.write((context) => addCollection(context, { ...ids, farmer_id: farmerId }));
+    await device.synchronize();
+  });
+
+  it('reaches the admin', async () => {
+    expect((await listOpenRecords()).map((record) => record.table_name)).toEqual(['farmers', 'collections']);
+  });
+
+  it('is stored when the admin gives the farmer another member ID', async () => {
+    const [farmerRecord] = await listOpenRecords();
+    await organisation.writeAsAdmin((context) =>
+      decideRejectedRecord(context, farmerRecord.id, 'accepted', 'FREE'),
+    );
+    await decideRecords('accepted');
+    await device.synchronize();
+    expect(await organisation.listServerRows('collections')).toHaveLength(1);
+    expect(await listQueue(device)).toEqual([]);
+  });
+
+  it("leaves nothing in the admin's queue when it is dismissed after a failed acceptance", async () => {
+    await decideRecords('accepted');
+    await decideRecords('dismissed');
+    expect(await listQueue(organisation.adminDevice)).toEqual([]);
+  });
+
+  it('can be discarded by its author once it is dismissed', async () => {
+    await decideRecords('dismissed');
+    await device.synchronize();
+    const [farmerItem] = await listQueue(device);
+    await device.write((context) => discardRejectedItem(context, farmerItem.id));
+    expect(await listQueue(device)).toEqual([]);
+  });
 });
 
 it('accepts an observation of a reassigned farm, and then takes its photo', async () => {

@@ -95,7 +95,7 @@ async function applyRecord(context: MemberContext, record: RejectedRecord): Prom
 
 const decideHandler = defineHandler({
   operation: decideRejectedRecordOperation,
-  async apply(context, { id, status }) {
+  async apply(context, { id, status, member_code }) {
     const { transaction } = context;
     const record = await getRow<RejectedRecord>(transaction, 'rejected_records', id);
     if (record.status === status || record.status === 'replaced') return 'superseded';
@@ -109,7 +109,8 @@ const decideHandler = defineHandler({
       [record.member_id, record.row_id, record.status],
     );
     for (const decidedRecord of relatedRecords) {
-      if (status === 'accepted') await applyRecord(context, decidedRecord);
+      const payload = member_code ? { ...decidedRecord.payload, member_code } : decidedRecord.payload;
+      if (status === 'accepted') await applyRecord(context, { ...decidedRecord, payload });
       await updateRow(transaction, 'rejected_records', { id: decidedRecord.id, status });
     }
     return 'applied';

@@ -21,6 +21,10 @@ const itemSchema = z
       .array(itemIdSchema)
       .optional()
       .meta({ description: 'Ids of earlier items in this request' }),
+    is_held: z
+      .boolean()
+      .optional()
+      .meta({ description: 'Depends on an item that an earlier request had rejected' }),
   })
   .meta({ id: 'SyncItem', description: 'The other fields are those of one SyncOperation.' });
 type Item = z.output<typeof itemSchema>;
@@ -86,7 +90,7 @@ async function pushItems(context: MemberContext, items: Item[]): Promise<Result[
 
   for (const item of items) {
     if (resultsById.has(item.id)) continue;
-    const hasRejectedDependency = item.depends_on?.some(isRejected) ?? false;
+    const hasRejectedDependency = item.is_held === true || (item.depends_on?.some(isRejected) ?? false);
     const { result, triedItem } = await resolveItem(context, item, hasRejectedDependency);
     resultsById.set(item.id, result);
     // An item behind a rejected one is sent again under the same id, once its dependency is corrected.

@@ -1,11 +1,10 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import type { PermissionStatus } from '../../device/deviceAdapters';
 import { EmptyState } from './EmptyState';
-import { useAction } from './hooks/useAction';
 import { useAdapters } from './hooks/useAdapters';
+import { useSystemPermission } from './hooks/useSystemPermission';
 
 interface CameraPermissionGateProps {
   /** Why the app asks, shown before the system prompt. */
@@ -26,38 +25,30 @@ export function CameraPermissionGate({
 }: CameraPermissionGateProps): ReactNode {
   const { t } = useTranslation();
   const { photoSource, openSystemSettings } = useAdapters();
-  const [permission, setPermission] = useState<PermissionStatus>();
-  const permissionRequest = useAction(async () => setPermission(await photoSource.requestCameraPermission()));
+  const permission = useSystemPermission(
+    photoSource.getCameraPermission,
+    photoSource.requestCameraPermission,
+  );
+  const status = hasFailed ? 'unavailable' : permission.status;
 
-  useEffect(() => {
-    const checkPermission = (): void =>
-      void photoSource.getCameraPermission().then(setPermission, () => setPermission('blocked'));
-    checkPermission();
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && checkPermission(),
-    );
-    return () => subscription.remove();
-  }, [photoSource]);
-
-  if (!permission) return null;
-  if (permission === 'granted' && !hasFailed) return children;
+  if (!status) return null;
+  if (status === 'granted') return children;
   const states = {
     requestable: {
       title: t('camera.requestTitle'),
       message: explanation,
-      action: { label: t('camera.allow'), onPress: permissionRequest.run },
+      action: { label: t('camera.allow'), onPress: permission.request },
     },
     blocked: {
       title: t('camera.blockedTitle'),
       message: t('camera.blockedMessage'),
       action: { label: t('common.openSettings'), onPress: openSystemSettings },
     },
-    granted: { title: t('camera.failedTitle'), message: t('camera.failedMessage') },
+    unavailable: { title: t('camera.failedTitle'), message: t('camera.failedMessage') },
   };
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow px-5">
-      <EmptyState art="camera" {...states[permission]}>
+      <EmptyState art="camera" {...states[status]}>
         {alternative}
       </EmptyState>
     </ScrollView>

@@ -1,15 +1,15 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppState, View } from 'react-native';
+import { View } from 'react-native';
 
-import type { PermissionStatus } from '../../device/deviceAdapters';
 import { ArtDisc } from './Art';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { TextField } from './form/TextField';
 import { useAction } from './hooks/useAction';
 import { useAdapters } from './hooks/useAdapters';
+import { useSystemPermission } from './hooks/useSystemPermission';
 import { IconButton } from './IconButton';
 import { Screen } from './Screen';
 import { Text } from './Text';
@@ -23,8 +23,6 @@ export interface ScanResult {
   message: string;
 }
 
-type CameraStatus = PermissionStatus | 'checking' | 'unavailable';
-
 function Viewfinder({
   explanation,
   onScan,
@@ -34,29 +32,16 @@ function Viewfinder({
 }): ReactNode {
   const { t } = useTranslation();
   const { qrScanner, openSystemSettings } = useAdapters();
-  const [status, setStatus] = useState<CameraStatus>('checking');
+  const permission = useSystemPermission(qrScanner.getPermission, qrScanner.requestPermission);
+  const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const permissionRequest = useAction(async () => setStatus(await qrScanner.requestPermission()));
+  const status = hasFailed ? 'unavailable' : permission.status;
 
-  useEffect(() => {
-    const checkPermission = (): void =>
-      void qrScanner.getPermission().then(setStatus, () => setStatus('unavailable'));
-    checkPermission();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') checkPermission();
-    });
-    return () => subscription.remove();
-  }, [qrScanner]);
-
-  if (status === 'granted' || status === 'checking') {
+  if (status === 'granted' || status === undefined) {
     return (
       <View className="min-h-64 grow overflow-hidden rounded-2xl bg-tab-bar-background">
         {status === 'granted' && (
-          <qrScanner.Preview
-            isTorchOn={isTorchOn}
-            onScan={onScan}
-            onUnavailable={() => setStatus('unavailable')}
-          />
+          <qrScanner.Preview isTorchOn={isTorchOn} onScan={onScan} onUnavailable={() => setHasFailed(true)} />
         )}
         <View className="absolute inset-0 items-center justify-center" style={{ pointerEvents: 'none' }}>
           <View className="h-44 w-44 rounded-3xl border-4 border-white" />
@@ -80,7 +65,7 @@ function Viewfinder({
       <Text color="text-muted" className="text-center">
         {status === 'requestable' ? explanation : t('scanner.typeInstead')}
       </Text>
-      {status === 'requestable' && <Button label={t('scanner.allow')} onPress={permissionRequest.run} />}
+      {status === 'requestable' && <Button label={t('scanner.allow')} onPress={permission.request} />}
       {status === 'blocked' && (
         <Button variant="outline" label={t('common.openSettings')} onPress={openSystemSettings} />
       )}

@@ -3,7 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { assignFarms, listFarmIds, listFarms } from '../../database/repositories/farmRepository';
+import {
+  assignFarms,
+  listAssigneeIds,
+  listFarmIds,
+  listFarms,
+} from '../../database/repositories/farmRepository';
 import { listAllMembers } from '../../database/repositories/memberRepository';
 import type { Member } from '../../database/tables/organisationTables';
 import { joinDetails } from '../../i18n/format';
@@ -37,6 +42,7 @@ function AssignFarmsForm({ officer }: { officer: Member }): ReactNode {
   const filter = { member: useProfile().member, searchText, assigneeId };
   const query = usePagedQuery(['farms', filter], (db, page) => listFarms(db, filter, page));
   const { data: allMembers } = useLocalQuery(['members'], listAllMembers);
+  const { data: assigneeIds } = useLocalQuery(['assigneeIds'], listAssigneeIds);
 
   const saveForm = useSaveForm({
     schema: choicesSchema,
@@ -76,7 +82,7 @@ function AssignFarmsForm({ officer }: { officer: Member }): ReactNode {
     { value: undefined, label: t('common.all') },
     { value: null, label: t('farms.unassigned') },
     ...(allMembers ?? [])
-      .filter((member) => member.roles.includes('field'))
+      .filter((member) => assigneeIds?.includes(member.id))
       .map(({ id, name }) => ({ value: id, label: name })),
   ];
   const hasNoFarms = query.isEmpty && searchText === '' && assigneeId === undefined;

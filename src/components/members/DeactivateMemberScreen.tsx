@@ -35,9 +35,10 @@ function DeactivationForm({ member, assignedFarms }: MemberDetails): ReactNode {
 
   const saveForm = useSaveForm({
     schema: deactivationSchema,
-    defaultValues: { successorId: '' },
+    defaultValues: { successorId: member.id },
     async save(context, { successorId }) {
       await setMemberActive(context, member.id, false);
+      if (successorId === member.id) return;
       await assignFarms(context, await listFarmIds(context.db, farmFilter), successorId);
     },
     onSaved() {
@@ -73,7 +74,11 @@ function DeactivationForm({ member, assignedFarms }: MemberDetails): ReactNode {
             control={saveForm.form.control}
             name="successorId"
             label={t('members.successor')}
-            options={[...officerOptions, { value: '', label: t('farms.unassigned') }]}
+            options={[
+              { value: member.id, label: t('members.keepFarms', { name: member.name }) },
+              ...officerOptions,
+              { value: '', label: t('farms.unassigned') },
+            ]}
           />
         </>
       )}

@@ -7,21 +7,24 @@ import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes
 import { HistoryButton } from '../audit/HistoryButton';
 import { ArtDisc } from '../common/Art';
 import { Button } from '../common/Button';
+import { FailureBanner } from '../common/FailureBanner';
 import { useAction } from '../common/hooks/useAction';
 import { useMemberSession } from '../common/hooks/useSession';
 import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
 import { formatHectares } from '../maps/formatArea';
 import { DeviceList } from './DeviceList';
 import { MemberCard } from './MemberCard';
 import { type MemberDetails, MemberScreenLoader } from './MemberScreenLoader';
 
-function MemberDetail({ member, assignedFarms }: MemberDetails): ReactNode {
+function MemberDetail({ member, assignedFarms, rejection }: MemberDetails): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const session = useMemberSession();
   const memberId = member.id;
-  const canTakeFarms = member.active && member.roles.includes('field');
+  const isRegistered = member.sync_state !== 'rejected';
+  const canTakeFarms = isRegistered && member.active && member.roles.includes('field');
   const reactivation = useAction(() => session.write((context) => setMemberActive(context, memberId, true)));
 
   return (
@@ -35,6 +38,7 @@ function MemberDetail({ member, assignedFarms }: MemberDetails): ReactNode {
       footer={!member.active && <Button label={t('members.reactivate')} onPress={reactivation.run} />}
     >
       <MemberCard member={member} />
+      <FailureBanner title={t('sync.states.rejected')} failure={rejection} />
       {(canTakeFarms || assignedFarms.farmCount > 0) && (
         <ListRow
           leading={<ArtDisc name="seedling" />}
@@ -51,10 +55,13 @@ function MemberDetail({ member, assignedFarms }: MemberDetails): ReactNode {
           }
         />
       )}
-      <DeviceList memberId={memberId} />
+      {!canTakeFarms && assignedFarms.farmCount > 0 && (
+        <Text variant="secondary">{t('members.reassignHint')}</Text>
+      )}
+      {isRegistered && <DeviceList memberId={memberId} />}
       <View className="flex-row flex-wrap justify-between gap-x-4">
         <HistoryButton rowId={memberId} />
-        {member.active && memberId !== session.memberId && (
+        {isRegistered && member.active && memberId !== session.memberId && (
           <Button
             variant="dangerLink"
             icon="account-off-outline"

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { saveMemberOperation } from '../../../domain/member';
+import { findRejectedItem } from '../../database/queue/rejectedItems';
 import { type FarmTotals, getFarmTotals } from '../../database/repositories/farmRepository';
 import { findRow } from '../../database/rows';
 import { type Member, members } from '../../database/tables/organisationTables';
+import type { Failure } from '../../services/api/apiTypes';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { useProfile } from '../common/hooks/useSession';
 import { QueryScreen } from '../common/QueryScreen';
@@ -10,6 +13,8 @@ import { QueryScreen } from '../common/QueryScreen';
 export interface MemberDetails {
   member: Member;
   assignedFarms: FarmTotals;
+  /** Why the server rejected the invitation or an edit. */
+  rejection: Failure | null | undefined;
 }
 
 interface MemberScreenLoaderProps {
@@ -24,7 +29,11 @@ export function MemberScreenLoader({ title, memberId, children }: MemberScreenLo
   const query = useLocalQuery(['memberDetails', memberId], async (db) => {
     const member = await findRow(db, members, memberId);
     return (
-      member && { member, assignedFarms: await getFarmTotals(db, { member: viewer, assigneeId: memberId }) }
+      member && {
+        member,
+        assignedFarms: await getFarmTotals(db, { member: viewer, assigneeId: memberId }),
+        rejection: (await findRejectedItem(db, saveMemberOperation, memberId))?.last_error,
+      }
     );
   });
   return (

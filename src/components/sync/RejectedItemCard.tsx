@@ -11,11 +11,11 @@ import { Button } from '../common/Button';
 import { useConfirmation } from '../common/ConfirmationProvider';
 import { useAction } from '../common/hooks/useAction';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
-import { useMemberSession } from '../common/hooks/useSession';
+import { useMemberSession, usePermission } from '../common/hooks/useSession';
 import { SyncBadge } from '../common/SyncBadge';
 import { Text } from '../common/Text';
 import { showToast } from '../common/ToastHost';
-import type { DescribedItem } from './listDescribedItems';
+import { type DescribedItem, getItemDescriber } from './listDescribedItems';
 
 export function RejectedItemCard({ item, description }: DescribedItem): ReactNode {
   const { t } = useTranslation();
@@ -23,8 +23,9 @@ export function RejectedItemCard({ item, description }: DescribedItem): ReactNod
   const session = useMemberSession();
   const requestConfirmation = useConfirmation();
   const isPermissionDenied = item.last_error?.code === 'permission_denied';
-  // Editing cannot restore a permission, and the form would not open.
-  const openEditor = isPermissionDenied ? undefined : description.openEditor;
+  const isPermitted = usePermission(getItemDescriber(item).permission);
+  // Without the permission the form would not open, and a retry passes the record to the admin.
+  const openEditor = isPermitted && !isPermissionDenied ? description.openEditor : undefined;
 
   const { data: reviewStatus } = useLocalQuery(['reviewStatus', item.id], (db) =>
     findReviewStatus(db, item.id),

@@ -18,6 +18,7 @@ export type DescribeItem<Payload> = (db: Db, payload: Payload) => ItemDescriptio
 
 export interface ItemDescriber {
   operationKey: string;
+  permission: SyncOperation['permission'];
   describe: DescribeItem<{ id: string }>;
 }
 
@@ -28,6 +29,7 @@ export function defineItemDescriber<Payload extends { id: string }>(
   // A queued payload was validated by the schema of its operation.
   return {
     operationKey: getOperationKey(operation),
+    permission: operation.permission,
     describe: (db, payload) => describe(db, payload as Payload),
   };
 }

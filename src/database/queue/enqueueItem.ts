@@ -43,6 +43,8 @@ export interface NewItem<Payload extends { id: string }> {
   changes: LocalChange[];
   /** Ids of other rows that must exist on the server before this item is applied. */
   referencedRowIds?: string[];
+  /** Waits for the creation of the changed rows, but not for their edits, which may be rejected. */
+  ignoresPendingEdits?: boolean;
   /** A rejected item that this one corrects. Its dependents then depend on this item. */
   replacedItemId?: string;
 }
@@ -78,10 +80,12 @@ async function appendItems<Payload extends { id: string }>(
 ): Promise<string[]> {
   const prerequisiteIds = await listPrerequisiteIds(
     db,
-    items.map(({ changes, referencedRowIds = [] }) => ({
-      changedRowIds: changes.map((change) => change.row_id),
-      referencedRowIds,
-    })),
+    items.map(({ changes, referencedRowIds = [], ignoresPendingEdits }) => {
+      const changedRowIds = changes.map((change) => change.row_id);
+      return ignoresPendingEdits
+        ? { changedRowIds: [], referencedRowIds: [...changedRowIds, ...referencedRowIds] }
+        : { changedRowIds, referencedRowIds };
+    }),
   );
   const lastItem = await db
     .select({ position: max(syncItems.position) })

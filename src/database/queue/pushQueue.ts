@@ -1,4 +1,4 @@
-import { and, eq, lte, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, not, or, sql } from 'drizzle-orm';
 
 import type { Failure, PushItem, PushResponse, ServerRow } from '../../services/api/apiTypes';
 import type { Db } from '../LocalDatabase';
@@ -8,19 +8,34 @@ import { isHeldItem } from './dependencies';
 import { isPhotoItem } from './photoQueue';
 import { deleteItems, listChangedRows, rebuildRows } from './rebuildRows';
 
-const isReadyToPush = and(eq(syncItems.status, 'pending'), not(isPhotoItem), not(isHeldItem));
+const isReviewable = inArray(syncItems.table, [
+  'collections',
+  'observations',
+  'farmers',
+  'farms',
+  'crop_seasons',
+]);
+const isReportedAsHeld = sql`(${syncItems.last_error} ->> 'code' IS 'dependency_rejected')`;
 
-/** Lists the first `limit` pending items that no rejected item holds back. */
+/** A held item that the admin could accept is sent once, so that it does not exist on this device alone. */
+const isReadyToPush = and(
+  eq(syncItems.status, 'pending'),
+  not(isPhotoItem),
+  or(not(isHeldItem), and(isReviewable, not(isReportedAsHeld))),
+);
+
+/** Lists the first `limit` items that are ready to be sent. */
 export async function listNextBatch(db: Db, limit: number): Promise<PushItem[]> {
   const { id, table, op, action, payload } = syncItems;
-  const items: PushItem[] = await db
-    .select({ id, table, op, action, payload })
+  const rows = await db
+    .select({ id, table, op, action, payload, isHeld: sql`${isHeldItem}`.mapWith(Boolean) })
     .from(syncItems)
     .where(isReadyToPush)
     .orderBy(syncItems.position)
     .limit(limit);
-  if (items.length === 0) return [];
+  if (rows.length === 0) return [];
 
+  const items = rows.map(({ isHeld, ...item }): PushItem => (isHeld ? { ...item, is_held: true } : item));
   const itemsById = new Map(items.map((item) => [item.id, item]));
   const dependencies = await db
     .select()
@@ -47,15 +62,22 @@ export async function markItemRejected(db: Db, itemId: string, { code, params }:
     .where(eq(syncItems.id, itemId));
 }
 
+/** The server has not tried the item. It stays pending, behind its rejected dependency. */
+async function markItemReportedAsHeld(db: Db, itemId: string): Promise<void> {
+  await db
+    .update(syncItems)
+    .set({ last_error: { code: 'dependency_rejected', params: {} } })
+    .where(and(eq(syncItems.id, itemId), isReviewable));
+}
+
 export async function storePushResults(db: Db, { results, version }: PushResponse): Promise<void> {
   const appliedIds = results.filter((result) => result.status !== 'rejected').map((result) => result.id);
   await markItemsApplied(db, appliedIds, version);
 
   for (const result of results) {
-    // An item whose dependency was rejected was not tried. It stays pending, and is now held back.
-    if (result.status === 'rejected' && result.error.code !== 'dependency_rejected') {
-      await markItemRejected(db, result.id, result.error);
-    }
+    if (result.status !== 'rejected') continue;
+    if (result.error.code === 'dependency_rejected') await markItemReportedAsHeld(db, result.id);
+    else await markItemRejected(db, result.id, result.error);
   }
   await rebuildRows(
     db,

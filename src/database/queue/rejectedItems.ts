@@ -5,6 +5,7 @@ import type { TableName } from '../../services/api/apiTypes';
 import type { Db } from '../LocalDatabase';
 import { isInList } from '../sqlHelpers';
 import { type SyncItem, syncItems } from '../tables/queueTables';
+import { rejectedRecords } from '../tables/reviewTables';
 import type { WriteContext } from '../writeContext';
 import { listDependentItems } from './dependencies';
 import { deleteItems, listChangedRows, rebuildRows } from './rebuildRows';
@@ -58,17 +59,23 @@ export async function retryRejectedItem({ db, createUuid }: WriteContext, itemId
 
 export interface DiscardImpact {
   dependentCount: number;
-  /** Dependent receipts are in farmers' hands and were never offered to the server, so they forbid the discard. */
+  /** Dependent receipts are in farmers' hands, so they forbid the discard until the admin dismisses them. */
   dependentReceiptCount: number;
 }
 
-function getImpactOnDependents(dependents: SyncItem[]): DiscardImpact {
-  const receipts = dependents.filter((item) => item.table === 'collections' && item.action === 'record');
-  return { dependentCount: dependents.length, dependentReceiptCount: receipts.length };
+async function getImpactOnDependents(db: Db, dependents: SyncItem[]): Promise<DiscardImpact> {
+  const receiptIds = dependents
+    .filter((item) => item.table === 'collections' && item.action === 'record')
+    .map((item) => item.id);
+  const dismissedCount = await db.$count(
+    rejectedRecords,
+    and(isInList(rejectedRecords.item_id, receiptIds), eq(rejectedRecords.status, 'dismissed')),
+  );
+  return { dependentCount: dependents.length, dependentReceiptCount: receiptIds.length - dismissedCount };
 }
 
 export async function getDiscardImpact(db: Db, itemId: string): Promise<DiscardImpact> {
-  return getImpactOnDependents(await listDependentItems(db, itemId));
+  return getImpactOnDependents(db, await listDependentItems(db, itemId));
 }
 
 /** Discards a rejected item with the items that depend on it. */
@@ -77,7 +84,7 @@ export async function discardRejectedItem({ db }: WriteContext, itemId: string):
   if (item?.status !== 'rejected')
     throw new Error(`Item ${itemId} is not rejected, so the server may have applied it`);
   const dependents = await listDependentItems(db, itemId);
-  if (getImpactOnDependents(dependents).dependentReceiptCount > 0)
+  if ((await getImpactOnDependents(db, dependents)).dependentReceiptCount > 0)
     throw new Error(`Receipts depend on item ${itemId}`);
   await deleteItems(db, [itemId, ...dependents.map((dependent) => dependent.id)]);
 }

@@ -79,6 +79,12 @@ export async function listFarmIds(db: Db, filter: FarmFilter): Promise<string[]>
   return rows.map((row) => row.id);
 }
 
+/** The members who have farms, whatever their roles are now. */
+export async function listAssigneeIds(db: Db): Promise<string[]> {
+  const rows = await db.selectDistinct({ id: farms.assigned_to }).from(farms).where(isNotDeleted);
+  return rows.flatMap(({ id }) => id ?? []);
+}
+
 export function findFarmListItem(db: Db, farmId: string): Promise<FarmListItem | undefined> {
   return db
     .select({ farm: farms, farmerName: farmers.name, village: farmers.village })

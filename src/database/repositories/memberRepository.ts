@@ -54,6 +54,7 @@ async function setMemberRoles(context: WriteContext, id: string, roles: Role[]):
     operation: setMemberRolesOperation,
     payload,
     changes: [buildUpdateChange('members', payload)],
+    ignoresPendingEdits: true,
   });
 }
 
@@ -95,6 +96,7 @@ export async function setMemberActive(context: WriteContext, id: string, active:
     operation: setMemberActiveOperation,
     payload,
     changes: [buildUpdateChange('members', payload)],
+    ignoresPendingEdits: true,
   });
 }
 

@@ -3,8 +3,10 @@ import { and, desc, eq } from 'drizzle-orm';
 import { decideRejectedRecordOperation, markReviewedOperation } from '../../../domain/review';
 import type { Db } from '../LocalDatabase';
 import { buildUpdateChange, enqueueItem } from '../queue/enqueueItem';
-import { getRow } from '../rows';
+import { findRejectedItem } from '../queue/rejectedItems';
+import { findRow, getRow } from '../rows';
 import type { Page } from '../sqlHelpers';
+import { farmers } from '../tables/farmers';
 import { type RejectedRecord, rejectedRecords, type ReviewFlag, reviewFlags } from '../tables/reviewTables';
 import type { WriteContext } from '../writeContext';
 
@@ -63,11 +65,27 @@ export function markReviewed(context: WriteContext, id: string): Promise<void> {
   });
 }
 
-/** Decides an open record, together with its author's other open writes to the same row, as the server will. */
+/** The name of the new farmer whom `record` references, while the admin has that farmer to decide on. */
+export async function findUndecidedFarmerName(db: Db, record: RejectedRecord): Promise<string | undefined> {
+  const farmerId = record.payload.farmer_id;
+  if (typeof farmerId !== 'string' || (await findRow(db, farmers, farmerId))) return undefined;
+  const farmerRecord = await db
+    .select()
+    .from(rejectedRecords)
+    .where(and(isOpenRecord, eq(rejectedRecords.row_id, farmerId)))
+    .get();
+  return farmerRecord && String(farmerRecord.payload.name);
+}
+
+/**
+ * Decides an open record, together with its author's other open writes to the same row, as the server will.
+ * It replaces a decision that the server rejected. `memberCode` corrects an accepted farmer's member ID.
+ */
 export async function decideRejectedRecord(
   context: WriteContext,
   id: string,
   status: 'accepted' | 'dismissed',
+  memberCode?: string,
 ): Promise<void> {
   const { db } = context;
   const record = await getRow(db, rejectedRecords, id);
@@ -84,7 +102,8 @@ export async function decideRejectedRecord(
     );
   await enqueueItem(context, {
     operation: decideRejectedRecordOperation,
-    payload: { id, status },
+    payload: { id, status, member_code: memberCode },
+    replacedItemId: (await findRejectedItem(db, decideRejectedRecordOperation, id))?.id,
     changes: relatedRecords.map((related) =>
       buildUpdateChange('rejected_records', { id: related.id, status }),
     ),
