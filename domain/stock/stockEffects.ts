@@ -88,7 +88,7 @@ export function buildWeighingAdjustments(
       ...line,
       id: deriveId(parentId, `weighing ${formatStockKey(line)}`),
       kind: 'adjustment',
-      qty_kg: getAdjustmentDifference('count', weighedKg, line.qty_kg),
+      qty_kg: getWeighingDifference(weighedKg, line.qty_kg),
       reason: WEIGHING_DIFFERENCE_REASON,
     });
   });
@@ -116,8 +116,12 @@ export function getDispatchEffects(payload: DispatchPayload): StockEffects {
 }
 
 /** Returns the signed change that entering `qtyKg` with `method` makes to `balanceKg`. */
+export function getWeighingDifference(weighedKg: string, expectedKg: string): string {
+  return sumDecimals([weighedKg, negateQuantity(expectedKg)]);
+}
+
 export function getAdjustmentDifference(method: AdjustmentMethod, qtyKg: string, balanceKg: string): string {
-  if (method === 'count') return sumDecimals([qtyKg, negateQuantity(balanceKg)]);
+  if (method === 'count') return getWeighingDifference(qtyKg, balanceKg);
   return method === 'decrease' ? negateQuantity(qtyKg) : qtyKg;
 }
 

@@ -103,12 +103,14 @@ function serializeLoad(load: readonly StockLine[]): string {
     .join();
 }
 
+export function listLocationIds(plan: TripPlan): (string | null)[] {
+  return [plan.origin_warehouse_id, plan.origin_point_id, plan.dest_warehouse_id, plan.buyer_id];
+}
+
 export function getPlanFingerprint(plan: TripPlan): string {
-  const { origin_warehouse_id, origin_point_id, dest_warehouse_id, buyer_id } = plan;
-  const locationIds = [origin_warehouse_id, origin_point_id, dest_warehouse_id, buyer_id];
   return deriveId(
     plan.id,
-    JSON.stringify([locationIds, serializeLoad(plan.load), [...plan.collection_ids].sort()]),
+    JSON.stringify([listLocationIds(plan), serializeLoad(plan.load), [...plan.collection_ids].sort()]),
   );
 }
 

@@ -87,7 +87,7 @@ describe('members', () => {
       seed: seedTeam,
       path: ({ prakashId }) => `members/${prakashId}/deactivate`,
     });
-    await pressControl('Assign these farms to: Not assigned');
+    await pressControl(/^Assign these farms to: Keep with/);
     await pressControl(/Meena Kale/);
     await pressControl('Deactivate this member');
     await waitFor(async () =>

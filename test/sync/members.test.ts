@@ -9,7 +9,7 @@ it('deactivates a member although an earlier edit of that member is rejected', a
   const { organisation } = fixture;
   const { id } = await organisation.addMember(['collector']);
   const device = await organisation.createDevice();
-  const { phone: takenPhone } = await organisation.addMember(['field']);
+  const { phoneNumber: takenPhone } = await organisation.addMember(['field']);
 
   await device.write(async (context) => {
     const { name, email, roles } = await getRow(context.db, members, id);

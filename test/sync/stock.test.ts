@@ -1,3 +1,4 @@
+import { getPlanFingerprint } from '../../domain/trips/trip';
 import { discardRejectedItem, retryRejectedItem } from '../../src/database/queue/rejectedItems';
 import { voidCollection } from '../../src/database/repositories/collectionRepository';
 import { listLedgerEntries } from '../../src/database/repositories/ledgerQueries';
@@ -6,6 +7,7 @@ import {
   listMovementSources,
   listTripSources,
 } from '../../src/database/repositories/traceQueries';
+import { changeTripStatus } from '../../src/database/repositories/tripRepository';
 import { getRow } from '../../src/database/rows';
 import { collections } from '../../src/database/tables/collections';
 import { stockMovements } from '../../src/database/tables/stockTables';
@@ -20,6 +22,7 @@ import {
   addStockReferenceData,
   addTrip,
   advanceTrip,
+  buildLine,
   getStockKg,
 } from '../support/stockRecords';
 
@@ -207,6 +210,30 @@ describe('with 815 kg in stock', () => {
       expect(await listQueue(second)).toEqual([]);
       expect(await getBothStocks(ids.nashikId)).toEqual(['300.00', '300.00']);
     });
+  });
+
+  it('does not repeat a weighed delivery for a corrected load', async () => {
+    await first.write((context) => addDispatch(context, ids, '500'));
+    const id = await second.write((context) =>
+      addTrip(context, ids, '600.00', { statuses: ['loaded', 'in_transit'] }),
+    );
+    await second.write((context) =>
+      changeTripStatus(context, { id, status: 'delivered', weighed_load: [buildLine(ids, '598')] }),
+    );
+    await synchronizeBoth();
+    await second.write((context) => addTrip(context, ids, '300.00', { id }));
+    await synchronizeBoth();
+    expect(await listLocalRows(first, trips)).toMatchObject([{ status: 'in_transit' }]);
+    expect(await getBothStocks(ids.nashikId)).toEqual(['0.00', '0.00']);
+  });
+
+  it('refuses to load a plan that was edited after it was shown', async () => {
+    const id = await first.write((context) => addTrip(context, ids, '500.00'));
+    const plan_fingerprint = getPlanFingerprint(await first.read((db) => getRow(db, trips, id)));
+    await first.write((context) => addTrip(context, ids, '800.00', { id }));
+    await expect(
+      first.write((context) => changeTripStatus(context, { id, status: 'loaded', plan_fingerprint })),
+    ).rejects.toMatchObject({ code: 'trip_plan_changed' });
   });
 
   describe('after a transfer of 600 kg and a dispatch of 550 kg from its destination', () => {

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getBusinessDate } from '../../../domain/date';
 import type { Db } from '../../database/LocalDatabase';
 import { findReceipt, type Receipt } from '../../database/repositories/collectionQueries';
+import { findRate } from '../../database/repositories/gradeRateRepository';
 import { listOpenFlags, markReviewed } from '../../database/repositories/reviewRepository';
 import type { Page } from '../../database/sqlHelpers';
 import type { ReviewFlag } from '../../database/tables/reviewTables';
@@ -20,16 +22,29 @@ import { Text } from '../common/Text';
 interface FlaggedReceipt {
   flag: ReviewFlag;
   receipt: Receipt | undefined;
+  /** The rate that now applies to the receipt's day, when the flag is about it. */
+  newerRatePerKg?: string;
 }
 
 async function listFlaggedReceipts(db: Db, page: Page): Promise<FlaggedReceipt[]> {
   const items: FlaggedReceipt[] = [];
-  for (const flag of await listOpenFlags(db, page))
-    items.push({ flag, receipt: await findReceipt(db, flag.row_id) });
+  for (const flag of await listOpenFlags(db, page)) {
+    const receipt = await findReceipt(db, flag.row_id);
+    const collection = flag.reason === 'rate_superseded' ? receipt?.collection : undefined;
+    const rate =
+      collection &&
+      (await findRate(
+        db,
+        collection.commodity_id,
+        collection.grade,
+        getBusinessDate(new Date(collection.collected_at)),
+      ));
+    items.push({ flag, receipt, newerRatePerKg: rate?.rate_per_kg });
+  }
   return items;
 }
 
-function FlagCard({ flag, receipt }: FlaggedReceipt): ReactNode {
+function FlagCard({ flag, receipt, newerRatePerKg }: FlaggedReceipt): ReactNode {
   const { t } = useTranslation();
   const session = useMemberSession();
   const review = useAction(() => session.write((context) => markReviewed(context, flag.id)));
@@ -50,6 +65,9 @@ function FlagCard({ flag, receipt }: FlaggedReceipt): ReactNode {
               formatDateTime(receipt.collection.collected_at),
             )}
           </Text>
+          {newerRatePerKg && (
+            <Text variant="label">{t('review.newerRate', { rate: formatRatePerKg(newerRatePerKg) })}</Text>
+          )}
         </>
       )}
       <Button variant="outline" icon="check" label={t('review.markReviewed')} onPress={review.run} />

@@ -82,19 +82,19 @@ export function RejectedRecordCard({
       <View className="flex-row gap-2">
         <Button
           variant="outline"
-          className="flex-1"
+          className="shrink grow"
           label={t('review.dismiss')}
           onPress={() => decision.run('dismissed')}
         />
         {decisionFailure?.code === 'duplicate_member_code' ? (
           <Button
-            className="flex-1"
+            className="shrink grow"
             label={t('review.changeMemberCode')}
             onPress={() => setIsFormOpen(true)}
           />
         ) : (
           <Button
-            className="flex-1"
+            className="shrink grow"
             label={t('review.accept')}
             isDisabled={undecidedFarmerName !== undefined}
             onPress={() => decision.run('accepted')}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getAdjustmentDifference } from '../../../domain/stock/stockEffects';
+import { getWeighingDifference } from '../../../domain/stock/stockEffects';
 import { findByStockKey, formatStockKey, type StockLine } from '../../../domain/stock/stockLine';
 import { listTripSources } from '../../database/repositories/traceQueries';
 import type { Trip } from '../../database/tables/tripTables';
@@ -32,7 +32,7 @@ export function LoadRows({ load, weighedLoad = [], iconsByCommodityId }: LoadRow
     const weighedKg = findByStockKey(weighedLoad, line)?.qty_kg;
     const weighing =
       weighedKg &&
-      `${t('stock.weighing.weighed')} ${formatKg(weighedKg)} (${formatSignedKg(getAdjustmentDifference('count', weighedKg, line.qty_kg))})`;
+      `${t('stock.weighing.weighed')} ${formatKg(weighedKg)} (${formatSignedKg(getWeighingDifference(weighedKg, line.qty_kg))})`;
     return (
       <ListRow
         key={formatStockKey(line)}

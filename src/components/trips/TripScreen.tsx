@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { nextStatusesByStatus, type TargetStatus } from '../../../domain/trips/trip';
+import { getPlanFingerprint, nextStatusesByStatus, type TargetStatus } from '../../../domain/trips/trip';
 import type { TripDetails } from '../../database/repositories/tripQueries';
 import { changeTripStatus } from '../../database/repositories/tripRepository';
 import { getFailureMessage } from '../../i18n/errorMessages';
@@ -84,7 +84,14 @@ function TripPage(details: TripDetails): ReactNode {
       isDestructive: status === 'cancelled',
     });
     if (!isConfirmed) return;
-    await session.write((context) => changeTripStatus(context, { id: trip.id, status, ...getStamp() }));
+    await session.write((context) =>
+      changeTripStatus(context, {
+        id: trip.id,
+        status,
+        plan_fingerprint: getPlanFingerprint(trip),
+        ...getStamp(),
+      }),
+    );
     playSuccessHaptic();
   });
 

@@ -11,7 +11,7 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { describeStockEffect } from './tripFormat';
 
-const JOURNEY: TargetStatus[] = ['loaded', 'in_transit', 'delivered'];
+const STATUS_SEQUENCE: TargetStatus[] = ['loaded', 'in_transit', 'delivered'];
 
 type StepState = 'done' | 'current' | 'upcoming' | 'cancelled';
 
@@ -31,7 +31,7 @@ export function TripTimeline({ trip, memberNamesById }: TripDetails): ReactNode 
   const today = useToday();
   const statuses: TripStatus[] = [
     'planned',
-    ...(trip.status === 'cancelled' ? trip.status_events.map((event) => event.status) : JOURNEY),
+    ...(trip.status === 'cancelled' ? trip.status_events.map((event) => event.status) : STATUS_SEQUENCE),
   ];
   const currentIndex = statuses.indexOf(trip.status);
 

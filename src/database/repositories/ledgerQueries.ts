@@ -61,7 +61,7 @@ export function selectLedgerEntries(db: Db, condition: SQL | undefined, order: S
     .orderBy(order);
 }
 
-async function withCurrentBalances(
+async function applyCurrentBalances(
   db: Db,
   warehouseId: string,
   entries: LedgerEntry[],
@@ -99,7 +99,7 @@ export async function listLedgerEntries(db: Db, filter: LedgerFilter, page: Page
     sql`${stockMovements}.rowid IN ${pageRowIds}`,
     desc(stockMovements.sequence),
   );
-  return withCurrentBalances(db, warehouseId, entries);
+  return applyCurrentBalances(db, warehouseId, entries);
 }
 
 export async function findLedgerEntry(db: Db, movementId: string): Promise<LedgerEntry | undefined> {
@@ -110,7 +110,7 @@ export async function findLedgerEntry(db: Db, movementId: string): Promise<Ledge
     eq(stockMovements.id, movementId),
     desc(stockMovements.sequence),
   );
-  return (await withCurrentBalances(db, movement.warehouse_id, entries))[0];
+  return (await applyCurrentBalances(db, movement.warehouse_id, entries))[0];
 }
 
 /** Counts the collections that wait to be received, up to `limit`. */

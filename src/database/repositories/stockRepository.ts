@@ -57,10 +57,15 @@ export function dispatchStock(context: WriteContext, input: Input<DispatchPayloa
   return enqueueStockAction(context, dispatchStockOperation, input, getDispatchEffects);
 }
 
-export async function adjustStock(context: WriteContext, input: Input<AdjustmentPayload>): Promise<void> {
+/** `countedAgainstKg` is the balance that the user saw when they entered a count. It defaults to the current one. */
+export async function adjustStock(
+  context: WriteContext,
+  input: Input<AdjustmentPayload>,
+  countedAgainstKg?: string,
+): Promise<void> {
   const { balances } = await getBalanceState(context.db, input.warehouse_id);
   const balanceKg = findByStockKey(balances, input)?.qty_kg ?? '0.00';
-  const expected_balance_kg = input.method === 'count' ? balanceKg : null;
+  const expected_balance_kg = input.method === 'count' ? (countedAgainstKg ?? balanceKg) : null;
   await enqueueStockAction(context, adjustStockOperation, { ...input, expected_balance_kg }, (payload) =>
     getAdjustmentEffects(payload, balanceKg),
   );

@@ -5,6 +5,7 @@ import {
   assertPlanSavable,
   changeTripStatusOperation,
   getPlanFingerprint,
+  listLocationIds,
   type SaveTripPayload,
   saveTripOperation,
   type TripStatusPayload,
@@ -23,7 +24,7 @@ import { buildStockChanges, getCollections, markProvisional } from './stockChang
 
 export type TripInput = Omit<SaveTripPayload, 'updated_at'>;
 export type TripStatusInput = Pick<TripStatusPayload, 'id' | 'status'> &
-  Partial<Pick<TripStatusPayload, 'changed_at' | 'lat' | 'lng' | 'weighed_load'>>;
+  Partial<Pick<TripStatusPayload, 'changed_at' | 'lat' | 'lng' | 'weighed_load' | 'plan_fingerprint'>>;
 
 /** Lists the trip's rejected and held status changes, which are rolled back, in sending order. */
 export function listBlockedStatusChanges(db: Db, tripId: string): Promise<SyncItem[]> {
@@ -40,15 +41,18 @@ export function listBlockedStatusChanges(db: Db, tripId: string): Promise<SyncIt
     .orderBy(syncItems.position);
 }
 
-/** Does nothing when the trip already went through `input.status`. */
+/**
+ * Does nothing when the trip already went through `input.status`. `input.plan_fingerprint` names the plan
+ * that the user saw, and defaults to the stored one.
+ */
 export async function changeTripStatus(context: WriteContext, input: TripStatusInput): Promise<void> {
   const { db, memberId, now } = context;
   const trip = await getRow(db, trips, input.id);
   const payload = parseInput(changeTripStatusOperation.payloadSchema, {
     changed_at: now.toISOString(),
     weighed_load: [],
-    ...input,
     plan_fingerprint: getPlanFingerprint(trip),
+    ...input,
   });
   if (isRepeatedChange(trip, payload)) return;
 
@@ -66,7 +70,8 @@ export async function changeTripStatus(context: WriteContext, input: TripStatusI
 
 /**
  * Plans a trip or edits a planned one. Its blocked status changes were made for the previous plan,
- * so they are queued again for this one, with their times and positions.
+ * so they are queued again for this one, with their times and positions. A weighed delivery of another plan
+ * is dropped, because its weight would post the difference between the loads as stock.
  */
 export async function saveTrip(context: WriteContext, input: TripInput): Promise<void> {
   const { db } = context;
@@ -81,12 +86,6 @@ export async function saveTrip(context: WriteContext, input: TripInput): Promise
     blockedItems.map((item) => item.id),
   );
 
-  const locationIds = [
-    input.origin_warehouse_id,
-    input.origin_point_id,
-    input.dest_warehouse_id,
-    input.buyer_id,
-  ];
   await enqueueSave(context, {
     table: 'trips',
     operation: saveTripOperation,
@@ -94,10 +93,16 @@ export async function saveTrip(context: WriteContext, input: TripInput): Promise
     creationDefaults: { status: 'planned', status_events: [], weighed_load: [] },
     referencedRowIds: [
       input.vehicle_id,
-      ...locationIds.filter((id) => id !== null),
+      ...listLocationIds(input).filter((id) => id !== null),
       ...input.load.map((line) => line.commodity_id),
       ...input.collection_ids,
     ],
   });
-  for (const item of blockedItems) await changeTripStatus(context, item.payload as TripStatusPayload);
+
+  const fingerprint = getPlanFingerprint(input);
+  for (const item of blockedItems) {
+    const change = item.payload as TripStatusPayload;
+    if (change.weighed_load.length > 0 && change.plan_fingerprint !== fingerprint) continue;
+    await changeTripStatus(context, { ...change, plan_fingerprint: fingerprint });
+  }
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -48,20 +48,26 @@ function AdjustmentForm({
   const emptyBalances = balances.filter(
     (balance) => !hasStock(balance) && activeCommodities.some(({ id }) => id === balance.commodity_id),
   );
+  const [entry, setEntry] = useState<{ key: string; balanceKg: string | undefined }>();
   const saveForm = useSaveForm({
     schema: z.object({ stock_key: createStockKeyField(balances), ...adjustmentFields }),
     defaultValues: {
       stock_key: getDefaultStockKey(rejected, stockedBalances),
       method: rejected?.method ?? 'count',
-      qty_kg: formatInputNumber(rejected?.qty_kg),
+      // A rejected count was made against another balance, so it is not offered again.
+      qty_kg: rejected?.method === 'count' ? '' : formatInputNumber(rejected?.qty_kg),
       reason: rejected?.reason ?? '',
     },
-    save: (context, { stock_key, ...fields }) => adjustStock(context, { ...ids, ...stock_key, ...fields }),
+    save: (context, { stock_key, ...fields }) =>
+      adjustStock(context, { ...ids, ...stock_key, ...fields }, entry?.balanceKg),
     onSaved: useCloseAfterSave(),
   });
   const { control, setValue, setFocus } = saveForm.form;
   const [stockKey, method, qtyText] = useWatch({ control, name: ['stock_key', 'method', 'qty_kg'] });
   const balanceKg = findBalance(balances, stockKey)?.qty_kg;
+  // Keeps the balance as it was when the quantity was typed, so that a later pull cannot change what a count means.
+  const entryKey = JSON.stringify([stockKey, qtyText]);
+  if (entry?.key !== entryKey) setEntry({ key: entryKey, balanceKg });
   const qtyKg = adjustmentFields.qty_kg.safeParse(qtyText).data;
   const differenceKg = balanceKg && qtyKg && getAdjustmentDifference(method, qtyKg, balanceKg);
 

@@ -22,6 +22,7 @@ import { formatStockLine } from '../stockFormat';
 import { BalancePreview } from './BalancePreview';
 import { CollectionPickerPage } from './CollectionPickerPage';
 import { lineQuantitiesField, parseLineQuantities } from './lineQuantities';
+import { UnavailableCollectionsBanner } from './UnavailableCollectionsBanner';
 import { useCollectionSelection } from './useCollectionSelection';
 import { type StockFormData, useStockFormData } from './useStockFormData';
 import { useWeighingConfirmation, WeighingFields } from './WeighingFields';
@@ -51,8 +52,12 @@ function ReceiveForm({ ids, warehouse, balances, rejectedItem }: StockFormData<R
       }),
     onSaved: useCloseAfterSave(),
   });
-  const { control, setValue } = saveForm.form;
+  const { control, reset } = saveForm.form;
   const weighedLoad = parseLineQuantities(load, useWatch({ control, name: 'weighed' }));
+
+  // A weighed quantity belongs to the collections that it was entered for, which a pull can change too.
+  const selectionKey = selection.ids.join();
+  useEffect(() => reset(), [selectionKey, reset]);
 
   useEffect(() => {
     if (!isWeighing) return undefined;
@@ -72,8 +77,6 @@ function ReceiveForm({ ids, warehouse, balances, rejectedItem }: StockFormData<R
         onChange={(nextIds) => {
           setChosenIds(nextIds);
           setHasChangedChoice(true);
-          // A weighed quantity belongs to the collections that it was entered for.
-          setValue('weighed', {});
         }}
         banner={<FailureBanner title={t('sync.states.rejected')} failure={rejectedItem?.last_error} />}
         doneLabel={t('common.continue')}
@@ -100,6 +103,11 @@ function ReceiveForm({ ids, warehouse, balances, rejectedItem }: StockFormData<R
         title={warehouse.name}
         detail={t('collections.receiptCount', { count: selection.ids.length })}
       />
+      <UnavailableCollectionsBanner selection={selection} />
+      <CapacityStatus
+        stockKg={sumQuantities([...balances, ...intakeLoad])}
+        capacityKg={warehouse.capacity_kg}
+      />
       {earlierWeighing ? (
         <Banner tone="info" title={earlierWeighing} message={t('stock.weighing.earlier')} />
       ) : null}
@@ -110,10 +118,6 @@ function ReceiveForm({ ids, warehouse, balances, rejectedItem }: StockFormData<R
         iconsByCommodityId={selection.iconsByCommodityId}
       />
       <Text variant="secondary">{t('stock.weighing.explanation')}</Text>
-      <CapacityStatus
-        stockKg={sumQuantities([...balances, ...intakeLoad])}
-        capacityKg={warehouse.capacity_kg}
-      />
     </Screen>
   );
 }

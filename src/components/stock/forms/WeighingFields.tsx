@@ -3,7 +3,7 @@ import { type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getAdjustmentDifference } from '../../../../domain/stock/stockEffects';
+import { getWeighingDifference } from '../../../../domain/stock/stockEffects';
 import {
   findByStockKey,
   formatStockKey,
@@ -41,7 +41,7 @@ export function WeighingFields<Values extends FieldValues, Output>({
   const weighedLoad = parseLineQuantities(load, useWatch({ control, name }));
   return load.map((line) => {
     const weighedKg = findByStockKey(weighedLoad, line)?.qty_kg;
-    const differenceKg = weighedKg && getAdjustmentDifference('count', weighedKg, line.qty_kg);
+    const differenceKg = weighedKg && getWeighingDifference(weighedKg, line.qty_kg);
     return (
       <Card key={formatStockKey(line)} className="gap-2">
         <View className="flex-row items-center gap-3">

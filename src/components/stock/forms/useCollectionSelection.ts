@@ -8,12 +8,19 @@ import { useLocalQuery } from '../../common/hooks/useLocalQuery';
 export interface CollectionSelection {
   /** The chosen collections that are still available: a pull may show that one was received or voided. */
   ids: string[];
+  unavailableReceiptNumbers: string[];
   load: StockLine[];
   totalKg: string;
   iconsByCommodityId: Record<string, string | null>;
 }
 
-const EMPTY_SELECTION: CollectionSelection = { ids: [], load: [], totalKg: '0', iconsByCommodityId: {} };
+const EMPTY_SELECTION: CollectionSelection = {
+  ids: [],
+  unavailableReceiptNumbers: [],
+  load: [],
+  totalKg: '0',
+  iconsByCommodityId: {},
+};
 
 export async function loadCollectionSelection(db: Db, chosenIds: string[]): Promise<CollectionSelection> {
   const chosenItems = await listCollections(
@@ -25,6 +32,9 @@ export async function loadCollectionSelection(db: Db, chosenIds: string[]): Prom
   const load = getCollectionLoad(items.map((item) => item.collection));
   return {
     ids: items.map((item) => item.collection.id),
+    unavailableReceiptNumbers: chosenItems
+      .filter((item) => !items.includes(item))
+      .map((item) => item.collection.receipt_no),
     load,
     totalKg: sumQuantities(load),
     iconsByCommodityId: Object.fromEntries(

@@ -37,9 +37,9 @@ function ChallanPage(details: TripDetails): ReactNode {
           <Text variant="secondary">{content.organisationAddress}</Text>
           <Text variant="strong">{content.number}</Text>
         </View>
-        <View className="flex-row gap-2">
+        <View className="gap-2">
           {content.parties.map(({ label, name, details: partyDetails }) => (
-            <View key={label} accessible className="flex-1 rounded-xl border border-border-strong p-3">
+            <View key={label} accessible className="rounded-xl border border-border-strong p-3">
               <Text variant="secondary">{label}</Text>
               <Text variant="strong">{name}</Text>
               {partyDetails ? <Text variant="secondary">{partyDetails}</Text> : null}

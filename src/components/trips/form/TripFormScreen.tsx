@@ -12,6 +12,7 @@ import { getFailureMessage } from '../../../i18n/errorMessages';
 import { formatKg } from '../../../i18n/format';
 import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTypes';
 import type { ArtName } from '../../common/Art';
+import { Banner } from '../../common/Banner';
 import { EmptyState } from '../../common/EmptyState';
 import { FailureBanner } from '../../common/FailureBanner';
 import { Figure } from '../../common/Figure';
@@ -31,6 +32,7 @@ import { Screen } from '../../common/Screen';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Text } from '../../common/Text';
 import { parseLineQuantities } from '../../stock/forms/lineQuantities';
+import { UnavailableCollectionsBanner } from '../../stock/forms/UnavailableCollectionsBanner';
 import { useCollectionSelection } from '../../stock/forms/useCollectionSelection';
 import { describeVehicle } from '../tripFormat';
 import { CollectionLoadField, StockLoadFields } from './LoadFields';
@@ -102,6 +104,15 @@ function TripForm({ title, data }: { title: string; data: TripFormData }): React
     >
       <IncompleteDataBanner />
       <FailureBanner title={t('sync.states.rejected')} failure={data.rejection} />
+      {data.blockedStatuses.length > 0 && (
+        <Banner
+          tone="info"
+          message={t('trips.form.repeatsStatuses', {
+            statuses: data.blockedStatuses.map((status) => t(`trips.statuses.${status}`)).join(', '),
+          })}
+        />
+      )}
+      <UnavailableCollectionsBanner selection={selection} />
       <SelectField
         control={control}
         name="origin_id"

@@ -1,9 +1,10 @@
-import { saveTripOperation } from '../../../../domain/trips/trip';
+import { saveTripOperation, type TargetStatus, type TripStatusPayload } from '../../../../domain/trips/trip';
 import type { Db } from '../../../database/LocalDatabase';
 import { findRejectedItem } from '../../../database/queue/rejectedItems';
 import type { ReferenceTable } from '../../../database/repositories/referenceRepository';
 import { getBalanceState, type StockBalance } from '../../../database/repositories/stockBalances';
 import { findTripDetails } from '../../../database/repositories/tripQueries';
+import { listBlockedStatusChanges } from '../../../database/repositories/tripRepository';
 import { type CollectionPoint, collectionPoints } from '../../../database/tables/referenceTables';
 import { type Warehouse, warehouses } from '../../../database/tables/stockTables';
 import { type Buyer, buyers, type Trip, type Vehicle, vehicles } from '../../../database/tables/tripTables';
@@ -15,6 +16,8 @@ export interface TripFormData {
   /** Absent for a new trip. The values of a rejected save replace the stored ones. */
   trip: Trip | undefined;
   rejection: Failure | null | undefined;
+  /** The statuses that saving marks again. */
+  blockedStatuses: TargetStatus[];
   points: CollectionPoint[];
   warehouses: (Warehouse & { balances: StockBalance[] })[];
   buyers: Buyer[];
@@ -42,6 +45,9 @@ export async function loadTripFormData(
     id,
     trip: details && { ...details.trip, ...rejectedSave?.payload },
     rejection: details?.blockedItem?.last_error,
+    blockedStatuses: (await listBlockedStatusChanges(db, id)).map(
+      (item) => (item.payload as TripStatusPayload).status,
+    ),
     points: await listByName(db, collectionPoints),
     warehouses: stockedWarehouses,
     buyers: await listByName(db, buyers),
