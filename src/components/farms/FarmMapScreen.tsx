@@ -34,13 +34,11 @@ export function FarmMapScreen({ navigation }: ScreenProps<'FarmMap'>): ReactNode
   const hasSelection = selectedItem !== undefined;
   const polygons = useMemo(
     () =>
-      items
-        ?.slice(0, MAX_MAPPED_FARM_COUNT)
-        .map(({ farm }) => ({
-          id: farm.id,
-          points: farm.boundary,
-          isMuted: hasSelection && farm.id !== selectedFarmId,
-        })),
+      items?.slice(0, MAX_MAPPED_FARM_COUNT).map(({ farm }) => ({
+        id: farm.id,
+        points: farm.boundary,
+        isMuted: hasSelection && farm.id !== selectedFarmId,
+      })),
     [items, hasSelection, selectedFarmId],
   );
 
