@@ -19,6 +19,9 @@ const rolesByPermission = {
   manageSettings: [],
   manageMembers: [],
   reviewRecords: [],
+  managePayments: [],
+  readReports: [],
+  exportRegisters: [],
 } satisfies Record<string, Role[]>;
 
 export type Permission = keyof typeof rolesByPermission;

@@ -1,5 +1,6 @@
 import { auditEndpoint } from './audit/auditEndpoint';
 import { authEndpoints } from './auth/authEndpoints';
+import { exportEndpoints } from './exports/exportEndpoints';
 import { importEndpoints } from './farmerImport/importEndpoints';
 import type { Endpoint } from './http/endpoint';
 import { healthEndpoint } from './http/healthEndpoint';
@@ -19,4 +20,5 @@ export const endpoints: Endpoint[] = [
   ...photoEndpoints,
   ...weatherEndpoints,
   ...importEndpoints,
+  ...exportEndpoints,
 ];

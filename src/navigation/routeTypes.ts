@@ -4,10 +4,13 @@ import type { ComponentType } from 'react';
 
 import type { Permission } from '../../domain/permissions';
 import type { CollectionParamList } from '../components/collections/collectionRoutes';
+import type { ExportParamList } from '../components/exports/exportRoutes';
 import type { ImportParamList } from '../components/farmerImport/importRoutes';
 import type { FarmerParamList } from '../components/farmers/farmerRoutes';
 import type { FarmParamList } from '../components/farms/farmRoutes';
 import type { AdministrationParamList } from '../components/members/administrationRoutes';
+import type { PaymentParamList } from '../components/payments/paymentRoutes';
+import type { ReportParamList } from '../components/reports/reportRoutes';
 import type { SettingsParamList } from '../components/settings/settingsRoutes';
 import type { StockParamList } from '../components/stock/stockRoutes';
 import type { TripParamList } from '../components/trips/tripRoutes';
@@ -24,7 +27,10 @@ export type MainParamList = {
   CollectionParamList &
   SettingsParamList &
   StockParamList &
-  TripParamList;
+  TripParamList &
+  PaymentParamList &
+  ReportParamList &
+  ExportParamList;
 
 export type RouteName = keyof MainParamList;
 export type ScreenProps<Name extends RouteName> = StackScreenProps<MainParamList, Name>;

@@ -5,6 +5,10 @@ import { farmsMigration } from './0003_farms';
 import { observationsMigration } from './0004_observations';
 import { stockMigration } from './0006_stock';
 import { administrationMigration } from './0008_administration';
+import { deductionsMigration } from './0009_deductions';
+import { ledgerMigration } from './0010_ledger';
+import { reportsMigration } from './0011_reports';
+import { retentionMigration } from './0012_retention';
 
 /** A file's `user_version` is the number of these that it has received. A released migration never changes. */
 export const migrations = [
@@ -14,6 +18,10 @@ export const migrations = [
   observationsMigration,
   stockMigration,
   administrationMigration,
+  deductionsMigration,
+  ledgerMigration,
+  reportsMigration,
+  retentionMigration,
 ];
 
 export async function runMigrations(connection: SqliteConnection): Promise<void> {

@@ -9,6 +9,12 @@ import collectionsMr from './collections/mr.json';
 import commonEn from './common/en.json';
 import commonHi from './common/hi.json';
 import commonMr from './common/mr.json';
+import deductionsEn from './deductions/en.json';
+import deductionsHi from './deductions/hi.json';
+import deductionsMr from './deductions/mr.json';
+import exportsEn from './exports/en.json';
+import exportsHi from './exports/hi.json';
+import exportsMr from './exports/mr.json';
 import farmerImportEn from './farmerImport/en.json';
 import farmerImportHi from './farmerImport/hi.json';
 import farmerImportMr from './farmerImport/mr.json';
@@ -27,6 +33,15 @@ import membersMr from './members/mr.json';
 import observationsEn from './observations/en.json';
 import observationsHi from './observations/hi.json';
 import observationsMr from './observations/mr.json';
+import paymentsEn from './payments/en.json';
+import paymentsHi from './payments/hi.json';
+import paymentsMr from './payments/mr.json';
+import recoveryEn from './recovery/en.json';
+import recoveryHi from './recovery/hi.json';
+import recoveryMr from './recovery/mr.json';
+import reportsEn from './reports/en.json';
+import reportsHi from './reports/hi.json';
+import reportsMr from './reports/mr.json';
 import reviewEn from './review/en.json';
 import reviewHi from './review/hi.json';
 import reviewMr from './review/mr.json';
@@ -62,12 +77,17 @@ export const translations = {
     authEn,
     collectionsEn,
     commonEn,
+    deductionsEn,
+    exportsEn,
     farmerImportEn,
     farmersEn,
     farmsEn,
     mapsEn,
     membersEn,
     observationsEn,
+    paymentsEn,
+    recoveryEn,
+    reportsEn,
     reviewEn,
     settingsEn,
     stockEn,
@@ -79,12 +99,17 @@ export const translations = {
     authHi,
     collectionsHi,
     commonHi,
+    deductionsHi,
+    exportsHi,
     farmerImportHi,
     farmersHi,
     farmsHi,
     mapsHi,
     membersHi,
     observationsHi,
+    paymentsHi,
+    recoveryHi,
+    reportsHi,
     reviewHi,
     settingsHi,
     stockHi,
@@ -96,12 +121,17 @@ export const translations = {
     authMr,
     collectionsMr,
     commonMr,
+    deductionsMr,
+    exportsMr,
     farmerImportMr,
     farmersMr,
     farmsMr,
     mapsMr,
     membersMr,
     observationsMr,
+    paymentsMr,
+    recoveryMr,
+    reportsMr,
     reviewMr,
     settingsMr,
     stockMr,
