@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 
 import { roundToHundredths } from './decimal';
+import { checkMoistureTerms, moisturePercentField, receiptTermsShape } from './deductions';
 import { DomainError } from './errors';
 import {
   createDecimalField,
@@ -63,6 +64,23 @@ export function calculateCollectionAmount(input: { grossKg: string; tareKg: stri
   return { netKg, amount: roundToHundredths(new Big(netKg).times(input.ratePerKg)) };
 }
 
+const amountField = createDecimalField({
+  minimum: '0',
+  maximum: '9999999999.99',
+  rangeMessage: 'invalid_number',
+});
+
+/** Adds an issue on `moisture_percent` unless it is given exactly when there is a moisture limit. */
+function checkMoistureReading(
+  payload: { moisture_percent: string | null; moisture_limit_percent: string | null },
+  context: z.RefinementCtx,
+): void {
+  if ((payload.moisture_percent === null) !== (payload.moisture_limit_percent === null)) {
+    const message = payload.moisture_percent === null ? 'required' : 'moisture_terms_incomplete';
+    context.addIssue({ code: 'custom', path: ['moisture_percent'], message });
+  }
+}
+
 export const recordCollectionOperation = defineOperation({
   table: 'collections',
   op: 'upsert',
@@ -85,12 +103,20 @@ export const recordCollectionOperation = defineOperation({
       grade: gradeField,
       grade_rate_id: idField,
       rate_per_kg: ratePerKgField,
-      amount: createDecimalField({ minimum: '0', maximum: '9999999999.99', rangeMessage: 'invalid_number' }),
+      amount: amountField,
+      handling_per_bag: receiptTermsShape.handling_per_bag.default(null),
+      moisture_limit_percent: receiptTermsShape.moisture_limit_percent.default(null),
+      deduction_percent_per_point: receiptTermsShape.deduction_percent_per_point.default(null),
+      moisture_percent: moisturePercentField.nullable().default(null),
+      moisture_deduction: amountField.default('0.00'),
+      handling_charge: amountField.default('0.00'),
       collected_at: timestampField,
       lat: latitudeField.nullable(),
       lng: longitudeField.nullable(),
     })
-    .superRefine(checkNetWeight),
+    .superRefine(checkNetWeight)
+    .superRefine(checkMoistureTerms)
+    .superRefine(checkMoistureReading),
 });
 export type RecordCollectionPayload = PayloadOf<typeof recordCollectionOperation>;
 

@@ -7,6 +7,7 @@ import { defineOperation } from './sync/operation';
 /** Why the server flagged an accepted record for the admin. */
 export const reviewReasons = [
   'rate_superseded',
+  'deductions_superseded',
   'farmer_deleted',
   'commodity_archived',
   'collection_point_archived',

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { collectionStatuses, getVoidError, voidCollectionOperation } from '../../../domain/collection';
 import { grades } from '../../../domain/gradeRate';
 import { getRow, updateRow } from '../database/rows';
+import { receiptTermsColumns } from '../referenceData/referenceTables';
 import { decimalSchema, defineHandler, type SyncTable } from '../sync/syncTable';
 import { recordCollectionHandler } from './recordCollectionHandler';
 
@@ -24,6 +25,11 @@ const collectionSchema = z
     grade_rate_id: z.uuid(),
     rate_per_kg: decimalSchema,
     amount: decimalSchema,
+    ...receiptTermsColumns,
+    moisture_percent: decimalSchema.nullable(),
+    moisture_deduction: decimalSchema,
+    handling_charge: decimalSchema,
+    net_payable: decimalSchema,
     status: z.enum(collectionStatuses),
     collected_at: z.iso.datetime(),
     lat: z.number().nullable(),

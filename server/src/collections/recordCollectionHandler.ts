@@ -4,15 +4,17 @@ import {
   type RecordCollectionPayload,
 } from '../../../domain/collection';
 import { getBusinessDate } from '../../../domain/date';
+import { areReceiptTermsEqual, calculateDeductions } from '../../../domain/deductions';
 import { DomainError } from '../../../domain/errors';
 import { findApplicableRate } from '../../../domain/gradeRate';
 import { formatReceiptNumber, parseReceiptNumber } from '../../../domain/receiptNumber';
 import { type ReviewReason, reviewReasons } from '../../../domain/review';
 import { CLOCK_TOLERANCE_MS } from '../../../domain/sync/timestamps';
 import type { MemberContext } from '../auth/authenticateMember';
-import { findRow, insertRow } from '../database/rows';
+import { findRow, getRow, insertRow } from '../database/rows';
 import type { Transaction } from '../database/transaction';
 import { type GradeRate, listCandidateRates } from '../referenceData/gradeRatesTable';
+import type { Commodity } from '../referenceData/referenceTables';
 import { flagForReview } from '../review/reviewFlagsTable';
 import { defineHandler } from '../sync/syncTable';
 
@@ -23,6 +25,13 @@ function assertAmountMatches(payload: RecordCollectionPayload): void {
     ratePerKg: payload.rate_per_kg,
   });
   if (netKg !== payload.net_kg || amount !== payload.amount) throw new DomainError('amount_mismatch');
+}
+
+function assertDeductionsMatch(payload: RecordCollectionPayload): void {
+  const { moisture_deduction, handling_charge } = calculateDeductions(payload);
+  if (moisture_deduction !== payload.moisture_deduction || handling_charge !== payload.handling_charge) {
+    throw new DomainError('amount_mismatch');
+  }
 }
 
 async function assertRateWasSet(transaction: Transaction, payload: RecordCollectionPayload): Promise<void> {
@@ -63,15 +72,17 @@ async function listReviewReasons(
   const collectedAt = new Date(payload.collected_at);
   const businessDate = getBusinessDate(collectedAt);
   const rate = findApplicableRate(await listCandidateRates(transaction, payload, businessDate), businessDate);
+  const commodity = await getRow<Commodity>(transaction, 'commodities', payload.commodity_id);
   const { rows } = await transaction.query<Partial<Record<ReviewReason, boolean>>>(
     `SELECT (SELECT deleted FROM farmers WHERE id = $1) AS farmer_deleted,
-            (SELECT archived FROM commodities WHERE id = $2) AS commodity_archived,
-            (SELECT archived FROM collection_points WHERE id = $3) AS collection_point_archived`,
-    [payload.farmer_id, payload.commodity_id, payload.collection_point_id],
+            (SELECT archived FROM collection_points WHERE id = $2) AS collection_point_archived`,
+    [payload.farmer_id, payload.collection_point_id],
   );
   const conditions: Partial<Record<ReviewReason, boolean>> = {
     ...rows[0],
     rate_superseded: rate?.rate_per_kg !== payload.rate_per_kg,
+    deductions_superseded: !areReceiptTermsEqual(commodity, payload),
+    commodity_archived: commodity.archived,
     future_timestamp: collectedAt.getTime() > getCurrentTime().getTime() + CLOCK_TOLERANCE_MS,
   };
   return reviewReasons.filter((reason) => conditions[reason]);
@@ -82,6 +93,7 @@ export const recordCollectionHandler = defineHandler({
   async apply(context, payload) {
     const { transaction, getCurrentTime } = context;
     assertAmountMatches(payload);
+    assertDeductionsMatch(payload);
     await assertRateWasSet(transaction, payload);
     await assertReceiptNumberMatches(context, payload);
     await insertRow(transaction, 'collections', { ...payload, updated_at: getCurrentTime() });

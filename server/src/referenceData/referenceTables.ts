@@ -7,7 +7,8 @@ import {
   saveCommodityOperation,
 } from '../../../domain/referenceData';
 import { createSaveHandler, createUpdateHandler } from '../sync/commonHandlers';
-import type { SyncTable } from '../sync/syncTable';
+import { decimalSchema, type SyncTable } from '../sync/syncTable';
+import { setDeductionTermsHandler } from './setDeductionTermsHandler';
 
 export const referenceRowSchema = z.object({
   id: z.uuid(),
@@ -19,10 +20,30 @@ export type ReferenceRow = z.output<typeof referenceRowSchema>;
 
 export const coordinateColumns = { lat: z.number().nullable(), lng: z.number().nullable() };
 
+export const receiptTermsColumns = {
+  handling_per_bag: decimalSchema.nullable(),
+  moisture_limit_percent: decimalSchema.nullable(),
+  deduction_percent_per_point: decimalSchema.nullable(),
+};
+
+const commoditySchema = referenceRowSchema
+  .extend({
+    icon: z.string(),
+    tare_per_bag_kg: decimalSchema.nullable(),
+    ...receiptTermsColumns,
+    deductions_updated_at: z.iso.datetime().nullable(),
+  })
+  .meta({ id: 'Commodity' });
+export type Commodity = z.output<typeof commoditySchema>;
+
 export const commoditiesTable: SyncTable = {
   name: 'commodities',
-  rowSchema: referenceRowSchema.extend({ icon: z.string() }).meta({ id: 'Commodity' }),
-  handlers: [createSaveHandler(saveCommodityOperation), createUpdateHandler(archiveCommodityOperation)],
+  rowSchema: commoditySchema,
+  handlers: [
+    createSaveHandler(saveCommodityOperation),
+    createUpdateHandler(archiveCommodityOperation),
+    setDeductionTermsHandler,
+  ],
   uniqueConstraintErrors: { commodities_name_key: 'duplicate_name' },
 };
 

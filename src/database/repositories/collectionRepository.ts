@@ -6,6 +6,7 @@ import {
   voidCollectionOperation,
 } from '../../../domain/collection';
 import { getBusinessDate } from '../../../domain/date';
+import { calculateDeductions, pickReceiptTerms } from '../../../domain/deductions';
 import { DomainError } from '../../../domain/errors';
 import { formatReceiptNumber } from '../../../domain/receiptNumber';
 import { buildCreateChange, buildUpdateChange, enqueueItem } from '../queue/enqueueItem';
@@ -29,7 +30,7 @@ export type CollectionInput = Pick<
   | 'grade'
   | 'lat'
   | 'lng'
-> & { season_id?: string | null };
+> & { season_id?: string | null; moisture_percent?: string | null };
 
 /** Never resets, so a receipt number stays unique when the clock or the date changes. */
 const receiptSequence = defineStoredValue<number>('receiptSequence');
@@ -65,16 +66,25 @@ export async function recordCollection(context: WriteContext, input: CollectionI
     tareKg: input.tare_kg,
     ratePerKg: rate.rate_per_kg,
   });
+  const commodity = await getRow(db, commodities, input.commodity_id);
+  const deductionInput = {
+    ...pickReceiptTerms(commodity),
+    amount,
+    bags: input.bags,
+    moisture_percent: commodity.moisture_limit_percent === null ? null : (input.moisture_percent ?? null),
+  };
+  const { net_payable, ...deductions } = calculateDeductions(deductionInput);
   const payload: RecordCollectionPayload = {
     ...input,
+    ...deductionInput,
+    ...deductions,
     season_id: input.season_id ?? null,
     receipt_no: await allocateReceiptNumber(context),
-    commodity: (await getRow(db, commodities, input.commodity_id)).name,
+    commodity: commodity.name,
     point_name: (await getRow(db, collectionPoints, input.collection_point_id)).name,
     net_kg: netKg,
     grade_rate_id: rate.id,
     rate_per_kg: rate.rate_per_kg,
-    amount,
     collected_at: now.toISOString(),
   };
 
@@ -84,6 +94,7 @@ export async function recordCollection(context: WriteContext, input: CollectionI
     changes: [
       buildCreateChange('collections', {
         ...payload,
+        net_payable,
         status: 'recorded',
         agent_id: memberId,
         void_reason: null,

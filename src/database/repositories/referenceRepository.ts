@@ -1,16 +1,21 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
+import { type DeductionTerms, setDeductionTermsOperation } from '../../../domain/deductions';
 import { DomainError } from '../../../domain/errors';
 import { saveCollectionPointOperation, saveCommodityOperation } from '../../../domain/referenceData';
 import { saveWarehouseOperation } from '../../../domain/stock/warehouse';
 import type { PayloadOf, SyncOperation } from '../../../domain/sync/operation';
+import { getTimestampAfter } from '../../../domain/sync/timestamps';
 import { saveBuyerOperation, saveVehicleOperation } from '../../../domain/trips/tripReferenceData';
 import type { TableName } from '../../services/api/apiTypes';
 import type { Db } from '../LocalDatabase';
-import { enqueueItem } from '../queue/enqueueItem';
+import { buildUpdateChange, enqueueItem } from '../queue/enqueueItem';
 import { enqueueSave } from '../queue/enqueueSave';
+import { findRejectedItem } from '../queue/rejectedItems';
+import { getRow } from '../rows';
 import type { Page } from '../sqlHelpers';
+import { commodities } from '../tables/referenceTables';
 import { type SyncedTable, syncedTables } from '../tables/syncedTables';
 import type { WriteContext } from '../writeContext';
 
@@ -60,6 +65,27 @@ export function setArchived(
     operation,
     payload: { id, archived },
     changes: [{ table: operation.table as TableName, row_id: id, kind: 'update', fields: { archived } }],
+  });
+}
+
+/** Replaces a commodity's terms. Receipts that are already issued keep theirs. */
+export async function setDeductionTerms(
+  context: WriteContext,
+  id: string,
+  terms: DeductionTerms,
+): Promise<void> {
+  const { db, now } = context;
+  const commodity = await getRow(db, commodities, id);
+  const payload = {
+    ...terms,
+    id,
+    deductions_updated_at: getTimestampAfter(commodity.deductions_updated_at ?? undefined, now),
+  };
+  await enqueueItem(context, {
+    operation: setDeductionTermsOperation,
+    payload,
+    changes: [buildUpdateChange('commodities', payload)],
+    replacedItemId: (await findRejectedItem(db, setDeductionTermsOperation, id))?.id,
   });
 }
 

@@ -3,6 +3,7 @@ import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { collectionStatuses } from '../../../domain/collection';
 import { grades } from '../../../domain/gradeRate';
 import { hundredths, syncColumns } from './columns';
+import { receiptTermsColumns } from './referenceTables';
 
 export const collections = sqliteTable('collections', {
   ...syncColumns,
@@ -21,6 +22,11 @@ export const collections = sqliteTable('collections', {
   grade_rate_id: text().notNull(),
   rate_per_kg: hundredths().notNull(),
   amount: hundredths().notNull(),
+  ...receiptTermsColumns,
+  moisture_percent: hundredths(),
+  moisture_deduction: hundredths().notNull(),
+  handling_charge: hundredths().notNull(),
+  net_payable: hundredths().notNull(),
   status: text({ enum: collectionStatuses }).notNull(),
   collected_at: text().notNull(),
   lat: real(),

@@ -14,7 +14,19 @@ export const coordinateColumns = { lat: real(), lng: real() };
 
 export type ReferenceRow = Pick<Commodity, keyof typeof referenceColumns>;
 
-export const commodities = sqliteTable('commodities', { ...referenceColumns, icon: text().notNull() });
+export const receiptTermsColumns = {
+  handling_per_bag: hundredths(),
+  moisture_limit_percent: hundredths(),
+  deduction_percent_per_point: hundredths(),
+};
+
+export const commodities = sqliteTable('commodities', {
+  ...referenceColumns,
+  icon: text().notNull(),
+  tare_per_bag_kg: hundredths(),
+  ...receiptTermsColumns,
+  deductions_updated_at: text(),
+});
 export type Commodity = typeof commodities.$inferSelect;
 
 export const collectionPoints = sqliteTable('collection_points', {
