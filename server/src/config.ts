@@ -1,8 +1,12 @@
 import { z } from 'zod';
 
+const MAX_TIMEOUT_MS = 60 * 60 * 1000;
+
 const databaseConfigSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
 });
+
+const timeoutSchema = z.coerce.number().int().min(1).max(MAX_TIMEOUT_MS);
 
 const serverConfigSchema = databaseConfigSchema.extend({
   HOST: z.string().default('0.0.0.0'),
@@ -13,6 +17,9 @@ const serverConfigSchema = databaseConfigSchema.extend({
   SMS_GATEWAY_ADDRESS: z.string().includes('{phone}').optional(),
   PHOTO_DIRECTORY: z.string(),
   OTP_HOURLY_LIMIT: z.coerce.number().int().min(1).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  STATEMENT_TIMEOUT_MS: timeoutSchema.default(10_000),
+  SHUTDOWN_TIMEOUT_MS: timeoutSchema.default(25_000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 export type ServerConfig = z.output<typeof serverConfigSchema>;

@@ -1,7 +1,7 @@
 import { type DestinationStream, type Logger, pino } from 'pino';
 
 /**
- * Keeps an error's type, code and stack frames. Its message and other properties are dropped,
+ * Keeps an error's type, code, stack frames and cause. Its message and other properties are dropped,
  * because PostgreSQL and SMTP errors quote row values and recipient addresses.
  */
 export function serializeError(error: unknown): object {
@@ -10,6 +10,7 @@ export function serializeError(error: unknown): object {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
     frames: error.stack?.split('\n').filter((line) => /^\s+at /.test(line)),
+    cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }
 

@@ -5,6 +5,7 @@ import { encodeAgentShortId } from '../../../domain/receiptNumber';
 import { insertRow, updateRow } from '../database/rows';
 import { applySettings, runTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { deleteExpiredSyncResults } from '../sync/deleteExpiredSyncResults';
 import { authenticateMember } from './authenticateMember';
 import { createAccessToken, createRefreshToken, getRefreshTokenExpiry, hashRefreshToken } from './tokens';
 
@@ -63,6 +64,7 @@ export function refreshAccessToken(dependencies: Dependencies, refreshToken: str
       id: device.id,
       refresh_expires_at: getRefreshTokenExpiry(now),
     });
+    await deleteExpiredSyncResults(transaction, device.id);
     return createAccessToken(dependencies, identity, member.roles);
   });
 }

@@ -1,4 +1,8 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+
 import { runner } from 'node-pg-migrate';
+import type { Pool } from 'pg';
 
 /** Applies the pending migrations in `directory` and returns their names. */
 export async function runMigrations(databaseUrl: string, directory: string): Promise<string[]> {
@@ -12,4 +16,21 @@ export async function runMigrations(databaseUrl: string, directory: string): Pro
     log: () => undefined,
   });
   return migrations.map((migration) => migration.name);
+}
+
+async function listAppliedMigrations(pool: Pool): Promise<string[]> {
+  const tables = await pool.query(`SELECT WHERE to_regclass('migrations') IS NOT NULL`);
+  if (tables.rowCount === 0) return [];
+  const { rows } = await pool.query<{ name: string }>('SELECT name FROM migrations');
+  return rows.map((row) => row.name);
+}
+
+/** Lists the migrations in `directory` that the database lacks. */
+export async function listPendingMigrations(pool: Pool, directory: string): Promise<string[]> {
+  const appliedNames = await listAppliedMigrations(pool);
+  const fileNames = await readdir(directory);
+  return fileNames
+    .filter((fileName) => fileName.endsWith('.sql'))
+    .map((fileName) => path.basename(fileName, '.sql'))
+    .filter((name) => !appliedNames.includes(name));
 }

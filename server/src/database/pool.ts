@@ -1,13 +1,16 @@
 import pg from 'pg';
 
+import type { ServerConfig } from '../config';
+
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
 
-const STATEMENT_TIMEOUT_MS = 10_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Releases the locks of an instance whose host failed inside a transaction, and so never closed its socket. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 /** Creates a pool that returns values in their API form: dates and timestamps as ISO strings. */
-export function createPool(databaseUrl: string): pg.Pool {
+export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(DATE, (text) => text);
   types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
@@ -15,7 +18,18 @@ export function createPool(databaseUrl: string): pg.Pool {
   return new pg.Pool({
     connectionString: databaseUrl,
     types,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...options,
+  });
+}
+
+/** Creates the pool that serves requests. Unlike an operator command, a request has time limits. */
+export function createRequestPool(config: ServerConfig): pg.Pool {
+  return createPool(config.DATABASE_URL, {
+    max: config.DATABASE_POOL_SIZE,
+    statement_timeout: config.STATEMENT_TIMEOUT_MS,
+    // PostgreSQL enforces statement_timeout. This one is enforced by the client, for a host that stops responding.
+    query_timeout: 2 * config.STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
 }

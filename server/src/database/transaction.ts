@@ -1,6 +1,7 @@
 import type { Pool, PoolClient } from 'pg';
 
 import { DomainError } from '../../../domain/errors';
+import { DatabaseUnavailableError, isStatementTimeout } from './DatabaseUnavailableError';
 
 export type Transaction = Pick<PoolClient, 'query'>;
 
@@ -30,7 +31,9 @@ export async function runTransaction<Result>(
   settings: TransactionSettings,
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const client = await pool.connect();
+  const client = await pool.connect().catch((error: unknown) => {
+    throw new DatabaseUnavailableError(error);
+  });
   let isConnectionBroken = false;
   const markConnectionBroken = (): void => {
     isConnectionBroken = true;
@@ -45,7 +48,7 @@ export async function runTransaction<Result>(
     return result;
   } catch (error) {
     await client.query('ROLLBACK').catch(markConnectionBroken);
-    throw error;
+    throw isConnectionBroken || isStatementTimeout(error) ? new DatabaseUnavailableError(error) : error;
   } finally {
     client.off('error', markConnectionBroken);
     client.release(isConnectionBroken);

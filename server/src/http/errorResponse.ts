@@ -2,6 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 import { z } from 'zod';
 
 import { DomainError, type ErrorCode, errorCodes } from '../../../domain/errors';
+import { DatabaseUnavailableError } from '../database/DatabaseUnavailableError';
 
 export const errorSchema = z
   .object({
@@ -13,6 +14,7 @@ export const errorSchema = z
 export type ErrorBody = z.output<typeof errorSchema>;
 
 const DEFAULT_STATUS = 400;
+const SERVICE_UNAVAILABLE_STATUS = 503;
 const statusByErrorCode: Partial<Record<ErrorCode, number>> = {
   token_invalid: 401,
   device_revoked: 401,
@@ -44,9 +46,14 @@ function translateRequestError(error: unknown): DomainError | null {
   return new DomainError(code, { field: 'body' });
 }
 
+function getStatus(error: unknown, code: ErrorCode): number {
+  if (error instanceof DatabaseUnavailableError) return SERVICE_UNAVAILABLE_STATUS;
+  return statusByErrorCode[code] ?? DEFAULT_STATUS;
+}
+
 export const sendErrorResponse: ErrorRequestHandler = (error, request, response, _next) => {
   const knownError = translateRequestError(error);
   if (!knownError) request.log.error({ err: error }, 'Request failed');
   const body = createErrorBody(knownError ?? new DomainError('internal_error'));
-  response.status(statusByErrorCode[body.code] ?? DEFAULT_STATUS).json(body);
+  response.status(getStatus(error, body.code)).json(body);
 };

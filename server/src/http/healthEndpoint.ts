@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { runTransaction } from '../database/transaction';
 import { definePublicEndpoint, emptyObjectSchema } from './endpoint';
 
 export const healthEndpoint = definePublicEndpoint(
@@ -11,7 +12,7 @@ export const healthEndpoint = definePublicEndpoint(
     outputSchema: z.object({ status: z.literal('ok') }),
   },
   async ({ pool }) => {
-    await pool.query('SELECT 1');
+    await runTransaction(pool, {}, (transaction) => transaction.query('SELECT 1'));
     return { status: 'ok' as const };
   },
 );

@@ -9,7 +9,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new Error(`Invalid JSON: ${(error as SyntaxError).message}`, { cause: error });
+    throw new Error('Invalid JSON', { cause: error });
   }
 }
 

@@ -8,7 +8,7 @@ import { runOwnerTransaction } from './runOwnerTransaction';
 export async function storeForecasts(pool: Pool, forecasts: Forecast[], now: Date): Promise<void> {
   await runOwnerTransaction(pool, async (transaction) => {
     // Overlapping imports run one after the other instead of deadlocking. Requests keep reading.
-    await transaction.query('SET LOCAL statement_timeout = 0; LOCK weather_forecasts IN EXCLUSIVE MODE');
+    await transaction.query('LOCK weather_forecasts IN EXCLUSIVE MODE');
     await transaction.query(
       `INSERT INTO weather_forecasts (lat, lng, hours, last_hour_at)
        SELECT lat, lng, hours, (hours -> -1 ->> 't')::timestamptz

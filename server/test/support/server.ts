@@ -10,7 +10,7 @@ import { afterAll, beforeEach, inject } from 'vitest';
 
 import { loadServerConfig } from '../../src/config';
 import { createApp } from '../../src/createApp';
-import { createPool } from '../../src/database/pool';
+import { createRequestPool } from '../../src/database/pool';
 import { createLogger } from '../../src/logger';
 
 /** Mail to this domain is refused by the test SMTP server. */
@@ -18,7 +18,6 @@ export const UNDELIVERABLE_DOMAIN = 'undeliverable.example';
 
 export const sentMessages = [];
 export const logLines = [];
-export const pool = createPool(inject('databaseUrl'));
 
 const smtpServer = new SMTPServer({
   authOptional: true,
@@ -45,18 +44,23 @@ export function advanceClock(seconds) {
   clockOffsetMs += seconds * 1000;
 }
 
+export const serverEnvironment = {
+  DATABASE_URL: inject('databaseUrl'),
+  AUTH_SECRET: 'a-secret-that-only-the-tests-use!',
+  SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
+  PHOTO_DIRECTORY: mkdtempSync(path.join(tmpdir(), 'kothar-photos-')),
+  MAIL_FROM: 'kothar@example.org',
+  SMS_GATEWAY_ADDRESS: '{phone}@sms.example',
+};
+const config = loadServerConfig(serverEnvironment);
+
+export const pool = createRequestPool(config);
+
 export const dependencies = {
   pool,
+  config,
   getCurrentTime: getServerTime,
   logger: createLogger('info', { write: (line) => logLines.push(line) }),
-  config: loadServerConfig({
-    DATABASE_URL: inject('databaseUrl'),
-    AUTH_SECRET: 'a-secret-that-only-the-tests-use!',
-    SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
-    PHOTO_DIRECTORY: mkdtempSync(path.join(tmpdir(), 'kothar-photos-')),
-    MAIL_FROM: 'kothar@example.org',
-    SMS_GATEWAY_ADDRESS: '{phone}@sms.example',
-  }),
 };
 
 const httpServer = createApp(dependencies).listen(0, '127.0.0.1');
