@@ -59,6 +59,10 @@ export const errorMessages = {
   duplicate_receipt_number: 'Another collection has this receipt_no',
   collection_not_voidable: 'Only a collection with status "recorded" can be voided',
 
+  // Farmer ledger
+  entry_already_reversed: 'The ledger entry already has a reversal',
+  entry_not_reversible: 'A reversal or a rejected entry cannot be reversed',
+
   // Stock and trips
   ...stockErrorMessages,
 } as const;

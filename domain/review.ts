@@ -12,6 +12,9 @@ export const reviewReasons = [
   'commodity_archived',
   'collection_point_archived',
   'future_timestamp',
+  'concurrent_payment',
+  'payment_exceeds_dues',
+  'voided_after_payment',
 ] as const;
 export type ReviewReason = (typeof reviewReasons)[number];
 

@@ -6,10 +6,16 @@ import { saveFarmerHandler } from '../farmers/farmersTable';
 import { saveSeasonHandler } from '../farms/cropSeasonsTable';
 import { saveFarmHandler } from '../farms/farmsTable';
 import { recordObservationHandler } from '../observations/observationsTable';
+import { recordPaymentHandler } from '../payments/recordPaymentHandler';
 import type { SyncHandler } from '../sync/syncTable';
 
 /** These record an event that cannot be entered again, so any rejection reaches the admin. */
-const eventHandlers = [recordCollectionHandler, voidCollectionHandler, recordObservationHandler];
+const eventHandlers = [
+  recordCollectionHandler,
+  voidCollectionHandler,
+  recordObservationHandler,
+  recordPaymentHandler,
+];
 
 /** Those events depend on these rows. Their author corrects them, unless they have lost the permission. */
 const prerequisiteHandlers = [saveFarmerHandler, saveFarmHandler, saveSeasonHandler];

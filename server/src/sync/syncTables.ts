@@ -5,6 +5,7 @@ import { farmsTable } from '../farms/farmsTable';
 import { membersTable } from '../members/membersTable';
 import { observationsTable } from '../observations/observationsTable';
 import { organisationsTable } from '../organisations/organisationsTable';
+import { ledgerEntriesTable } from '../payments/ledgerEntriesTable';
 import { gradeRatesTable } from '../referenceData/gradeRatesTable';
 import { collectionPointsTable, commoditiesTable } from '../referenceData/referenceTables';
 import { rejectedRecordsTable } from '../review/rejectedRecordsTable';
@@ -33,6 +34,8 @@ export const syncTables: SyncTable[] = [
   farmsTable,
   cropSeasonsTable,
   observationsTable,
+  // Before collections, so that an incomplete pull understates dues and never invites a second payment.
+  ledgerEntriesTable,
   collectionsTable,
   tripsTable,
   stockMovementsTable,

@@ -2,6 +2,7 @@ import { collectionDescribers } from '../collections/collectionDescribers';
 import { farmerDescribers } from '../farmers/farmerDescribers';
 import { farmDescribers } from '../farms/farmDescribers';
 import { administrationDescribers } from '../members/administrationDescribers';
+import { paymentDescribers } from '../payments/paymentDescribers';
 import { settingsDescribers } from '../settings/settingsDescribers';
 import { stockDescribers } from '../stock/stockDescribers';
 import { tripDescribers } from '../trips/tripDescribers';
@@ -16,4 +17,5 @@ export const itemDescribers: ItemDescriber[] = [
   ...administrationDescribers,
   ...stockDescribers,
   ...tripDescribers,
+  ...paymentDescribers,
 ];

@@ -4,6 +4,7 @@ import type { ServerRow, TableName } from '../../services/api/apiTypes';
 import { collections } from './collections';
 import { farmers } from './farmers';
 import { cropSeasons, farms, observations } from './farmTables';
+import { ledgerEntries } from './ledgerTables';
 import { members, organisations } from './organisationTables';
 import { collectionPoints, commodities, gradeRates } from './referenceTables';
 import { rejectedRecords, reviewFlags } from './reviewTables';
@@ -26,6 +27,7 @@ export const syncedTables = {
   farms,
   crop_seasons: cropSeasons,
   observations,
+  ledger_entries: ledgerEntries,
   collections,
   trips,
   stock_movements: stockMovements,

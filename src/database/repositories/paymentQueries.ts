@@ -1,0 +1,75 @@
+import { and, desc, eq, inArray, or } from 'drizzle-orm';
+
+import type { ReviewReason } from '../../../domain/review';
+import { normalizeText } from '../../../domain/text';
+import type { Db } from '../LocalDatabase';
+import { findRow } from '../rows';
+import { containsText, type Page, sumHundredths } from '../sqlHelpers';
+import { type Farmer, farmers } from '../tables/farmers';
+import { type FarmerLedgerEntry, ledgerEntries } from '../tables/ledgerTables';
+import { members } from '../tables/organisationTables';
+import { reviewFlags } from '../tables/reviewTables';
+import { isCountedEntry, isEffectivePayment, isReversedEntry } from './farmerBalances';
+import { matchesFarmerSearch } from './farmerRepository';
+
+export interface EntryListItem {
+  entry: FarmerLedgerEntry;
+  /** Null while a pull has not delivered the farmer. */
+  farmerName: string | null;
+  isReversed: boolean;
+}
+
+export interface EntryDetails {
+  entry: FarmerLedgerEntry;
+  farmer: Farmer | undefined;
+  authorName: string | undefined;
+  reversal: FarmerLedgerEntry | undefined;
+  /** The entry that this one reverses. */
+  original: FarmerLedgerEntry | undefined;
+  reviewReasons: ReviewReason[];
+}
+
+/** Lists the entries of all farmers, newest first. `searchText` matches the farmer or the reference. */
+export function listEntries(db: Db, searchText: string, page: Page): Promise<EntryListItem[]> {
+  const referenceText = normalizeText(searchText);
+  const matchingFarmerIds = db
+    .select({ id: farmers.id })
+    .from(farmers)
+    .where(matchesFarmerSearch(searchText));
+  const matchesSearchText = or(
+    inArray(ledgerEntries.farmer_id, matchingFarmerIds),
+    containsText(ledgerEntries.reference, referenceText),
+  );
+  return db
+    .select({ entry: ledgerEntries, farmerName: farmers.name, isReversed: isReversedEntry.mapWith(Boolean) })
+    .from(ledgerEntries)
+    .leftJoin(farmers, eq(farmers.id, ledgerEntries.farmer_id))
+    .where(referenceText === '' ? undefined : matchesSearchText)
+    .orderBy(desc(ledgerEntries.entry_date), desc(ledgerEntries.created_at), ledgerEntries.id)
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+/** Sums the payments and advances of `businessDate` that have no reversal. */
+export async function getPaidOnDate(db: Db, businessDate: string): Promise<string> {
+  const row = await db
+    .select({ paid: sumHundredths(ledgerEntries.amount) })
+    .from(ledgerEntries)
+    .where(and(eq(ledgerEntries.entry_date, businessDate), isEffectivePayment, isCountedEntry))
+    .get();
+  return row?.paid ?? '0.00';
+}
+
+export async function findEntryDetails(db: Db, entryId: string): Promise<EntryDetails | undefined> {
+  const entry = await findRow(db, ledgerEntries, entryId);
+  if (!entry) return undefined;
+  const flags = await db.select().from(reviewFlags).where(eq(reviewFlags.row_id, entryId));
+  return {
+    entry,
+    farmer: await findRow(db, farmers, entry.farmer_id),
+    authorName: (await findRow(db, members, entry.created_by))?.name,
+    reversal: await db.select().from(ledgerEntries).where(eq(ledgerEntries.reversed_entry_id, entryId)).get(),
+    original: entry.reversed_entry_id ? await findRow(db, ledgerEntries, entry.reversed_entry_id) : undefined,
+    reviewReasons: flags.filter((flag) => !flag.reviewed).map((flag) => flag.reason),
+  };
+}
