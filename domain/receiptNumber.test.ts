@@ -1,4 +1,4 @@
-import { encodeAgentShortId, formatReceiptNumber } from './receiptNumber';
+import { decodeAgentShortId, encodeAgentShortId, formatReceiptNumber } from './receiptNumber';
 
 it('dates a receipt of 00:10 IST by the Indian day', () => {
   const parts = {
@@ -12,4 +12,12 @@ it('dates a receipt of 00:10 IST by the Indian day', () => {
 
 it('gives 30,000 devices distinct short ids', () => {
   expect(new Set(Array.from({ length: 30_000 }, (_, index) => encodeAgentShortId(index))).size).toBe(30_000);
+});
+
+it.each([0, 29, 900, 32_000_000])('decodes the short id of device %i', (deviceIndex) => {
+  expect(decodeAgentShortId(encodeAgentShortId(deviceIndex))).toBe(deviceIndex);
+});
+
+it.each(['A', 'AAB', 'B0', '0A', 'Z'.repeat(30)])('decodes no index from %s', (agentShortId) => {
+  expect(decodeAgentShortId(agentShortId)).toBeNull();
 });

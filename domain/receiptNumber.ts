@@ -14,6 +14,17 @@ export function encodeAgentShortId(deviceIndex: number): string {
     .join('');
 }
 
+/** Returns the index that `encodeAgentShortId` encodes as `agentShortId`, or null when there is none. */
+export function decodeAgentShortId(agentShortId: string): number | null {
+  const deviceIndex = [...agentShortId].reduce(
+    (index, character) => index * SHORT_ID_ALPHABET.length + SHORT_ID_ALPHABET.indexOf(character),
+    0,
+  );
+  return Number.isSafeInteger(deviceIndex) && encodeAgentShortId(deviceIndex) === agentShortId
+    ? deviceIndex
+    : null;
+}
+
 export interface ReceiptNumberParts {
   organisationCode: string;
   agentShortId: string;

@@ -1,6 +1,5 @@
-import { type ChildProcess, execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import { existsSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -13,7 +12,8 @@ import {
   replaceDatabaseName,
 } from './databases';
 import { SERVER_DIRECTORY } from './paths';
-import { findFreePort, LOOPBACK_HOST, waitUntilResponding } from './ports';
+import { findFreePort, LOOPBACK_HOST } from './ports';
+import { ServerInstance } from './ServerInstance';
 import { SmtpInbox } from './SmtpInbox';
 
 const runFile = promisify(execFile);
@@ -34,13 +34,17 @@ export async function buildServer(): Promise<void> {
   await runFile('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY, shell: process.platform === 'win32' });
 }
 
-/** The real server as a child process, with its database and a local SMTP inbox. */
+/** The real server in child processes, with its database and a local SMTP inbox. */
 export class Backend {
   readonly inbox = new SmtpInbox();
   readonly databaseUrl: string;
   readonly apiUrl: string;
-  private readonly photoDirectory: string;
-  private serverProcess: ChildProcess | undefined;
+  readonly photoDirectory: string;
+  /** The first one serves `apiUrl`. */
+  readonly instances: ServerInstance[] = [];
+  /** A new secret ends no session: refresh tokens do not depend on it. */
+  private readonly authSecret = randomBytes(32).toString('hex');
+  private smtpUrl = '';
 
   private constructor(private readonly options: BackendOptions) {
     this.databaseUrl = options.databaseUrl;
@@ -52,7 +56,8 @@ export class Backend {
     const backend = new Backend(options);
     await createDatabaseIfMissing(options.databaseUrl);
     await backend.runOperatorCommand(['migrate']);
-    await backend.startServer(await backend.inbox.start());
+    backend.smtpUrl = await backend.inbox.start();
+    await backend.startInstance(options.port);
     return backend;
   }
 
@@ -82,7 +87,7 @@ export class Backend {
   }
 
   async stop(): Promise<void> {
-    if (this.serverProcess?.kill()) await once(this.serverProcess, 'exit');
+    await Promise.all(this.instances.map((instance) => instance.stop()));
     await this.inbox.stop();
   }
 
@@ -92,29 +97,27 @@ export class Backend {
     rmSync(this.photoDirectory, { recursive: true, force: true });
   }
 
-  private async startServer(smtpUrl: string): Promise<void> {
-    const { host, port, watchesSource } = this.options;
-    const args = watchesSource
+  /** Starts one more server process on the same database and photo directory. */
+  async startInstance(port?: number): Promise<ServerInstance> {
+    const { host, watchesSource } = this.options;
+    const nodeArguments = watchesSource
       ? ['node_modules/tsx/dist/cli.mjs', 'watch', '--clear-screen=false', 'src/main.ts']
       : ['dist/main.js'];
-    this.serverProcess = spawn(process.execPath, args, {
-      cwd: SERVER_DIRECTORY,
-      stdio: ['ignore', 'inherit', 'inherit'],
-      env: {
-        ...process.env,
-        DATABASE_URL: this.databaseUrl,
-        HOST: host,
-        PORT: String(port),
-        // A new secret ends no session: refresh tokens do not depend on it.
-        AUTH_SECRET: randomBytes(32).toString('hex'),
-        SMTP_URL: smtpUrl,
-        PHOTO_DIRECTORY: this.photoDirectory,
-        MAIL_FROM: 'kothar@example.org',
-        SMS_GATEWAY_ADDRESS: '{phone}@sms.example.org',
-        OTP_HOURLY_LIMIT: '1000',
-        LOG_LEVEL: 'warn',
-      },
-    });
-    await waitUntilResponding(`${this.apiUrl}/health`);
+    const environment = {
+      ...process.env,
+      DATABASE_URL: this.databaseUrl,
+      HOST: host,
+      AUTH_SECRET: this.authSecret,
+      SMTP_URL: this.smtpUrl,
+      PHOTO_DIRECTORY: this.photoDirectory,
+      MAIL_FROM: 'kothar@example.org',
+      SMS_GATEWAY_ADDRESS: '{phone}@sms.example.org',
+      OTP_HOURLY_LIMIT: '1000',
+      LOG_LEVEL: 'warn',
+    };
+    const instance = new ServerInstance(nodeArguments, environment, port ?? (await findFreePort()));
+    this.instances.push(instance);
+    await instance.start();
+    return instance;
   }
 }

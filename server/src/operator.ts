@@ -10,6 +10,7 @@ import { runMigrations } from './database/migrations';
 import { createPool } from './database/pool';
 import { exitWithError } from './exitWithError';
 import { createOrganisation } from './organisations/createOrganisation';
+import { finishRestore } from './sync/finishRestore';
 import { importForecastFile } from './weather/importForecastFile';
 import { listForecastPoints } from './weather/listForecastPoints';
 
@@ -39,6 +40,15 @@ program
     const pool = createPool(loadDatabaseUrl(process.env));
     const { orgId } = await createOrganisation(pool, options).finally(() => pool.end());
     console.log(`Created organisation ${orgId}. Its admin can sign in now.`);
+  });
+
+program
+  .command('finish-restore')
+  .description('make devices resend what a restored backup lacks; run it before the server starts')
+  .action(async () => {
+    const pool = createPool(loadDatabaseUrl(process.env));
+    const organisationCount = await finishRestore(pool, new Date()).finally(() => pool.end());
+    console.log(`Organisations with a new sync epoch: ${organisationCount}. Start the server now.`);
   });
 
 program

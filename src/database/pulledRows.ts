@@ -2,8 +2,9 @@ import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
 
 import type { PullResponse, Schemas, TableName } from '../services/api/apiTypes';
 import type { Db } from './LocalDatabase';
-import { markAcceptedItemsApplied, releaseAppliedItems } from './queue/pushQueue';
+import { markAcceptedItemsApplied } from './queue/pushQueue';
 import { rebuildRows } from './queue/rebuildRows';
+import { deleteExpiredItems, retainAppliedItems } from './queue/retainedItems';
 import { isInList, replaceRows } from './sqlHelpers';
 import { defineStoredValue } from './storedValues';
 import { cropSeasons, farms, observations } from './tables/farmTables';
@@ -87,7 +88,8 @@ export async function storePulledPage(db: Db, page: PullResponse, profileRowIds:
   await pullCursor.set(db, page.cursor);
 
   if (!page.has_more) {
-    await releaseAppliedItems(db, page.version);
+    await retainAppliedItems(db, new Date(page.server_time), page.version);
+    await deleteExpiredItems(db, new Date(page.server_time));
     await initialPullPhase.set(db, 'complete');
     await lastSyncedAt.set(db, page.server_time);
   } else if (!page.has_more_required && (await getInitialPullPhase(db)) === 'required') {

@@ -17,6 +17,7 @@ async function renderRejectedFarmer(queue = queueFarmer) {
   server.handlers['/sync'] = ({ data }) => ({
     data: {
       version: 1,
+      sync_epoch: buildPullResponse().sync_epoch,
       results: JSON.parse(gunzipSync(data)).items.map(({ id, depends_on }) => ({
         id,
         status: 'rejected',

@@ -7,7 +7,7 @@ import { getBusinessDate } from '../../../domain/date';
 import { areReceiptTermsEqual, calculateDeductions } from '../../../domain/deductions';
 import { DomainError } from '../../../domain/errors';
 import { findApplicableRate } from '../../../domain/gradeRate';
-import { formatReceiptNumber, parseReceiptNumber } from '../../../domain/receiptNumber';
+import { decodeAgentShortId, formatReceiptNumber, parseReceiptNumber } from '../../../domain/receiptNumber';
 import { type ReviewReason, reviewReasons } from '../../../domain/review';
 import { CLOCK_TOLERANCE_MS } from '../../../domain/sync/timestamps';
 import type { MemberContext } from '../auth/authenticateMember';
@@ -43,20 +43,25 @@ async function assertRateWasSet(transaction: Transaction, payload: RecordCollect
   if (!isMatch) throw new DomainError('rate_mismatch');
 }
 
-/** The short id may be that of any sign-in of the member, because queued receipts outlive a sign-out. */
+/**
+ * The short id may be that of any sign-in of the member, because queued receipts outlive a sign-out,
+ * or of a sign-in that a restore erased.
+ */
 async function assertReceiptNumberMatches(
   { transaction, member }: MemberContext,
   payload: RecordCollectionPayload,
 ): Promise<void> {
   const parts = parseReceiptNumber(payload.receipt_no);
+  if (!parts) throw new DomainError('invalid_receipt_number');
   const { rows } = await transaction.query<{ code: string }>(
-    'SELECT code FROM organisations, devices WHERE member_id = $1 AND agent_short_id = $2',
-    [member.id, parts?.agentShortId],
+    `SELECT code FROM organisations
+     WHERE EXISTS (SELECT FROM devices WHERE member_id = $1 AND agent_short_id = $2)
+        OR EXISTS (SELECT FROM organisation_counters WHERE lost_device_indexes @> $3::bigint)`,
+    [member.id, parts.agentShortId, decodeAgentShortId(parts.agentShortId)],
   );
   const organisationCode = rows[0]?.code;
   const collectedAt = new Date(payload.collected_at);
   if (
-    !parts ||
     !organisationCode ||
     formatReceiptNumber({ ...parts, organisationCode, collectedAt }) !== payload.receipt_no
   ) {

@@ -6,7 +6,7 @@ import { getPhotoPath, MAX_PHOTO_BYTE_COUNT, PHOTO_MEDIA_TYPE } from '../../../d
 import { getRow, updateRow } from '../database/rows';
 import { applySettings, lockNextChangeVersion } from '../database/transaction';
 import { defineMemberEndpoint, type Endpoint, fileSchema } from '../http/endpoint';
-import { readChangeVersion } from '../sync/readChanges';
+import { readSyncState } from '../sync/readChanges';
 import type { Observation } from './observationsTable';
 import { normalizePhoto, readPhotoFile, writePhotoFile } from './photoFiles';
 
@@ -30,7 +30,8 @@ const uploadEndpoint = defineMemberEndpoint(
       throw new DomainError('invalid_field', { field: 'photo_id', reason: 'Not in photo_ids' });
 
     const photoPath = getPhotoPath(observationId, photoId);
-    if (observation.photo_paths.includes(photoPath)) return { version: await readChangeVersion(transaction) };
+    if (observation.photo_paths.includes(photoPath))
+      return { version: (await readSyncState(transaction)).version };
     await writePhotoFile(context, photoPath, await normalizePhoto(content));
 
     // The lock is taken after the slow work, so the row is read again under it.

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { DomainError } from '../../../domain/errors';
 import { parseInput } from '../../../domain/fields';
 import { decideRejectedRecordOperation, rejectedRecordStatuses } from '../../../domain/review';
+import { deriveId } from '../../../domain/stock/movement';
 import { getOperationKey, type SyncOperation } from '../../../domain/sync/operation';
 import type { MemberContext } from '../auth/authenticateMember';
 import { collectionsTable } from '../collections/collectionsTable';
@@ -37,14 +38,15 @@ export interface TriedItem {
   payload: { id: string };
 }
 
+/** The id follows from the item, so that a decision which is replayed after a restore finds its record. */
 export async function keepRejectedRecord(
-  transaction: Transaction,
+  { transaction, member }: MemberContext,
   { itemId, operation, payload }: TriedItem,
   error: DomainError,
 ): Promise<void> {
   await transaction.query(
-    `INSERT INTO rejected_records (item_id, table_name, op, action, row_id, payload, error)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING`,
+    `INSERT INTO rejected_records (item_id, table_name, op, action, row_id, payload, error, id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT DO NOTHING`,
     [
       itemId,
       operation.table,
@@ -53,6 +55,7 @@ export async function keepRejectedRecord(
       payload.id,
       JSON.stringify(payload),
       JSON.stringify(createErrorBody(error)),
+      deriveId(member.id, itemId),
     ],
   );
 }

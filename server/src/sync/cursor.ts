@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+export const syncEpochSchema = z
+  .uuid()
+  .meta({ id: 'SyncEpoch', description: 'Changes when the database is restored from a backup' });
+
 const positionSchema = z.object({
   table: z.string(),
   /** The last row that was delivered from `table`. */
@@ -8,7 +12,7 @@ const positionSchema = z.object({
 export type TablePosition = z.output<typeof positionSchema>;
 
 const cursorSchema = z.object({
-  /** Identifies what the member could read. A cursor of another scope is not resumed. */
+  /** The sync epoch and the member's roles. A cursor of another scope is not resumed. */
   scope: z.string(),
   /** Every readable row up to this change_version was delivered by a completed cycle. */
   completedVersion: z.int(),

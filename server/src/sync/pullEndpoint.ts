@@ -5,8 +5,8 @@ import type { MemberContext } from '../auth/authenticateMember';
 import { updateRow } from '../database/rows';
 import { farmAccessSchema, findChangedFarmAccess } from '../farms/farmAccess';
 import { defineMemberEndpoint } from '../http/endpoint';
-import { type Cursor, encodeCursor, encodedCursorSchema } from './cursor';
-import { type ChangePage, readChangePage, readChangeVersion } from './readChanges';
+import { type Cursor, encodeCursor, encodedCursorSchema, syncEpochSchema } from './cursor';
+import { type ChangePage, readChangePage, readSyncState } from './readChanges';
 import { requiredTables, syncTables } from './syncTables';
 
 const querySchema = z.object({
@@ -27,6 +27,7 @@ const responseSchema = z
     tables: z.object(rowSchemasByTable) as z.ZodType<ChangePage['rowsByTable']>,
     cursor: z.string(),
     version: z.int().meta({ description: "The organisation's version when this cycle started" }),
+    sync_epoch: syncEpochSchema,
     is_reset: z.boolean().meta({ description: 'The cycle starts from nothing: drop rows of earlier pulls' }),
     has_more: z.boolean(),
     has_more_required: z
@@ -42,9 +43,10 @@ async function pullChanges(
   { since, limit, app_version }: z.output<typeof querySchema>,
 ): Promise<z.output<typeof responseSchema>> {
   const { transaction, member, getCurrentTime } = context;
-  const scope = member.roles.toSorted().join(',');
+  const syncState = await readSyncState(transaction);
+  const scope = [syncState.syncEpoch, ...member.roles.toSorted()].join(',');
   const cursor: Cursor = since?.scope === scope ? since : { scope, completedVersion: 0 };
-  const version = cursor.cycle?.version ?? (await readChangeVersion(transaction));
+  const version = cursor.cycle?.version ?? syncState.version;
 
   const { rowsByTable, nextPosition }: ChangePage =
     version === cursor.completedVersion
@@ -70,6 +72,7 @@ async function pullChanges(
         : { scope, completedVersion: version },
     ),
     version,
+    sync_epoch: syncState.syncEpoch,
     is_reset: cursor !== since,
     has_more: nextPosition !== undefined,
     has_more_required: requiredTables.some((table) => table.name === nextPosition?.table),

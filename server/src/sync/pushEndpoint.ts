@@ -9,7 +9,8 @@ import { createErrorBody, errorSchema } from '../http/errorResponse';
 import { isKeptForReview } from '../review/acceptableHandlers';
 import { closeReplacedRecords, keepRejectedRecord, type TriedItem } from '../review/rejectedRecordsTable';
 import { applyItem, type ParsedItem, parseItem } from './applyItem';
-import { readChangeVersion } from './readChanges';
+import { syncEpochSchema } from './cursor';
+import { readSyncState } from './readChanges';
 
 const itemIdSchema = z.string().regex(/^[\w-]{1,64}$/);
 
@@ -25,6 +26,10 @@ const itemSchema = z
       .boolean()
       .optional()
       .meta({ description: 'Depends on an item that an earlier request had rejected' }),
+    is_replay: z
+      .boolean()
+      .optional()
+      .meta({ description: 'Was saved before a restore. A rejection is not final, and is not recorded.' }),
   })
   .meta({ id: 'SyncItem', description: 'The other fields are those of one SyncOperation.' });
 type Item = z.output<typeof itemSchema>;
@@ -61,8 +66,7 @@ async function resolveItem(
     ? new DomainError('dependency_rejected')
     : await applyItem(context, parsedItem);
   if (!(outcome instanceof DomainError)) return { result: { id: item.id, status: outcome }, triedItem };
-  if (isKeptForReview(handler, outcome.code))
-    await keepRejectedRecord(context.transaction, triedItem, outcome);
+  if (isKeptForReview(handler, outcome.code)) await keepRejectedRecord(context, triedItem, outcome);
   return { result: createRejection(item, outcome), triedItem };
 }
 
@@ -94,7 +98,9 @@ async function pushItems(context: MemberContext, items: Item[]): Promise<Result[
     const { result, triedItem } = await resolveItem(context, item, hasRejectedDependency);
     resultsById.set(item.id, result);
     // An item behind a rejected one is sent again under the same id, once its dependency is corrected.
-    if (!hasRejectedDependency) finalResults.push(result);
+    // So is a rejected replay, once another device has replayed what it needs.
+    const mayBeSentAgain = hasRejectedDependency || (item.is_replay === true && result.status === 'rejected');
+    if (!mayBeSentAgain) finalResults.push(result);
     if (triedItem) triedItems.push(triedItem);
   }
 
@@ -109,16 +115,28 @@ export const pushEndpoint = defineMemberEndpoint(
     path: '/sync',
     summary: 'Apply queued items in order',
     writesSyncedRows: true,
-    inputSchema: z.object({ items: z.array(itemSchema).max(MAX_PUSH_ITEM_COUNT) }),
+    inputSchema: z.object({
+      items: z.array(itemSchema).max(MAX_PUSH_ITEM_COUNT),
+      sync_epoch: syncEpochSchema.optional(),
+    }),
     outputSchema: z
       .object({
-        results: z.array(resultSchema),
+        results: z
+          .array(resultSchema)
+          .meta({ description: 'Empty when the request names another sync_epoch' }),
+        sync_epoch: syncEpochSchema,
         version: z.int().meta({ description: 'A pull cycle at this version or later includes the effects' }),
       })
       .meta({ id: 'PushResponse' }),
   },
-  async (context, { items }) => ({
-    results: await pushItems(context, items),
-    version: await readChangeVersion(context.transaction),
-  }),
+  async (context, { items, sync_epoch }) => {
+    const { version, syncEpoch } = await readSyncState(context.transaction);
+    // After a restore, the device first replays the earlier items on which these may depend.
+    const isEpochOutdated = sync_epoch !== undefined && sync_epoch !== syncEpoch;
+    return {
+      results: isEpochOutdated ? [] : await pushItems(context, items),
+      version,
+      sync_epoch: syncEpoch,
+    };
+  },
 );

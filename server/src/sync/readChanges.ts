@@ -20,11 +20,15 @@ export interface ChangePage {
   nextPosition?: TablePosition;
 }
 
-export async function readChangeVersion(transaction: Transaction): Promise<number> {
-  const { rows } = await transaction.query<{ change_version: number }>(
-    'SELECT change_version FROM organisation_counters',
+/** `syncEpoch` changes with each restore, after which `version` may be lower than a device has seen. */
+export async function readSyncState(
+  transaction: Transaction,
+): Promise<{ version: number; syncEpoch: string }> {
+  const { rows } = await transaction.query<{ version: number; syncEpoch: string }>(
+    'SELECT change_version AS version, sync_epoch AS "syncEpoch" FROM organisation_counters',
   );
-  return rows[0]?.change_version ?? 0;
+  if (!rows[0]) throw new Error('The organisation has no row in organisation_counters');
+  return rows[0];
 }
 
 async function readRowsAfter(

@@ -52,7 +52,7 @@ export interface NewItem<Payload extends { id: string }> {
 const nextPosition = sql`(SELECT coalesce(max(position), 0) + 1 FROM sync_items)`;
 
 /** A row without a server copy has no local changes, so its current state is the server's. */
-async function saveServerCopies(db: Db, keys: RowKey[]): Promise<void> {
+export async function saveServerCopies(db: Db, keys: RowKey[]): Promise<void> {
   for (const tableName of new Set(keys.map((key) => key.table))) {
     const table: SyncedTable = syncedTables[tableName];
     const rowIds = keys.filter((key) => key.table === tableName).map((key) => key.row_id);

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, not, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, or, sql } from 'drizzle-orm';
 
 import type { Failure, PushItem, PushResponse, ServerRow } from '../../services/api/apiTypes';
 import type { Db } from '../LocalDatabase';
@@ -6,7 +6,7 @@ import { isInList } from '../sqlHelpers';
 import { syncItemDependencies, syncItems } from '../tables/queueTables';
 import { isHeldItem } from './dependencies';
 import { isPhotoItem } from './photoQueue';
-import { deleteItems, listChangedRows, rebuildRows } from './rebuildRows';
+import { listChangedRows, rebuildRows } from './rebuildRows';
 
 const isReviewable = inArray(syncItems.table, [
   'collections',
@@ -26,16 +26,20 @@ const isReadyToPush = and(
 
 /** Lists the first `limit` items that are ready to be sent. */
 export async function listNextBatch(db: Db, limit: number): Promise<PushItem[]> {
-  const { id, table, op, action, payload } = syncItems;
+  const { id, table, op, action, payload, replay_until } = syncItems;
   const rows = await db
-    .select({ id, table, op, action, payload, isHeld: sql`${isHeldItem}`.mapWith(Boolean) })
+    .select({ id, table, op, action, payload, replay_until, isHeld: sql`${isHeldItem}`.mapWith(Boolean) })
     .from(syncItems)
     .where(isReadyToPush)
     .orderBy(syncItems.position)
     .limit(limit);
   if (rows.length === 0) return [];
 
-  const items = rows.map(({ isHeld, ...item }): PushItem => (isHeld ? { ...item, is_held: true } : item));
+  const items = rows.map(({ isHeld, replay_until: replayUntil, ...item }): PushItem => ({
+    ...item,
+    ...(isHeld && { is_held: true }),
+    ...(replayUntil !== null && { is_replay: true }),
+  }));
   const itemsById = new Map(items.map((item) => [item.id, item]));
   const dependencies = await db
     .select()
@@ -104,16 +108,4 @@ export async function markAcceptedItemsApplied(
 ): Promise<void> {
   const itemIds = records.filter((record) => record.status === 'accepted').map((record) => record.item_id);
   if (itemIds.length > 0) await markItemsApplied(db, itemIds, version);
-}
-
-/** Deletes the applied items whose effects a pull cycle at `pulledVersion` has delivered. */
-export async function releaseAppliedItems(db: Db, pulledVersion: number): Promise<void> {
-  const items = await db
-    .select({ id: syncItems.id })
-    .from(syncItems)
-    .where(and(eq(syncItems.status, 'applied'), lte(syncItems.applied_version, pulledVersion)));
-  await deleteItems(
-    db,
-    items.map((item) => item.id),
-  );
 }

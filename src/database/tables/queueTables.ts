@@ -20,6 +20,8 @@ export const syncItems = sqliteTable('sync_items', {
   attempts: integer().notNull(),
   last_error: text({ mode: 'json' }).$type<Failure>(),
   applied_version: integer(),
+  /** Set on an item from before a restore. Until this time, a rejection of it is retried without the user. */
+  replay_until: text(),
   created_at: text().notNull(),
 });
 export type SyncItem = typeof syncItems.$inferSelect;
@@ -46,4 +48,15 @@ export const serverCopies = sqliteTable('server_copies', {
   table: text().$type<TableName>().notNull(),
   row_id: text().notNull(),
   row: text({ mode: 'json' }).$type<Row>(),
+});
+
+/** Items that have left the queue after they were applied. They are sent again if the server is restored. */
+export const retainedItems = sqliteTable('retained_items', {
+  /** The order in which the server applied the items. */
+  sequence: integer().primaryKey(),
+  retained_at: text().notNull(),
+  item: text({ mode: 'json' })
+    .$type<Pick<SyncItem, 'id' | 'table' | 'op' | 'action' | 'row_id' | 'payload' | 'created_at'>>()
+    .notNull(),
+  changes: text({ mode: 'json' }).$type<Omit<typeof localChanges.$inferSelect, 'item_id'>[]>().notNull(),
 });

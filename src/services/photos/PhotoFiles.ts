@@ -28,8 +28,10 @@ export class PhotoFiles {
     return this.unsentFiles.write(getFileName(photoId), content);
   }
 
-  readUnsentPhoto(photoId: string): Promise<Uint8Array | null> {
-    return this.unsentFiles.read(getFileName(photoId));
+  /** A photo that is uploaded again after a restore comes from the cache. */
+  async readPhoto(photoId: string): Promise<Uint8Array | null> {
+    const fileName = getFileName(photoId);
+    return (await this.unsentFiles.read(fileName)) ?? this.cachedFiles.read(fileName);
   }
 
   async moveToCache(photoId: string, content: Uint8Array): Promise<void> {

@@ -1,10 +1,13 @@
 import { Mutex } from 'async-mutex';
 
 import { DomainError } from '../../../domain/errors';
-import { PHOTO_MEDIA_TYPE } from '../../../domain/observation';
+import { getPhotoPath, PHOTO_MEDIA_TYPE } from '../../../domain/observation';
 import type { LocalDatabase } from '../../database/LocalDatabase';
+import { lastSyncedAt } from '../../database/pulledRows';
 import { listReadyPhotoItems, recordFailedUpload } from '../../database/queue/photoQueue';
 import { markItemRejected, markItemsApplied } from '../../database/queue/pushQueue';
+import { findRow } from '../../database/rows';
+import { observations } from '../../database/tables/farmTables';
 import type { SyncItem } from '../../database/tables/queueTables';
 import { convertToFailure } from '../api/ApiError';
 import type { Failure, Schemas } from '../api/apiTypes';
@@ -49,6 +52,8 @@ export class PhotoUploader {
   private async uploadReadyItems(): Promise<number> {
     const { database, syncService } = this.options;
     if (!syncService.canSendRequests) return 0;
+    // Until a pull cycle has ended, photo_paths may be from before a restore.
+    if (!(await database.read((db) => lastSyncedAt.get(db)))) return 0;
     let uploadedCount = 0;
     for (const item of await database.read(listReadyPhotoItems)) {
       try {
@@ -69,9 +74,17 @@ export class PhotoUploader {
     return uploadedCount;
   }
 
-  private async uploadItem({ id: itemId, payload }: SyncItem): Promise<void> {
+  private async isOnServer(observationId: string, photoId: string): Promise<boolean> {
+    const observation = await this.options.database.read((db) => findRow(db, observations, observationId));
+    return observation?.photo_paths.includes(getPhotoPath(observationId, photoId)) ?? false;
+  }
+
+  private async uploadItem({ id: itemId, payload, replay_until }: SyncItem): Promise<void> {
     const { database, api, photoFiles } = this.options;
-    const content = await photoFiles.readUnsentPhoto(payload.id);
+    if (replay_until !== null && (await this.isOnServer(String(payload.observation_id), payload.id))) {
+      return database.write('sync', (db) => markItemsApplied(db, [itemId], 0));
+    }
+    const content = await photoFiles.readPhoto(payload.id);
     if (!content) throw new DomainError('photo_missing');
     const { version } = await api.uploadFile<Schemas['PhotoUpload']>(
       { method: 'put', url: `/photos/${payload.observation_id}`, params: { photo_id: payload.id } },

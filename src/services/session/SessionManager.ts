@@ -3,8 +3,8 @@ import type { AxiosInstance } from 'axios';
 
 import { LocalDatabase } from '../../database/LocalDatabase';
 import { clearPulledRows, storeServerRows } from '../../database/pulledRows';
-import { releaseAppliedItems } from '../../database/queue/pushQueue';
 import { getQueueCounts } from '../../database/queue/queueStatus';
+import { retainAppliedItems } from '../../database/queue/retainedItems';
 import {
   agentShortId,
   findProfile,
@@ -183,7 +183,7 @@ export class SessionManager {
     // An expired token does not mean that access was withdrawn, so the rows stay.
     if (endCode !== 'token_invalid') {
       await session.database.write('silent', async (db) => {
-        await releaseAppliedItems(db, Number.MAX_SAFE_INTEGER);
+        await retainAppliedItems(db, session.clock.getTime());
         await clearPulledRows(db, []);
       });
       await session.photoFiles.clearCache();

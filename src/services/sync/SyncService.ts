@@ -2,6 +2,8 @@ import { MAX_PULL_ROW_COUNT, MAX_PUSH_ITEM_COUNT } from '../../../domain/sync/op
 import type { LocalDatabase } from '../../database/LocalDatabase';
 import { pullCursor, storePulledPage } from '../../database/pulledRows';
 import { listNextBatch, recordFailedAttempt, storePushResults } from '../../database/queue/pushQueue';
+import { retryRejectedReplays } from '../../database/queue/replayedItems';
+import { storeSyncEpoch, syncEpoch } from '../../database/syncEpoch';
 import { convertToFailure } from '../api/ApiError';
 import type { Failure, PullResponse } from '../api/apiTypes';
 import type { MemberApi } from '../api/MemberApi';
@@ -44,6 +46,8 @@ export class SyncService {
   private currentRun: Promise<void> | null = null;
   private isRunRequested = false;
   private isStopped = false;
+  /** Rows may have arrived that a rejected replay was missing. */
+  private hasNewRows = true;
 
   constructor(private readonly options: SyncServiceOptions) {}
 
@@ -92,7 +96,10 @@ export class SyncService {
         const page = await this.pullPage();
         // A cycle that started before the push lacks its effects, so one more cycle follows.
         if (page.has_more || page.version < pushedVersion) this.isRunRequested = true;
-        if (!page.has_more) pushedVersion = 0;
+        if (!page.has_more) {
+          pushedVersion = 0;
+          await this.retryReplays();
+        }
       }
     } catch (error) {
       failure = convertToFailure(error);
@@ -103,20 +110,24 @@ export class SyncService {
 
   /** Sends every ready item. Returns the server's version after the last batch, if there was one. */
   private async pushQueue(): Promise<number | undefined> {
-    const { database, api } = this.options;
+    const { database, api, clock } = this.options;
     let version: number | undefined;
     for (;;) {
       const items = await database.read((db) => listNextBatch(db, this.pushSize.value));
       if (items.length === 0) return version;
+      const sync_epoch = await database.read((db) => syncEpoch.get(db));
       const response = await this.pushSize
-        .measureRequest(items.length, () => pushItems(api, items))
+        .measureRequest(items.length, () => pushItems(api, { items, sync_epoch }))
         .catch(async (error: unknown) => {
           if (this.canSendRequests) {
             await database.write('sync', (db) => recordFailedAttempt(db, convertToFailure(error)));
           }
           throw error;
         });
-      await database.write('sync', (db) => storePushResults(db, response));
+      await database.write('sync', async (db) => {
+        await storeSyncEpoch(db, response.sync_epoch, clock.getTime());
+        await storePushResults(db, response);
+      });
       version = response.version;
     }
   }
@@ -131,10 +142,22 @@ export class SyncService {
 
     await database.write('sync', async (db) => {
       await clock.recordServerTime(db, page.server_time);
-      await storePulledPage(db, page, profileRowIds);
+      // After a restore the page is dropped, and the pull starts again once the replayed items are pushed.
+      if (await storeSyncEpoch(db, page.sync_epoch, clock.getTime())) this.isRunRequested = true;
+      else await storePulledPage(db, page, profileRowIds);
     });
     const rowCount = Object.values(page.tables).reduce((total, rows) => total + rows.length, 0);
     this.updateActivity({ pulledRowCount: this.activity.pulledRowCount + rowCount });
+    this.hasNewRows ||= rowCount > 0;
     return page;
+  }
+
+  private async retryReplays(): Promise<void> {
+    if (!this.hasNewRows) return;
+    this.hasNewRows = false;
+    const { database, clock } = this.options;
+    // The push that follows notifies the screens.
+    const itemCount = await database.write('silent', (db) => retryRejectedReplays(db, clock.getTime()));
+    if (itemCount > 0) this.isRunRequested = true;
   }
 }
