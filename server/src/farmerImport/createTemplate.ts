@@ -3,9 +3,9 @@ import writeXlsxFile from 'write-excel-file/node';
 import { type ImportField, importFields } from '../../../domain/farmerImport/importFile';
 
 export const templateLanguages = ['en', 'hi', 'mr'] as const;
-type TemplateLanguage = (typeof templateLanguages)[number];
+export type TemplateLanguage = (typeof templateLanguages)[number];
 
-const headersByLanguage: Record<TemplateLanguage, Record<ImportField, string>> = {
+export const headersByLanguage: Record<TemplateLanguage, Record<ImportField, string>> = {
   en: {
     member_code: 'Member ID',
     name: 'Name',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { FarmerFields } from '../../../domain/farmer';
 import {
   buildFieldRecord,
   importFields,
@@ -29,10 +30,13 @@ const parseFileEndpoint = defineMemberEndpoint(
     upload: { mediaType: UPLOAD_MEDIA_TYPE, maxByteCount: MAX_FILE_BYTE_COUNT },
     outputSchema: parsedFarmerFileSchema.meta({ id: 'ParsedFarmerFile' }),
   },
-  async (_context, query, uploadedFile) => {
+  async ({ transaction }, query, uploadedFile) => {
     const hasMapping = importFields.some((field) => query[field] !== undefined);
     const mapping = hasMapping ? buildFieldRecord((field) => query[field] ?? null) : undefined;
-    return parseFarmerFile(uploadedFile, { sheetIndex: query.sheet_index, mapping });
+    const { rows: storedFarmers } = await transaction.query<FarmerFields>(
+      'SELECT member_code, name, village, phone, bank_last4 FROM farmers WHERE NOT deleted',
+    );
+    return parseFarmerFile(uploadedFile, { sheetIndex: query.sheet_index, mapping }, storedFarmers);
   },
 );
 

@@ -1,4 +1,5 @@
 import { DomainError } from '../../../domain/errors';
+import type { FarmerFields } from '../../../domain/farmer';
 import {
   isMappingComplete,
   listMappingIssues,
@@ -36,6 +37,7 @@ function detectSheetIndex(sheets: Sheet[]): number {
 export async function parseFarmerFile(
   content: Buffer,
   options: ParseOptions = {},
+  storedFarmers: FarmerFields[] = [],
 ): Promise<ParsedFarmerFile> {
   const sheets = await readSheets(content);
   const sheetIndex = options.sheetIndex ?? detectSheetIndex(sheets);
@@ -47,7 +49,7 @@ export async function parseFarmerFile(
   const { mapping, ambiguousFields } = options.mapping
     ? { mapping: options.mapping, ambiguousFields: [] }
     : detectMapping(table);
-  const rows = isMappingComplete(mapping) ? await validateRows(table, mapping) : [];
+  const rows = isMappingComplete(mapping) ? await validateRows(table, mapping, storedFarmers) : [];
 
   return {
     sheets: sheets.flatMap(({ name, rows: sheetRows }, index) =>

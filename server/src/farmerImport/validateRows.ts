@@ -1,4 +1,4 @@
-import { farmerFieldsSchema } from '../../../domain/farmer';
+import { type FarmerFields, farmerFieldsSchema } from '../../../domain/farmer';
 import {
   buildFieldRecord,
   type ColumnMapping,
@@ -22,13 +22,18 @@ interface RowContext {
   traits: AccountColumnTraits;
   /** A CSV row with more cells than this has an unquoted delimiter, which shifts its values. */
   maxCellCount: number;
+  storedFarmersByCode: Map<string, FarmerFields>;
 }
 
 function getCell(row: SheetRow | undefined, columnIndex: number | null): Cell {
   return (columnIndex !== null && row?.cells[columnIndex]) || EMPTY_CELL;
 }
 
-function createRowContext({ headerRow, dataRows }: Table, mapping: ColumnMapping): RowContext {
+function createRowContext(
+  { headerRow, dataRows }: Table,
+  mapping: ColumnMapping,
+  storedFarmers: FarmerFields[],
+): RowContext {
   const headerCellCount = headerRow?.cells[0]?.type === 'untyped' ? headerRow.cells.length : Infinity;
   const mappedCellCounts = Object.values(mapping).map((columnIndex) => (columnIndex ?? 0) + 1);
   return {
@@ -40,10 +45,14 @@ function createRowContext({ headerRow, dataRows }: Table, mapping: ColumnMapping
       ),
     },
     maxCellCount: Math.max(headerCellCount, ...mappedCellCounts),
+    storedFarmersByCode: new Map(storedFarmers.map((farmer) => [farmer.member_code, farmer])),
   };
 }
 
-function validateRow(row: SheetRow, { mapping, traits, maxCellCount }: RowContext): ValidRow | InvalidRow {
+function validateRow(
+  row: SheetRow,
+  { mapping, traits, maxCellCount, storedFarmersByCode }: RowContext,
+): ValidRow | InvalidRow {
   const cells = buildFieldRecord((field) => getCell(row, mapping[field]));
   const createInvalidRow = (issues: RowIssue[]): InvalidRow => ({
     row_number: row.rowNumber,
@@ -54,7 +63,10 @@ function validateRow(row: SheetRow, { mapping, traits, maxCellCount }: RowContex
     return createInvalidRow([{ field: null, reason: 'extra_cells', value: '' }]);
 
   const reasons = new Map<ImportField, string>();
+  const storedFarmer = storedFarmersByCode.get(cells.member_code.text);
   const texts = buildFieldRecord((field) => {
+    // A value that is already stored is not spreadsheet damage, even if it looks like it, as the village NA does.
+    if (cells[field].text === storedFarmer?.[field]) return cells[field].text;
     const reading = readCell(field, cells[field], traits);
     if ('text' in reading) return reading.text;
     reasons.set(field, reading.reason);
@@ -76,8 +88,12 @@ function validateRow(row: SheetRow, { mapping, traits, maxCellCount }: RowContex
   );
 }
 
-export async function validateRows(table: Table, mapping: ColumnMapping): Promise<(ValidRow | InvalidRow)[]> {
-  const context = createRowContext(table, mapping);
+export async function validateRows(
+  table: Table,
+  mapping: ColumnMapping,
+  storedFarmers: FarmerFields[],
+): Promise<(ValidRow | InvalidRow)[]> {
+  const context = createRowContext(table, mapping, storedFarmers);
   const rows: (ValidRow | InvalidRow)[] = [];
   for await (const slice of iterateSlices(table.dataRows, SLICE_ROW_COUNT)) {
     // A register often has serial numbers filled in below its last farmer.
