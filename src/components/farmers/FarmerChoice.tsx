@@ -18,7 +18,7 @@ interface FarmerPickerProps {
   onBack?: () => void;
 }
 
-function FarmerPicker(props: FarmerPickerProps): ReactNode {
+export function FarmerPicker(props: FarmerPickerProps): ReactNode {
   const { t } = useTranslation();
   const [isScanning, setIsScanning] = useState(false);
   return (

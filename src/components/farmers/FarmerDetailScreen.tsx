@@ -26,6 +26,7 @@ import { SectionHeader } from '../common/SectionHeader';
 import { SyncBadge } from '../common/SyncBadge';
 import { Text } from '../common/Text';
 import { FarmerFarms } from '../farms/FarmerFarms';
+import { FarmerBalanceSection } from '../payments/FarmerBalanceSection';
 import { FarmerCard } from './FarmerCard';
 
 function SupplyTotalsCard({ farmerId }: { farmerId: string }): ReactNode {
@@ -74,6 +75,7 @@ function FarmerDetail({ farmer }: { farmer: Farmer }): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const canCollect = usePermission('recordCollections');
+  const canManagePayments = usePermission('managePayments');
   const farmerId = farmer.id;
   const collectionQuery = useCollectionListQuery({ farmerId });
   const collectAction = {
@@ -115,6 +117,7 @@ function FarmerDetail({ farmer }: { farmer: Farmer }): ReactNode {
               {!farmer.deleted && <FarmerActions farmer={farmer} />}
             </FarmerCard>
             <IncompleteDataBanner />
+            {canManagePayments && <FarmerBalanceSection farmerId={farmerId} />}
             <SupplyTotalsCard farmerId={farmerId} />
             <FarmerFarms farmer={farmer} />
           </>

@@ -2,6 +2,7 @@ import { collectionsTile } from '../collections/collectionsTile';
 import { farmersTile } from '../farmers/farmersTile';
 import { farmsTile, observationsTile } from '../farms/farmTiles';
 import { membersTile } from '../members/membersTile';
+import { paymentsTile } from '../payments/paymentsTile';
 import { settingsTile } from '../settings/settingsTile';
 import { warehouseTile } from '../stock/warehouseTile';
 import { tripsTile } from '../trips/tripsTile';
@@ -15,5 +16,6 @@ export const homeTiles: HomeTile[] = [
   warehouseTile,
   tripsTile,
   membersTile,
+  paymentsTile,
   settingsTile,
 ];

@@ -5,6 +5,7 @@ import { getBusinessDate } from '../../../domain/date';
 import type { Db } from '../../database/LocalDatabase';
 import { findReceipt, type Receipt } from '../../database/repositories/collectionQueries';
 import { findRate } from '../../database/repositories/gradeRateRepository';
+import { type EntryDetails, findEntryDetails } from '../../database/repositories/paymentQueries';
 import { listOpenFlags, markReviewed } from '../../database/repositories/reviewRepository';
 import type { Page } from '../../database/sqlHelpers';
 import type { ReviewFlag } from '../../database/tables/reviewTables';
@@ -18,17 +19,23 @@ import { usePagedQuery } from '../common/hooks/usePagedQuery';
 import { useMemberSession } from '../common/hooks/useSession';
 import { PagedList } from '../common/PagedList';
 import { Text } from '../common/Text';
+import { FlaggedEntry } from './FlaggedEntry';
 
-interface FlaggedReceipt {
+interface FlaggedRecord {
   flag: ReviewFlag;
-  receipt: Receipt | undefined;
+  receipt?: Receipt;
+  entryDetails?: EntryDetails;
   /** The rate that now applies to the receipt's day, when the flag is about it. */
   newerRatePerKg?: string;
 }
 
-async function listFlaggedReceipts(db: Db, page: Page): Promise<FlaggedReceipt[]> {
-  const items: FlaggedReceipt[] = [];
+async function listFlaggedRecords(db: Db, page: Page): Promise<FlaggedRecord[]> {
+  const items: FlaggedRecord[] = [];
   for (const flag of await listOpenFlags(db, page)) {
+    if (flag.table_name === 'ledger_entries') {
+      items.push({ flag, entryDetails: await findEntryDetails(db, flag.row_id) });
+      continue;
+    }
     const receipt = await findReceipt(db, flag.row_id);
     const collection = flag.reason === 'rate_superseded' ? receipt?.collection : undefined;
     const rate =
@@ -44,13 +51,14 @@ async function listFlaggedReceipts(db: Db, page: Page): Promise<FlaggedReceipt[]
   return items;
 }
 
-function FlagCard({ flag, receipt, newerRatePerKg }: FlaggedReceipt): ReactNode {
+function FlagCard({ flag, receipt, entryDetails, newerRatePerKg }: FlaggedRecord): ReactNode {
   const { t } = useTranslation();
   const session = useMemberSession();
   const review = useAction(() => session.write((context) => markReviewed(context, flag.id)));
   return (
     <Card className="mb-3 gap-2">
       <Banner tone="warning" icon="flag-outline" message={t(`reviewReasons.${flag.reason}`)} />
+      {entryDetails && <FlaggedEntry details={entryDetails} />}
       {receipt && (
         <>
           <CollectionRow
@@ -75,9 +83,9 @@ function FlagCard({ flag, receipt, newerRatePerKg }: FlaggedReceipt): ReactNode 
   );
 }
 
-/** Receipts that the server accepted and flagged. */
+/** Receipts and payments that the server accepted and flagged. */
 export function FlaggedList({ emptyState }: { emptyState: ReactNode }): ReactNode {
-  const query = usePagedQuery(['flaggedReceipts'], listFlaggedReceipts);
+  const query = usePagedQuery(['flaggedRecords'], listFlaggedRecords);
   return (
     <PagedList
       query={query}

@@ -2,7 +2,7 @@
 import { and, count, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '../LocalDatabase';
-import { type Page, sumHundredths } from '../sqlHelpers';
+import { isInList, type Page, sumHundredths } from '../sqlHelpers';
 import { type Farmer, farmers } from '../tables/farmers';
 import { cachedBalances } from '../tables/ledgerTables';
 import { matchesFarmerSearch } from './farmerRepository';
@@ -53,4 +53,13 @@ export async function getBalanceSummary(db: Db, filter: BalanceFilter): Promise<
     .where(matchesFilter(filter))
     .get();
   return summary as BalanceSummary;
+}
+
+export async function getTotalDue(db: Db, farmerIds: readonly string[]): Promise<string> {
+  const row = await db
+    .select({ total: sumHundredths(cachedBalances.balance) })
+    .from(cachedBalances)
+    .where(and(isInList(cachedBalances.farmer_id, farmerIds), gt(cachedBalances.balance, '0')))
+    .get();
+  return row?.total ?? '0.00';
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, or } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
 
 import type { ReviewReason } from '../../../domain/review';
 import { normalizeText } from '../../../domain/text';
@@ -50,12 +50,20 @@ export function listEntries(db: Db, searchText: string, page: Page): Promise<Ent
     .offset(page.offset);
 }
 
-/** Sums the payments and advances of `businessDate` that have no reversal. */
+function isPaymentOnDate(businessDate: string): SQL | undefined {
+  return and(eq(ledgerEntries.entry_date, businessDate), isEffectivePayment, isCountedEntry);
+}
+
+/** Lists the payments and advances of `businessDate` that have no reversal. */
+export function listPaymentsOnDate(db: Db, businessDate: string): Promise<FarmerLedgerEntry[]> {
+  return db.select().from(ledgerEntries).where(isPaymentOnDate(businessDate));
+}
+
 export async function getPaidOnDate(db: Db, businessDate: string): Promise<string> {
   const row = await db
     .select({ paid: sumHundredths(ledgerEntries.amount) })
     .from(ledgerEntries)
-    .where(and(eq(ledgerEntries.entry_date, businessDate), isEffectivePayment, isCountedEntry))
+    .where(isPaymentOnDate(businessDate))
     .get();
   return row?.paid ?? '0.00';
 }

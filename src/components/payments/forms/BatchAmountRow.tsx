@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { calculateExcess } from '../../../../domain/ledger/balance';
+import { joinDetails } from '../../../i18n/format';
+import { formatRupees } from '../../../i18n/numberFormat';
+import { TextField } from '../../common/form/TextField';
+import { IconButton } from '../../common/IconButton';
+import { Text } from '../../common/Text';
+import type { FarmerAccount } from '../farmerAccount';
+import { formatBalance } from '../paymentFormat';
+import { type BatchFormValues, parseAmount } from './entryFormSchemas';
+
+interface BatchAmountRowProps<Output> {
+  control: Control<BatchFormValues, unknown, Output>;
+  account: FarmerAccount;
+  /** Absent for the only remaining farmer. */
+  onRemove?: () => void;
+}
+
+export function BatchAmountRow<Output>({
+  control,
+  account,
+  onRemove,
+}: BatchAmountRowProps<Output>): ReactNode {
+  const { t } = useTranslation();
+  const { farmer, totals } = account;
+  const name = `amounts.${farmer.id}` as const;
+  const amount = parseAmount(useWatch({ control, name }));
+  const excess = amount && calculateExcess(amount, totals.balance);
+  return (
+    <View className="border-b border-border pb-3">
+      <View className="flex-row items-start gap-2">
+        <TextField
+          control={control}
+          name={name}
+          kind="decimal"
+          prefix="₹"
+          className="flex-1"
+          label={joinDetails(farmer.name, farmer.member_code)}
+          hint={joinDetails(
+            formatBalance(totals.balance),
+            farmer.village,
+            farmer.bank_last4 && `•••• ${farmer.bank_last4}`,
+          )}
+          inputProps={{ selectTextOnFocus: true }}
+        />
+        {onRemove && (
+          <View className="pt-[26px]">
+            <IconButton
+              icon="close"
+              label={t('payments.batch.remove', { name: farmer.name })}
+              onPress={onRemove}
+            />
+          </View>
+        )}
+      </View>
+      {excess ? (
+        <Text variant="label" color="warning">
+          {t('payments.warnings.excessShort', { amount: formatRupees(excess) })}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
