@@ -11,6 +11,7 @@ import { buyers, trips } from '../../database/tables/tripTables';
 import { formatDate, formatDateTime, formatKg, formatRatePerKg } from '../../i18n/format';
 import { formatPhoneNumber, formatRupees } from '../../i18n/numberFormat';
 import type { Schemas } from '../../services/api/apiTypes';
+import { formatPercent } from '../collections/deductionText';
 import { formatHectares } from '../maps/formatArea';
 import { formatRoles } from '../members/formatRoles';
 
@@ -19,6 +20,7 @@ type FormatValue = (value: string, context: { db: Db; tableName: string }) => st
 
 const keepText: FormatValue = (value) => value;
 const formatWeight: FormatValue = (value) => formatKg(value);
+const formatMoney: FormatValue = (value) => formatRupees(value);
 const formatBoolean: FormatValue = (value) => (value === 'true' ? t('audit.yes') : t('audit.no'));
 
 function createNameLookup(table: SyncedTable): FormatValue {
@@ -67,7 +69,15 @@ const columnFormats: Record<string, FormatValue> = {
   gross_kg: formatWeight,
   tare_kg: formatWeight,
   rate_per_kg: formatRatePerKg,
-  amount: (value) => formatRupees(value),
+  amount: formatMoney,
+  tare_per_bag_kg: formatWeight,
+  moisture_percent: formatPercent,
+  moisture_limit_percent: formatPercent,
+  deduction_percent_per_point: formatPercent,
+  moisture_deduction: formatMoney,
+  handling_per_bag: formatMoney,
+  handling_charge: formatMoney,
+  net_payable: formatMoney,
   valid_from: formatDate,
   void_reason: keepText,
   survey_no: keepText,
@@ -105,6 +115,12 @@ const columnFormats: Record<string, FormatValue> = {
 /** A new row's initial state and position say nothing that the admin looks for. */
 const OMITTED_ON_CREATION = ['status', 'active', 'archived', 'deleted', 'photo_paths', 'icon', 'lat', 'lng'];
 
+/** Omits what a receipt without deductions has in their columns: zeros, and its amount again. */
+function isDeductionDefault(column: string, values: Schemas['AuditEntry']['new_values']): boolean {
+  if (column === 'net_payable') return values.net_payable === values.amount;
+  return ['moisture_deduction', 'handling_charge'].includes(column) && values[column] === '0.00';
+}
+
 export interface ColumnChange {
   label: string;
   /** Absent for a new row. */
@@ -117,6 +133,7 @@ export async function describeChanges(db: Db, entry: Schemas['AuditEntry']): Pro
   const changes: ColumnChange[] = [];
   for (const [column, formatValue] of Object.entries(columnFormats)) {
     if (!(column in entry.new_values) || (isCreation && OMITTED_ON_CREATION.includes(column))) continue;
+    if (isDeductionDefault(column, entry.new_values)) continue;
     const formatText = async (value: string | null | undefined): Promise<string> =>
       value ? formatValue(value, { db, tableName: entry.table_name }) : t('audit.blank');
     changes.push({

@@ -1,12 +1,23 @@
 import { t } from 'i18next';
 
-import { recordCollectionOperation, voidCollectionOperation } from '../../../domain/collection';
+import {
+  recordCollectionOperation,
+  type RecordCollectionPayload,
+  voidCollectionOperation,
+} from '../../../domain/collection';
+import { calculateDeductions } from '../../../domain/deductions';
 import { findRow } from '../../database/rows';
 import { collections } from '../../database/tables/collections';
 import { farmers } from '../../database/tables/farmers';
 import { formatKg, formatRatePerKg, joinDetails } from '../../i18n/format';
 import { formatRupees } from '../../i18n/numberFormat';
 import { defineItemDescriber, type ItemDescriber } from '../sync/itemDescriber';
+
+/** Returns null without deductions. A payload that an earlier version of the app queued has no term fields at all. */
+function describeNetPayable(payload: RecordCollectionPayload): string | null {
+  if (!payload.handling_per_bag && !payload.moisture_limit_percent) return null;
+  return `${t('fields.net_payable')} ${formatRupees(calculateDeductions(payload).net_payable)}`;
+}
 
 export const collectionDescribers: ItemDescriber[] = [
   defineItemDescriber(recordCollectionOperation, async (db, collection) => {
@@ -22,6 +33,7 @@ export const collectionDescribers: ItemDescriber[] = [
         t('collections.bagCount', { count: collection.bags }),
         formatRatePerKg(collection.rate_per_kg),
         formatRupees(collection.amount),
+        describeNetPayable(collection),
         collection.point_name,
       ),
     };

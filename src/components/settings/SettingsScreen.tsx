@@ -10,6 +10,7 @@ import { Screen } from '../common/Screen';
 const entries = [
   { route: 'CommodityList', art: 'wheat', textKey: 'settings.commodities' },
   { route: 'RateList', art: 'priceTag', textKey: 'settings.rates' },
+  { route: 'DeductionList', art: 'droplet', textKey: 'deductions' },
   { route: 'CollectionPointList', art: 'pushpin', textKey: 'settings.points' },
   { route: 'WarehouseSettingsList', art: 'warehouse', textKey: 'settings.warehouses' },
   { route: 'VehicleList', art: 'truck', textKey: 'settings.vehicles' },

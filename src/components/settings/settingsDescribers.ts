@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { setDeductionTermsOperation } from '../../../domain/deductions';
 import { addGradeRateOperation } from '../../../domain/gradeRate';
 import {
   archiveCollectionPointOperation,
@@ -20,6 +21,7 @@ import { collectionPoints, commodities } from '../../database/tables/referenceTa
 import { warehouses } from '../../database/tables/stockTables';
 import { buyers, vehicles } from '../../database/tables/tripTables';
 import { formatDate, formatRatePerKg, joinDetails } from '../../i18n/format';
+import { describeDeductionTerms } from '../collections/deductionText';
 import type { ArtName } from '../common/Art';
 import { getCommodityArt } from '../common/commodityArt';
 import { defineItemDescriber, type ItemDescriber } from '../sync/itemDescriber';
@@ -44,6 +46,13 @@ export const settingsDescribers: ItemDescriber[] = [
     openEditor: (navigation) => navigation.navigate('CommodityForm', { id }),
   })),
   defineArchiveDescriber(archiveCommodityOperation, commodities, 'sack'),
+  defineItemDescriber(setDeductionTermsOperation, async (db, terms) => ({
+    art: 'droplet',
+    title: t('deductions.title'),
+    summary: (await findRow(db, commodities, terms.id))?.name ?? '',
+    details: describeDeductionTerms(terms),
+    openEditor: (navigation) => navigation.navigate('DeductionForm', { commodityId: terms.id }),
+  })),
   defineItemDescriber(saveCollectionPointOperation, (_db, { id, name }) => ({
     art: 'pushpin',
     title: t('fields.collection_point_id'),

@@ -2,6 +2,7 @@ import type { RouteDefinitions } from '../../navigation/routeTypes';
 import { BuyerFormScreen, BuyerListScreen } from './BuyerScreens';
 import { CollectionPointFormScreen, CollectionPointListScreen } from './CollectionPointScreens';
 import { CommodityFormScreen, CommodityListScreen } from './CommodityScreens';
+import { DeductionFormScreen, DeductionListScreen } from './DeductionScreens';
 import { RateFormScreen } from './RateFormScreen';
 import { RateHistoryScreen } from './RateHistoryScreen';
 import { RateListScreen } from './RateListScreen';
@@ -24,6 +25,8 @@ export type SettingsParamList = {
   RateList: undefined;
   RateHistory: { commodityId: string };
   RateForm: { commodityId: string };
+  DeductionList: undefined;
+  DeductionForm: { commodityId: string };
 };
 
 const permission = 'manageSettings';
@@ -43,4 +46,6 @@ export const settingsRoutes: RouteDefinitions<keyof SettingsParamList> = {
   RateList: { component: RateListScreen, path: 'settings/rates', permission },
   RateHistory: { component: RateHistoryScreen, path: 'settings/rates/:commodityId', permission },
   RateForm: { component: RateFormScreen, path: 'settings/rates/:commodityId/form', permission },
+  DeductionList: { component: DeductionListScreen, path: 'settings/deductions', permission },
+  DeductionForm: { component: DeductionFormScreen, path: 'settings/deductions/:commodityId', permission },
 };

@@ -17,9 +17,10 @@ import { useToday } from '../../common/hooks/useToday';
 import { LocationStatus } from '../../common/LocationStatus';
 import { Screen } from '../../common/Screen';
 import { FarmerChoice } from '../../farmers/FarmerChoice';
-import { collectionDraft, createCollectionFormSchema } from './collectionFormSchema';
+import { collectionDraft, createCollectionFormSchema, getDeductionTerms } from './collectionFormSchema';
 import { GradeFields } from './GradeFields';
 import type { CollectionFormData } from './loadCollectionFormData';
+import { MoistureField } from './MoistureField';
 import { RunningTotals } from './RunningTotals';
 import { SeasonField } from './SeasonField';
 import { WeightFields } from './WeightFields';
@@ -45,14 +46,17 @@ export function CollectionEntry({ data, collectionId, farmerId }: CollectionEntr
     bags: '',
     gross_kg: '',
     tare_kg: '',
+    moisture_percent: '',
     bagWeights: [],
   };
   const saveForm = useSaveForm({
     schema: createCollectionFormSchema(data),
     defaultValues: blankValues,
-    restoredValues: data.draft,
+    // A draft from an earlier version of the app may lack a field.
+    restoredValues: data.draft && { ...blankValues, ...data.draft },
     draft: collectionDraft,
-    hasInput: (values) => Boolean(values.bags || values.gross_kg || values.tare_kg),
+    hasInput: (values) =>
+      Boolean(values.bags || values.gross_kg || values.tare_kg || values.moisture_percent),
     save: (context, { bagWeights: _, ...input }) =>
       recordCollection(context, {
         ...input,
@@ -71,6 +75,7 @@ export function CollectionEntry({ data, collectionId, farmerId }: CollectionEntr
   const { data: rate } = useLocalQuery(['rate', commodityId, grade, today], (db) =>
     findRate(db, commodityId, grade, today),
   );
+  const terms = getDeductionTerms(data.commodities, commodityId);
 
   return (
     <FarmerChoice
@@ -82,7 +87,7 @@ export function CollectionEntry({ data, collectionId, farmerId }: CollectionEntr
           title={t('collections.new')}
           footer={
             <>
-              <RunningTotals form={form} rate={rate} />
+              <RunningTotals form={form} rate={rate} terms={terms} />
               <SaveFooter saveForm={saveForm} label={t('collections.save')} />
             </>
           }
@@ -113,7 +118,8 @@ export function CollectionEntry({ data, collectionId, farmerId }: CollectionEntr
             />
           </View>
           <SeasonField form={form} commodities={data.commodities} />
-          <WeightFields form={form} />
+          <WeightFields form={form} terms={terms} />
+          <MoistureField form={form} terms={terms} />
           <GradeFields form={form} rate={rate} commodityId={commodityId} />
           <LocationStatus explanation={t('collections.locationExplanation')} onFixChange={storeFix} />
         </Screen>

@@ -3,39 +3,58 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { calculateCollectionAmount, calculateNetWeight } from '../../../../domain/collection';
+import type { DeductionTerms } from '../../../../domain/deductions';
 import type { GradeRate } from '../../../database/tables/referenceTables';
 import { formatKg } from '../../../i18n/format';
 import { formatRupees } from '../../../i18n/numberFormat';
 import { Figure } from '../../common/Figure';
-import { type CollectionForm, weightsSchema } from './collectionFormSchema';
+import { Text } from '../../common/Text';
+import { type AmountLine, listDeductionLines } from '../deductionText';
+import type { CollectionForm, CollectionFormValues } from './collectionFormSchema';
+import { getRunningTotals } from './getRunningTotals';
 
 const NO_VALUE = '–';
 
-/** The net weight and amount of what is typed so far. */
-export function RunningTotals({
-  form,
-  rate,
-}: {
+function DeductionLines({ lines }: { lines: AmountLine[] }): ReactNode {
+  return (
+    <View className="border-b border-border pb-1">
+      {lines.map(({ label, value }) => (
+        <View key={label} accessible className="flex-row justify-between gap-3">
+          <Text variant="secondary" className="shrink">
+            {label}
+          </Text>
+          <Text variant="label">{value}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface RunningTotalsProps {
   form: CollectionForm;
   rate: GradeRate | null | undefined;
-}): ReactNode {
+  terms: DeductionTerms;
+}
+
+/** The net weight and amount of what is typed so far. Once deductions can be worked out, they lead to the net payable. */
+export function RunningTotals({ form, rate, terms }: RunningTotalsProps): ReactNode {
   const { t } = useTranslation();
-  const [grossText, tareText] = useWatch({ control: form.control, name: ['gross_kg', 'tare_kg'] });
-  const { data } = weightsSchema.safeParse({ gross_kg: grossText, tare_kg: tareText });
-  const weights = data && { grossKg: data.gross_kg, tareKg: data.tare_kg };
-  const amount =
-    weights && rate && calculateCollectionAmount({ ...weights, ratePerKg: rate.rate_per_kg }).amount;
+  const values = useWatch({ control: form.control }) as CollectionFormValues;
+  const { netKg, amount, deductions } = getRunningTotals(values, terms, rate?.rate_per_kg);
+  const total = deductions?.net_payable ?? amount;
 
   return (
-    <View className="flex-row flex-wrap gap-x-3">
-      <Figure label={t('fields.net_kg')} value={weights ? formatKg(calculateNetWeight(weights)) : NO_VALUE} />
-      <Figure
-        label={t('fields.amount')}
-        value={amount ? formatRupees(amount) : NO_VALUE}
-        color="accent"
-        align="end"
-      />
+    <View className="gap-1">
+      {deductions && <DeductionLines lines={listDeductionLines(deductions)} />}
+      <View className="flex-row flex-wrap gap-x-3">
+        <Figure label={t('fields.net_kg')} value={netKg ? formatKg(netKg) : NO_VALUE} />
+        <Figure
+          label={deductions ? t('fields.net_payable') : t('fields.amount')}
+          value={total ? formatRupees(total) : NO_VALUE}
+          color="accent"
+          align="end"
+        />
+      </View>
     </View>
   );
 }

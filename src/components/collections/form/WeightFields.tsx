@@ -4,19 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { sumDecimals } from '../../../../domain/decimal';
+import type { DeductionTerms } from '../../../../domain/deductions';
+import { formatKg } from '../../../i18n/format';
+import { formatInputNumber } from '../../../i18n/numberFormat';
 import { Button } from '../../common/Button';
 import { FieldErrorText } from '../../common/form/FieldFrame';
 import { TextField } from '../../common/form/TextField';
+import { Text } from '../../common/Text';
 import { BagWeightsPage } from './BagWeightsPage';
-import type { CollectionForm } from './collectionFormSchema';
+import { type CollectionForm, getStandardTare } from './collectionFormSchema';
 
 const fieldNames = ['bags', 'gross_kg', 'tare_kg'] as const;
 
-export function WeightFields({ form }: { form: CollectionForm }): ReactNode {
+export function WeightFields({ form, terms }: { form: CollectionForm; terms: DeductionTerms }): ReactNode {
   const { t } = useTranslation();
   const { control, setFocus, setValue } = form;
   const { errors, isSubmitted } = useFormState({ control, name: fieldNames });
-  const bagWeights = useWatch({ control, name: 'bagWeights' });
+  const [bagWeights, bagsText] = useWatch({ control, name: ['bagWeights', 'bags'] });
   const [isWeighingByBag, setIsWeighingByBag] = useState(false);
   const hasBagWeights = bagWeights.length > 0;
   const closeBagWeights = (): void => setIsWeighingByBag(false);
@@ -58,7 +62,8 @@ export function WeightFields({ form }: { form: CollectionForm }): ReactNode {
           kind="decimal"
           label={t('fields.tare_kg')}
           suffix={t('units.kgSymbol')}
-          inputProps={{ placeholder: '0' }}
+          onNext={terms.moisture_limit_percent === null ? undefined : () => setFocus('moisture_percent')}
+          inputProps={{ placeholder: formatInputNumber(getStandardTare(bagsText, terms)) }}
           hidesErrorText
           className="grow basis-[104px]"
         />
@@ -66,6 +71,11 @@ export function WeightFields({ form }: { form: CollectionForm }): ReactNode {
       {fieldNames.map((name) => (
         <FieldErrorText key={name} error={errors[name]} label={t(`fields.${name}`)} />
       ))}
+      {terms.tare_per_bag_kg && (
+        <Text variant="secondary">
+          {t('deductions.standardTare', { weight: formatKg(terms.tare_per_bag_kg) })}
+        </Text>
+      )}
       <Button
         variant="link"
         icon="format-list-numbered"

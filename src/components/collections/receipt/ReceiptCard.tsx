@@ -6,6 +6,7 @@ import { Art, type ArtName } from '../../common/Art';
 import { Badge } from '../../common/Badge';
 import { DetailRow } from '../../common/DetailRow';
 import { Text } from '../../common/Text';
+import { AmountLineRow } from '../AmountLineRow';
 import type { ReceiptContent } from './getReceiptContent';
 
 export function ReceiptCard({ content, art }: { content: ReceiptContent; art: ArtName }): ReactNode {
@@ -51,6 +52,13 @@ export function ReceiptCard({ content, art }: { content: ReceiptContent; art: Ar
           <DetailRow key={line.label} {...line} />
         ))}
       </View>
+      {content.deductionLines.length > 0 && (
+        <View className="border-t border-border-strong pt-2">
+          {content.deductionLines.map((line) => (
+            <AmountLineRow key={line.label} {...line} />
+          ))}
+        </View>
+      )}
       <View
         accessible
         className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border-strong pt-2"
@@ -63,6 +71,11 @@ export function ReceiptCard({ content, art }: { content: ReceiptContent; art: Ar
         >
           {content.total.value}
         </Text>
+        {content.total.note ? (
+          <Text variant="secondary" className="w-full">
+            {content.total.note}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

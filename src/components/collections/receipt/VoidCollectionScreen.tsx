@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { voidFieldsSchema } from '../../../../domain/collection';
+import { hasDeductionTerms } from '../../../../domain/deductions';
 import { findReceipt, type Receipt } from '../../../database/repositories/collectionQueries';
 import { voidCollection } from '../../../database/repositories/collectionRepository';
 import { formatRupees } from '../../../i18n/numberFormat';
@@ -40,6 +41,9 @@ function VoidForm({ receipt: { collection, farmer } }: { receipt: Receipt }): Re
         <DetailRow label={t('collections.receipt.title')} value={collection.receipt_no} />
         <DetailRow label={t('fields.farmer_id')} value={farmer?.name ?? t('collections.unknownFarmer')} />
         <DetailRow label={t('fields.amount')} value={formatRupees(collection.amount)} />
+        {hasDeductionTerms(collection) && (
+          <DetailRow label={t('fields.net_payable')} value={formatRupees(collection.net_payable)} />
+        )}
       </Card>
       <Banner tone="warning" message={t('collections.void.warning')} />
       <TextField control={control} name="void_reason" kind="sentence" label={t('fields.void_reason')} />

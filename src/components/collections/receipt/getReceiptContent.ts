@@ -1,14 +1,12 @@
 import { t } from 'i18next';
 
+import { hasDeductionTerms } from '../../../../domain/deductions';
 import type { Receipt } from '../../../database/repositories/collectionQueries';
+import type { Collection } from '../../../database/tables/collections';
 import type { Organisation } from '../../../database/tables/organisationTables';
 import { formatDateTime, formatKg, formatRatePerKg, joinDetails } from '../../../i18n/format';
 import { formatNumber, formatRupees } from '../../../i18n/numberFormat';
-
-export interface ReceiptLine {
-  label: string;
-  value: string;
-}
+import { type AmountLine, formatPercent, listDeductionLines } from '../deductionText';
 
 export interface ReceiptParty {
   label: string;
@@ -25,9 +23,21 @@ export interface ReceiptContent {
   parties: ReceiptParty[];
   commodity: string;
   grade: string;
-  lines: ReceiptLine[];
-  total: ReceiptLine;
+  lines: AmountLine[];
+  /** The amount and what is deducted from it. Empty for a receipt without deduction terms. */
+  deductionLines: AmountLine[];
+  total: AmountLine;
   voidNotice: string | null;
+}
+
+function getTotal(collection: Collection): AmountLine {
+  if (!hasDeductionTerms(collection))
+    return { label: t('fields.amount'), value: formatRupees(collection.amount) };
+  return {
+    label: t('fields.net_payable'),
+    value: formatRupees(collection.net_payable),
+    note: collection.net_payable === '0.00' ? t('deductions.capped') : undefined,
+  };
 }
 
 export function getReceiptContent(
@@ -54,9 +64,13 @@ export function getReceiptContent(
       { label: t('fields.gross_kg'), value: formatKg(collection.gross_kg, 2) },
       { label: t('fields.tare_kg'), value: formatKg(`-${collection.tare_kg}`, 2) },
       { label: t('fields.net_kg'), value: formatKg(collection.net_kg, 2) },
+      ...(collection.moisture_percent === null
+        ? []
+        : [{ label: t('fields.moisture_percent'), value: formatPercent(collection.moisture_percent) }]),
       { label: t('fields.rate_per_kg'), value: formatRatePerKg(collection.rate_per_kg) },
     ],
-    total: { label: t('fields.amount'), value: formatRupees(collection.amount) },
+    deductionLines: hasDeductionTerms(collection) ? listDeductionLines(collection) : [],
+    total: getTotal(collection),
     voidNotice:
       collection.status === 'void'
         ? t('collections.receipt.voidNotice', { reason: collection.void_reason })

@@ -1,13 +1,20 @@
 import { html, type Markup, renderHtmlDocument, renderQrCode } from '../../common/html';
-import type { ReceiptContent, ReceiptLine } from './getReceiptContent';
+import type { AmountLine } from '../deductionText';
+import type { ReceiptContent } from './getReceiptContent';
 
 const QR_CODE_SIZE_PX = 120;
 
-function renderLine({ label, value }: ReceiptLine, className = ''): Markup {
+function renderLine({ label, value, note }: AmountLine, className = ''): Markup {
   return html`<tr class="${className}">
-    <td>${label}</td>
-    <td class="value">${value}</td>
-  </tr>`;
+      <td>${label}</td>
+      <td class="value">${value}</td>
+    </tr>
+    ${
+      note &&
+      html`<tr>
+        <td colspan="2"><small>${note}</small></td>
+      </tr>`
+    }`;
 }
 
 export async function renderReceiptHtml(content: ReceiptContent): Promise<string> {
@@ -18,6 +25,7 @@ export async function renderReceiptHtml(content: ReceiptContent): Promise<string
     ]),
     { label: content.commodity, value: content.grade },
     ...content.lines,
+    ...content.deductionLines,
   ];
   return renderHtmlDocument(
     content.receiptNumber,
