@@ -9,7 +9,7 @@ import { createCoreAdapters, createOfflineSession } from './createOfflineSession
 import { FakeServer } from './FakeServer';
 import { addReferenceData } from './records';
 
-function createFakeAdapters(coreAdapters, overrides) {
+export function createFakeAdapters(coreAdapters, overrides) {
   const networkListeners = new Set();
   const adapters = {
     ...coreAdapters,
