@@ -1,10 +1,10 @@
-import { beforeEach, describe, expect, inject, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-import { runStatement } from '../support/databases';
 import { buildFarmerItem } from '../support/items';
 import { createAdmin } from '../support/members';
 import { startServer } from '../support/release';
 import { startDatabaseProxy } from '../support/startDatabaseProxy';
+import { runAsSuperuser } from '../support/storedRows';
 import { holdVersionLock } from '../support/versionLock';
 
 const UNAVAILABLE_RESPONSE = { status: 503, body: { code: 'internal_error' } };
@@ -50,7 +50,7 @@ describe('when PostgreSQL terminates the connection of a push', () => {
     server = await startServer({ DATABASE_POOL_SIZE: '1' });
     const lock = await holdVersionLock(admin.orgId);
     const request = await lock.sendBlockedRequest(server.pushItems(admin, item));
-    await runStatement(inject('superuserDatabaseUrl'), 'SELECT pg_terminate_backend($1)', [request.pid]);
+    await runAsSuperuser('SELECT pg_terminate_backend($1)', [request.pid]);
     response = await request.response;
     await lock.release();
   });

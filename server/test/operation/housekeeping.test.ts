@@ -1,17 +1,15 @@
-import { beforeEach, describe, expect, inject, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-import { runStatement } from '../support/databases';
 import { buildFarmerItem } from '../support/items';
 import { createAdmin, createClient, generatePhoneNumber } from '../support/members';
 import { advanceClock, api } from '../support/server';
+import { runAsSuperuser } from '../support/storedRows';
 
 let admin;
 
 beforeEach(async () => {
   admin = await createAdmin();
 });
-
-const runAsSuperuser = (statement, values) => runStatement(inject('superuserDatabaseUrl'), statement, values);
 
 describe('sync_results', () => {
   const refreshToken = (device) =>

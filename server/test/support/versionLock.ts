@@ -1,13 +1,12 @@
 import pg from 'pg';
 import { inject, onTestFinished } from 'vitest';
 
-import { runStatement } from './databases';
 import { waitUntil } from './release';
+import { runAsSuperuser } from './storedRows';
 
 /** Takes the organisation's version lock, which keeps each of its pushes in progress until `release`. */
 export async function holdVersionLock(orgId) {
-  const databaseUrl = inject('superuserDatabaseUrl');
-  const client = new pg.Client(databaseUrl);
+  const client = new pg.Client(inject('superuserDatabaseUrl'));
   await client.connect();
   onTestFinished(() => client.end());
   await client.query('BEGIN');
@@ -18,7 +17,7 @@ export async function holdVersionLock(orgId) {
 
   async function findBlockedPid() {
     const statement = 'SELECT pid FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))';
-    return (await runStatement(databaseUrl, statement, [rows[0].pid]))[0]?.pid;
+    return (await runAsSuperuser(statement, [rows[0].pid]))[0]?.pid;
   }
 
   return {
