@@ -13,6 +13,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ConfirmationProvider } from './components/common/ConfirmationProvider';
 import { AdaptersContext } from './components/common/hooks/useAdapters';
 import { SessionManagerContext } from './components/common/hooks/useSession';
+import { RecoveryBoundary } from './components/common/RecoveryBoundary';
 import { ToastHost } from './components/common/ToastHost';
 import type { DeviceAdapters } from './device/deviceAdapters';
 import { restoreLanguage } from './i18n/i18n';
@@ -46,7 +47,9 @@ export function App({ adapters }: { adapters: DeviceAdapters }): ReactNode {
               <SessionManagerContext value={sessionManager}>
                 <ConfirmationProvider>
                   <StatusBar style="dark" />
-                  <RootNavigator />
+                  <RecoveryBoundary>
+                    <RootNavigator />
+                  </RecoveryBoundary>
                   <ToastHost />
                 </ConfirmationProvider>
               </SessionManagerContext>

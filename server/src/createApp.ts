@@ -3,6 +3,7 @@ import express, { type Express, type Request, type Response } from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 
+import { API_MARKER_HEADER } from '../../domain/api';
 import { DomainError } from '../../domain/errors';
 import type { Dependencies } from './dependencies';
 import { endpoints } from './endpoints';
@@ -25,11 +26,11 @@ export function createApp(dependencies: Dependencies): Express {
       },
     }),
   );
-  app.use(helmet(), compression(), parseJsonBody);
   app.use((_request, response, next) => {
-    response.set('Cache-Control', 'no-store');
+    response.set({ 'Cache-Control': 'no-store', [API_MARKER_HEADER]: '1' });
     next();
   });
+  app.use(helmet(), compression(), parseJsonBody);
 
   for (const endpoint of endpoints) {
     const expressPath = endpoint.path.replace(/\{(\w+)\}/g, ':$1');

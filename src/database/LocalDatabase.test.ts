@@ -1,6 +1,7 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 
 import { openNodeDatabase } from '../../dev/simulation/openNodeDatabase';
+import { convertToFailure } from '../services/api/ApiError';
 import { LocalDatabase } from './LocalDatabase';
 import { defineStoredValue } from './storedValues';
 import { syncedTables } from './tables/syncedTables';
@@ -38,4 +39,20 @@ it('rolls back only the write that fails among overlapping ones', async () => {
     database.write('user', incrementCounter),
   ]);
   expect(await database.read(counter.get)).toBe(2);
+});
+
+describe('on a full disk', () => {
+  const writeLargeValue = () => database.write('user', (db) => counter.set(db, 'x'.repeat(1_000_000)));
+
+  beforeEach(() => connection.executeScript('PRAGMA max_page_count = 1'));
+
+  it('reports the full disk, not the failed rollback', async () => {
+    expect(await writeLargeValue().catch(convertToFailure)).toMatchObject({ code: 'storage_full' });
+  });
+
+  it('accepts the next write that fits', async () => {
+    await writeLargeValue().catch(() => undefined);
+    await database.write('user', (db) => counter.set(db, 1));
+    expect(await database.read(counter.get)).toBe(1);
+  });
 });

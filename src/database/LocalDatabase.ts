@@ -43,7 +43,7 @@ export class LocalDatabase {
 
   /** Runs `work` in one transaction, then notifies the listeners. */
   async write<Result>(source: WriteSource, work: (db: Db) => Promise<Result>): Promise<Result> {
-    const result = await this.mutex.runExclusive(() => this.db.transaction(() => work(this.db)));
+    const result = await this.mutex.runExclusive(() => this.runTransaction(work));
     if (source !== 'silent') this.listeners.forEach((listener) => listener(source));
     return result;
   }
@@ -56,5 +56,18 @@ export class LocalDatabase {
 
   close(): Promise<void> {
     return this.mutex.runExclusive(() => this.connection.close());
+  }
+
+  private async runTransaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
+    await this.connection.executeStatement('BEGIN', []);
+    try {
+      const result = await work(this.db);
+      await this.connection.executeStatement('COMMIT', []);
+      return result;
+    } catch (error) {
+      // On a full disk SQLite has already rolled back. ROLLBACK then fails, and must not replace `error`.
+      await this.connection.executeStatement('ROLLBACK', []).catch(() => undefined);
+      throw error;
+    }
   }
 }

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 
 import { hasPermission } from '../../domain/permissions';
 import { useProfile } from '../components/common/hooks/useSession';
+import { renderRecoverableScreen } from '../components/common/RecoveryBoundary';
 import { NotPermittedScreen } from './ErrorScreens';
 import { MainTabs } from './MainTabs';
 import { routes } from './routes';
@@ -14,7 +15,7 @@ const Stack = createStackNavigator();
 export function MainStack(): ReactNode {
   const { member } = useProfile();
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator screenOptions={stackOptions} screenLayout={renderRecoverableScreen}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       {Object.entries(routes).map(([name, { component, permission }]) => (
         <Stack.Screen

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { AxiosError } from 'axios';
 
+import { API_MARKER_HEADER } from '../../domain/api';
+
 export function buildErrorResponse(status, code, params = {}) {
   return { status, data: { code, message: code, params } };
 }
@@ -66,7 +68,12 @@ export class FakeServer {
     this.requests.push(config);
     const handler = this.handlers[config.url];
     if (!handler) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    const response = { status: 200, headers: {}, config, ...(await handler(config)) };
+    const response = {
+      status: 200,
+      headers: { [API_MARKER_HEADER]: '1' },
+      config,
+      ...(await handler(config)),
+    };
     if (response.status !== 200)
       throw new AxiosError('Refused', AxiosError.ERR_BAD_REQUEST, config, null, response);
     return response;

@@ -34,7 +34,8 @@ export function usePhotoImport(
         setPhotoIds([...getPhotoIds(), photoId]);
       }
     },
-    () => showToast('danger', t('photos.unreadable')),
+    ({ code }) =>
+      showToast('danger', t(code === 'storage_full' ? 'errors.storage_full' : 'photos.unreadable')),
   );
 
   const importInterruptedSelection = useEffectEvent(

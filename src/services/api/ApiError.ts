@@ -9,6 +9,8 @@ const errorBodySchema = z.object({
   params: z.record(z.string(), z.union([z.string(), z.number()])),
 });
 
+const errorLikeSchema = z.object({ message: z.string(), cause: z.unknown().optional() });
+
 export class ApiError extends Error implements Failure {
   constructor(
     readonly code: Failure['code'],
@@ -39,8 +41,18 @@ export function convertToApiError(error: unknown): ApiError {
   return new ApiError(error.response.status === 413 ? 'request_too_large' : 'unexpected_response');
 }
 
-/** Describes any thrown value. One that is neither a rule nor a request failure comes from the device, usually its storage. */
+/** The texts of SQLITE_FULL and ENOSPC. Expo's modules report both only in an error's message. */
+const STORAGE_FULL_PATTERN = /database or disk is full|No space left on device/i;
+
+function isStorageFullError(error: unknown): boolean {
+  const { data } = errorLikeSchema.safeParse(error);
+  return data !== undefined && (STORAGE_FULL_PATTERN.test(data.message) || isStorageFullError(data.cause));
+}
+
+/** Describes any thrown value. One that is neither a rule nor a request failure comes from the device. */
 export function convertToFailure(error: unknown): Failure {
-  const isKnownError = error instanceof ApiError || error instanceof DomainError;
-  return isKnownError ? { code: error.code, params: error.params } : { code: 'device_error', params: {} };
+  if (error instanceof ApiError || error instanceof DomainError) {
+    return { code: error.code, params: error.params };
+  }
+  return { code: isStorageFullError(error) ? 'storage_full' : 'device_error', params: {} };
 }

@@ -10,7 +10,8 @@ export type TableName = keyof PullResponse['tables'];
 export type ServerRow<Name extends TableName> = NonNullable<PullResponse['tables'][Name]>[number];
 
 /** Failures that have no response from the server. */
-export type LocalErrorCode = 'network_error' | 'timeout' | 'unexpected_response' | 'device_error';
+export type LocalErrorCode =
+  'network_error' | 'timeout' | 'unexpected_response' | 'storage_full' | 'device_error';
 
 /** A serialisable error, which the app translates for display. */
 export interface Failure {

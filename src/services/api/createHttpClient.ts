@@ -1,5 +1,6 @@
 import { type AxiosInstance, create, type CreateAxiosDefaults } from 'axios';
 
+import { API_MARKER_HEADER } from '../../../domain/api';
 import { ApiError, convertToApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -13,10 +14,9 @@ export function createHttpClient(defaults: CreateAxiosDefaults): AxiosInstance {
   });
   http.interceptors.response.use(
     (response) => {
-      // A captive portal answers 200 with an HTML page.
-      const isHtml = String(response.headers['content-type']).startsWith('text/html');
-      if (isHtml || typeof response.data !== 'object' || response.data === null)
-        throw new ApiError('unexpected_response');
+      const isFromApi = response.headers[API_MARKER_HEADER] !== undefined;
+      // axios leaves a body that is not valid JSON, such as a truncated one, as a string.
+      if (!isFromApi || typeof response.data !== 'object') throw new ApiError('unexpected_response');
       return response;
     },
     (error: unknown) => {
