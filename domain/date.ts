@@ -1,6 +1,13 @@
 /** Asia/Kolkata is UTC+05:30 all year, so no time zone database is needed. */
-const BUSINESS_UTC_OFFSET_MS = 330 * 60 * 1000;
+export const BUSINESS_UTC_OFFSET_MINUTES = 330;
+const BUSINESS_UTC_OFFSET_MS = BUSINESS_UTC_OFFSET_MINUTES * 60 * 1000;
 const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Business dates as `yyyy-MM-dd`, both included. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
 
 function formatBusinessTimestamp(instant: Date): string {
   return new Date(instant.getTime() + BUSINESS_UTC_OFFSET_MS).toISOString();

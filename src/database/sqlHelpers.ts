@@ -1,7 +1,7 @@
-import { and, getTableColumns, gte, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, getTableColumns, gte, lt, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { addBusinessDays, getBusinessDayStart } from '../../domain/date';
+import { addBusinessDays, type DateRange, getBusinessDayStart } from '../../domain/date';
 import { convertFromIntegerHundredths } from '../../domain/decimal';
 import { convertToAsciiDigits, normalizeText } from '../../domain/text';
 import type { Db } from './LocalDatabase';
@@ -20,12 +20,23 @@ export function isInList(column: SQLiteColumn, values: readonly string[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
-/** Matches the timestamps that fall on `businessDate` in Asia/Kolkata, as a range that can use an index. */
+/** Matches the timestamps before the start of `businessDate` in Asia/Kolkata. */
+export function isBeforeBusinessDate(timestamp: SQLWrapper, businessDate: string): SQL {
+  return lt(timestamp, getBusinessDayStart(businessDate).toISOString());
+}
+
+/** Matches the timestamps from the start of `businessDate` in Asia/Kolkata on. */
+export function isSinceBusinessDate(timestamp: SQLWrapper, businessDate: string): SQL {
+  return gte(timestamp, getBusinessDayStart(businessDate).toISOString());
+}
+
+/** Matches the timestamps that fall in `dateRange` in Asia/Kolkata, as a range that can use an index. */
+export function isInDateRange(timestamp: SQLWrapper, { from, to }: DateRange): SQL | undefined {
+  return and(isSinceBusinessDate(timestamp, from), isBeforeBusinessDate(timestamp, addBusinessDays(to, 1)));
+}
+
 export function isOnBusinessDate(column: SQLiteColumn, businessDate: string): SQL | undefined {
-  return and(
-    gte(column, getBusinessDayStart(businessDate).toISOString()),
-    lt(column, getBusinessDayStart(addBusinessDays(businessDate, 1)).toISOString()),
-  );
+  return isInDateRange(column, { from: businessDate, to: businessDate });
 }
 
 /** Sums a `hundredths` column into a decimal string. */

@@ -38,6 +38,37 @@ const listEndpoint = defineMemberEndpoint(
   },
 );
 
+const agentSyncSchema = z.object({ member_id: z.uuid(), last_synced_at: z.iso.datetime() });
+
+const agentSyncEndpoint = defineMemberEndpoint(
+  {
+    method: 'get',
+    path: '/devices/agent-sync',
+    summary: "Tell up to when each active collection agent's receipts have arrived",
+    permission: 'readReports',
+    inputSchema: emptyObjectSchema,
+    outputSchema: z
+      .object({ checked_at: z.iso.datetime(), agents: z.array(agentSyncSchema) })
+      .meta({ id: 'AgentSyncStatus' }),
+  },
+  async ({ transaction, getCurrentTime }) => {
+    const checkedAt = getCurrentTime();
+    // Any signed-in device may hold receipts, so the least recent one decides. Without one, the last to sync does.
+    const { rows } = await transaction.query<z.output<typeof agentSyncSchema>>(
+      `SELECT member_id, coalesce(min(synced_at) FILTER (WHERE is_signed_in), max(synced_at)) AS last_synced_at
+       FROM (
+         SELECT member_id, coalesce(last_synced_at, created_at) AS synced_at,
+                revoked_at IS NULL AND refresh_expires_at > $1 AS is_signed_in
+         FROM devices
+         WHERE member_id IN (SELECT id FROM members WHERE active AND 'collector' = ANY (roles))
+       ) AS agent_devices
+       GROUP BY member_id ORDER BY last_synced_at`,
+      [checkedAt],
+    );
+    return { checked_at: checkedAt.toISOString(), agents: rows };
+  },
+);
+
 const revokeEndpoint = defineMemberEndpoint(
   {
     method: 'post',
@@ -53,4 +84,4 @@ const revokeEndpoint = defineMemberEndpoint(
   },
 );
 
-export const deviceEndpoints: Endpoint[] = [listEndpoint, revokeEndpoint];
+export const deviceEndpoints: Endpoint[] = [listEndpoint, agentSyncEndpoint, revokeEndpoint];

@@ -3,10 +3,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { addBusinessDays, getBusinessDate } from '../../../domain/date';
+import { addBusinessDays, type DateRange, getBusinessDate } from '../../../domain/date';
 import { type MovementKind, movementKinds } from '../../../domain/stock/movement';
 import {
-  type DateRange,
   type LedgerEntry,
   listLedgerEntries,
 } from '../../database/repositories/ledgerQueries';

@@ -1,12 +1,13 @@
 import { and, count, desc, eq, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { CollectionStatus } from '../../../domain/collection';
+import type { DateRange } from '../../../domain/date';
 import type { ReviewReason } from '../../../domain/review';
 import { convertToAsciiDigits, normalizeText } from '../../../domain/text';
 import type { Db } from '../LocalDatabase';
 import { hasHeldItem } from '../queue/queueStatus';
 import { findRow } from '../rows';
-import { isInList, isOnBusinessDate, type Page, sumHundredths } from '../sqlHelpers';
+import { isInDateRange, isInList, isOnBusinessDate, type Page, sumHundredths } from '../sqlHelpers';
 import { type Collection, collections } from '../tables/collections';
 import { type Farmer, farmers } from '../tables/farmers';
 import { members } from '../tables/organisationTables';
@@ -21,7 +22,13 @@ export interface CollectionFilter {
   seasonId?: string;
   agentId?: string;
   businessDate?: string;
+  dateRange?: DateRange;
   pointId?: string;
+  commodityId?: string;
+  /** The farmer's current village, ignoring ASCII case. '' matches a farmer that no pull has delivered. */
+  village?: string;
+  /** Keeps only the collections that count in totals. */
+  isCounted?: boolean;
   ids?: readonly string[];
   receiptNumber?: string;
   /** Keeps only the collections that can be received or loaded. */
@@ -94,7 +101,13 @@ async function buildSearchCondition(db: Db, searchText: string): Promise<SQL | u
   );
 }
 
-async function buildFilterCondition(db: Db, filter: CollectionFilter): Promise<SQL | undefined> {
+function matchesVillage(village: string): SQL {
+  return village === ''
+    ? sql`${collections.farmer_id} NOT IN (SELECT id FROM farmers)`
+    : sql`${collections.farmer_id} IN (SELECT id FROM farmers WHERE village = ${village})`;
+}
+
+export async function buildFilterCondition(db: Db, filter: CollectionFilter): Promise<SQL | undefined> {
   return and(
     await buildSearchCondition(db, filter.searchText ?? ''),
     filter.status && eq(collections.status, filter.status),
@@ -102,6 +115,10 @@ async function buildFilterCondition(db: Db, filter: CollectionFilter): Promise<S
     filter.seasonId ? eq(collections.season_id, filter.seasonId) : undefined,
     filter.agentId ? eq(collections.agent_id, filter.agentId) : undefined,
     filter.businessDate ? isOnBusinessDate(collections.collected_at, filter.businessDate) : undefined,
+    filter.dateRange && isInDateRange(collections.collected_at, filter.dateRange),
+    filter.commodityId ? eq(collections.commodity_id, filter.commodityId) : undefined,
+    filter.village === undefined ? undefined : matchesVillage(filter.village),
+    filter.isCounted ? countsInTotals : undefined,
     filter.pointId ? eq(collections.collection_point_id, filter.pointId) : undefined,
     filter.ids && isInList(collections.id, filter.ids),
     filter.receiptNumber === undefined ? undefined : eq(collections.receipt_no, filter.receiptNumber),

@@ -1,23 +1,17 @@
-import { and, desc, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { addBusinessDays, getBusinessDayStart } from '../../../domain/date';
+import type { DateRange } from '../../../domain/date';
 import type { MovementKind } from '../../../domain/stock/movement';
 import type { Db } from '../LocalDatabase';
 import { findRow } from '../rows';
-import type { Page } from '../sqlHelpers';
+import { isInDateRange, type Page } from '../sqlHelpers';
 import { collections } from '../tables/collections';
 import { members } from '../tables/organisationTables';
 import { type StockMovement, stockMovements, warehouses } from '../tables/stockTables';
 import { buyers, type Trip, trips } from '../tables/tripTables';
 import { isAvailableCollection } from './collectionQueries';
 import { getBalanceState } from './stockBalances';
-
-/** Business dates, both included. */
-export interface DateRange {
-  from: string;
-  to: string;
-}
 
 export interface LedgerFilter {
   warehouseId: string;
@@ -61,7 +55,8 @@ export function selectLedgerEntries(db: Db, condition: SQL | undefined, order: S
     .orderBy(order);
 }
 
-async function applyCurrentBalances(
+/** Gives the provisional movements of `warehouseId` their running balance. */
+export async function applyCurrentBalances(
   db: Db,
   warehouseId: string,
   entries: LedgerEntry[],
@@ -82,9 +77,7 @@ export async function listLedgerEntries(db: Db, filter: LedgerFilter, page: Page
     eq(stockMovements.warehouse_id, warehouseId),
     commodityId ? eq(getOperand(stockMovements.commodity_id), commodityId) : undefined,
     kind && eq(getOperand(stockMovements.kind), kind),
-    dateRange && gte(stockMovements.created_at, getBusinessDayStart(dateRange.from).toISOString()),
-    dateRange &&
-      lt(stockMovements.created_at, getBusinessDayStart(addBusinessDays(dateRange.to, 1)).toISOString()),
+    dateRange && isInDateRange(stockMovements.created_at, dateRange),
   );
   // The page is chosen from an index alone, so that only its rows are read and joined.
   const pageRowIds = db
