@@ -36,3 +36,8 @@ export function addBusinessDays(businessDate: string, dayCount: number): string 
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (getBusinessDayStart(endDate).getTime() - getBusinessDayStart(startDate).getTime()) / DAY_MS;
 }
+
+/** Builds the range between two dates that may come in either order. */
+export function createDateRange(firstDate: string, secondDate: string): DateRange {
+  return firstDate <= secondDate ? { from: firstDate, to: secondDate } : { from: secondDate, to: firstDate };
+}

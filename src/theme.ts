@@ -13,6 +13,7 @@ export const colors = {
   /** For fills only: too light for text. */
   'accent-light': '#2AAD7A',
   highlight: '#FFCF3F',
+  'chart-bar': '#9FE0CD',
   temperature: '#D97706',
   rain: '#1A73E8',
   'art-background': '#F1F7EA',

@@ -1,4 +1,5 @@
 import { addBusinessDays, countDaysBetween, type DateRange } from '../date';
+import { getFinancialYearStart } from '../ledger/statement';
 
 export const periods = ['today', 'week', 'month', 'year'] as const;
 export type Period = (typeof periods)[number];
@@ -6,7 +7,6 @@ export type Period = (typeof periods)[number];
 export type CalendarUnit = 'day' | 'week' | 'month' | 'year';
 
 export const DAYS_PER_WEEK = 7;
-const FINANCIAL_YEAR_START = '04-01';
 const MAX_DAY_COUNT_BY_UNIT = { day: 31, week: 26 * DAYS_PER_WEEK, month: 3 * 366 };
 
 /** Returns the Monday on or before `date`. */
@@ -21,8 +21,7 @@ function getMonthStart(date: string): string {
 
 /** Returns the calendar year in which the financial year (April to March) of `date` starts. */
 export function getFinancialYear(date: string): number {
-  const year = Number(date.slice(0, 4));
-  return date.slice(5) < FINANCIAL_YEAR_START ? year - 1 : year;
+  return Number(getFinancialYearStart(date).slice(0, 4));
 }
 
 /** Each period ends today. `week` is the last 7 days, and `year` the financial year. */
@@ -31,7 +30,7 @@ export function getPeriodRange(period: Period, today: string): DateRange {
     today,
     week: addBusinessDays(today, 1 - DAYS_PER_WEEK),
     month: getMonthStart(today),
-    year: `${getFinancialYear(today)}-${FINANCIAL_YEAR_START}`,
+    year: getFinancialYearStart(today),
   };
   return { from: startDates[period], to: today };
 }
@@ -49,9 +48,9 @@ export function chooseCalendarUnit(dateRange: DateRange): CalendarUnit {
 const nextStartGetters: Record<CalendarUnit, (date: string) => string> = {
   day: (date) => addBusinessDays(date, 1),
   week: (date) => addBusinessDays(getWeekStart(date), DAYS_PER_WEEK),
-  // 31 days after the first of any month is in the following month.
+  // The longest month or year, counted from the start of any, ends in the following one.
   month: (date) => getMonthStart(addBusinessDays(getMonthStart(date), 31)),
-  year: (date) => `${getFinancialYear(date) + 1}-${FINANCIAL_YEAR_START}`,
+  year: (date) => getFinancialYearStart(addBusinessDays(getFinancialYearStart(date), 366)),
 };
 
 /** Splits `dateRange` at the boundaries of `unit`. The first and last parts may be shorter than the unit. */

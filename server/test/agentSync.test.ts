@@ -13,7 +13,10 @@ beforeEach(async () => {
 });
 
 function setLastSync(client, timestamp) {
-  return runAsOwner(client, 'UPDATE devices SET last_synced_at = $1 WHERE id = $2', [timestamp, client.deviceId]);
+  return runAsOwner(client, 'UPDATE devices SET last_synced_at = $1 WHERE id = $2', [
+    timestamp,
+    client.deviceId,
+  ]);
 }
 
 function revokeDevice(client) {

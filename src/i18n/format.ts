@@ -2,7 +2,7 @@
 import Big from 'big.js';
 import { t } from 'i18next';
 
-import { addBusinessDays, getBusinessDate, getBusinessTime } from '../../domain/date';
+import { addBusinessDays, type DateRange, getBusinessDate, getBusinessTime } from '../../domain/date';
 import { KG_PER_QUINTAL } from '../../domain/decimal';
 import { convertToRatePerQuintal } from '../../domain/gradeRate';
 import { formatNumber, formatRupees } from './numberFormat';
@@ -23,11 +23,30 @@ export function formatRatePerQuintal(ratePerKg: string): string {
   return t('units.ratePerQuintal', { value: formatRupees(convertToRatePerQuintal(ratePerKg), 0) });
 }
 
+export function formatMonthName(date: string): string {
+  return t('dates.months', { returnObjects: true })[new Date(date).getUTCMonth()] ?? '';
+}
+
+export function formatWeekday(date: string): string {
+  return t('dates.weekdays', { returnObjects: true })[new Date(date).getUTCDay()] ?? '';
+}
+
+export function formatDayOfMonth(date: string): string {
+  return String(Number(date.slice(8)));
+}
+
 /** Formats a `yyyy-MM-dd` date as 10 Jan 2027. */
 export function formatDate(date: string): string {
-  const [year, month, day] = date.split('-').map(Number);
-  const monthNames = t('dates.months', { returnObjects: true });
-  return `${day} ${monthNames[Number(month) - 1]} ${year}`;
+  return `${formatDayOfMonth(date)} ${formatMonthName(date)} ${date.slice(0, 4)}`;
+}
+
+/** Formats a range without repeating its month or year, as in 4–10 Jan 2027. */
+export function formatDateRange({ from, to }: DateRange): string {
+  if (from === to) return formatDate(to);
+  if (from.slice(0, 7) === to.slice(0, 7)) return `${formatDayOfMonth(from)}–${formatDate(to)}`;
+  if (from.slice(0, 4) === to.slice(0, 4))
+    return `${formatDayOfMonth(from)} ${formatMonthName(from)} – ${formatDate(to)}`;
+  return `${formatDate(from)} – ${formatDate(to)}`;
 }
 
 export function formatRelativeDate(date: string, today: string): string {

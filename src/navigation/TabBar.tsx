@@ -11,6 +11,7 @@ type TabName = keyof TabParamList;
 
 const tabIcons: Record<TabName, IconName> = {
   Home: 'home-outline',
+  Reports: 'chart-box-outline',
   Sync: 'sync',
   Profile: 'account-outline',
 };
@@ -48,19 +49,24 @@ function Tab({
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabBarProps extends BottomTabBarProps {
+  hiddenTabs: readonly TabName[];
+}
+
+export function TabBar({ state, navigation, insets, hiddenTabs }: TabBarProps): ReactNode {
+  const visibleRoutes = state.routes.filter((route) => !hiddenTabs.includes(route.name as TabName));
   return (
     <View
       role="tablist"
       className="flex-row rounded-t-3xl bg-tab-bar-background px-2"
       style={{ paddingBottom: insets.bottom }}
     >
-      {state.routes.map((route, index) => (
+      {visibleRoutes.map((route) => (
         <Tab
           key={route.key}
           name={route.name as TabName}
-          isSelected={index === state.index}
-          onPress={() => navigation.navigate(route.name)}
+          isSelected={route === state.routes[state.index]}
+          onPress={() => navigation.navigate(route.name, route.params)}
         />
       ))}
     </View>

@@ -10,7 +10,7 @@ export const linking: LinkingOptions<MainParamList> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Home: '', Sync: 'sync', Profile: 'profile' } },
+      Tabs: { screens: { Home: '', Reports: 'reports', Sync: 'sync', Profile: 'profile' } },
       ...Object.fromEntries(Object.entries(routes).map(([name, route]) => [name, route.path])),
     },
   },

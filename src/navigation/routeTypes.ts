@@ -10,12 +10,17 @@ import type { FarmerParamList } from '../components/farmers/farmerRoutes';
 import type { FarmParamList } from '../components/farms/farmRoutes';
 import type { AdministrationParamList } from '../components/members/administrationRoutes';
 import type { PaymentParamList } from '../components/payments/paymentRoutes';
-import type { ReportParamList } from '../components/reports/reportRoutes';
+import type { ReportParamList, ReportsTabParams } from '../components/reports/reportRoutes';
 import type { SettingsParamList } from '../components/settings/settingsRoutes';
 import type { StockParamList } from '../components/stock/stockRoutes';
 import type { TripParamList } from '../components/trips/tripRoutes';
 
-export type TabParamList = { Home: undefined; Sync: undefined; Profile: undefined };
+export type TabParamList = {
+  Home: undefined;
+  Reports: ReportsTabParams | undefined;
+  Sync: undefined;
+  Profile: undefined;
+};
 
 export type MainParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -28,6 +28,7 @@ const shapes = {
   row,
   list: renderRepeated(7, row),
   form: renderRepeated(4, field),
+  chart: <View className="h-56 rounded-2xl bg-input-background" />,
   detail: (
     <>
       <View className="mb-3 h-56 rounded-2xl bg-input-background" />

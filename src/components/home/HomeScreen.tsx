@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CollectionSummaryCard } from '../collections/CollectionSummaryCard';
 import { RecentCollections } from '../collections/RecentCollections';
 import { Avatar } from '../common/Avatar';
 import { usePermission, useProfile } from '../common/hooks/useSession';
@@ -10,6 +9,7 @@ import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
 import { RoleBadges } from '../common/RoleBadges';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
+import { AgentSummaryCard, OrganisationSummaryCard } from '../reports/SummaryCards';
 import { ReviewBanner } from '../review/ReviewBanner';
 import { WarehouseShortcuts } from '../stock/WarehouseShortcuts';
 import { TripShortcuts } from '../trips/TripShortcuts';
@@ -45,7 +45,8 @@ export function HomeScreen(): ReactNode {
       <UnfinishedEntryBanners />
       {isAdmin && <ReviewBanner />}
       {isAdmin && <SetupChecklist />}
-      {canCollect && <CollectionSummaryCard agentId={isAdmin ? undefined : member.id} />}
+      {isAdmin && <OrganisationSummaryCard />}
+      {canCollect && !isAdmin && <AgentSummaryCard agentId={member.id} />}
       <TileGrid />
       {canCollect && !isAdmin && <RecentCollections agentId={member.id} />}
       {canManageStock && !isAdmin && <WarehouseShortcuts />}

@@ -3,12 +3,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { addBusinessDays, type DateRange, getBusinessDate } from '../../../domain/date';
+import { addBusinessDays, createDateRange, getBusinessDate } from '../../../domain/date';
 import { type MovementKind, movementKinds } from '../../../domain/stock/movement';
-import {
-  type LedgerEntry,
-  listLedgerEntries,
-} from '../../database/repositories/ledgerQueries';
+import { type LedgerEntry, listLedgerEntries } from '../../database/repositories/ledgerQueries';
 import { commodities } from '../../database/tables/referenceTables';
 import { formatRelativeDate } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTypes';
@@ -30,10 +27,6 @@ function getEntryDate({ movement }: LedgerEntry): string {
   return getBusinessDate(new Date(movement.created_at));
 }
 
-function orderDates([first, second]: [string, string]): DateRange {
-  return first <= second ? { from: first, to: second } : { from: second, to: first };
-}
-
 export function StockLedgerScreen({ route }: ScreenProps<'StockLedger'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -49,7 +42,7 @@ export function StockLedgerScreen({ route }: ScreenProps<'StockLedger'>): ReactN
     warehouseId: route.params.warehouseId,
     commodityId,
     kind,
-    dateRange: isDateFiltered ? orderDates(dates) : undefined,
+    dateRange: isDateFiltered ? createDateRange(...dates) : undefined,
   };
   const query = usePagedQuery(['ledger', filter], (db, page) => listLedgerEntries(db, filter, page));
   const commodityQuery = useLocalQuery(['commodityOptions'], (db) =>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
 import type { ForecastHour } from '../../../domain/weather';
+import { formatWeekday } from '../../i18n/format';
 import { colors } from '../../theme';
 import { Text, type TextProps } from '../common/Text';
 import {
@@ -15,7 +16,7 @@ import {
   getTimeTicks,
 } from './chartLayout';
 import { hasRain, sumRainMm } from './forecastSummary';
-import { describeChart, formatRain, formatTemperature, formatWeekday } from './weatherFormat';
+import { describeChart, formatRain, formatTemperature } from './weatherFormat';
 
 const LABEL_WIDTH = 60;
 const LABEL_HEIGHT = 22;

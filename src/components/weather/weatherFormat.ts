@@ -6,8 +6,6 @@ import { formatTime } from '../../i18n/format';
 import { formatNumber } from '../../i18n/numberFormat';
 import { findNextRainEvent, getTemperatureRange, sumRainMm } from './forecastSummary';
 
-const WEEKDAY_KEYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
-
 export function formatTemperature(temperatureC: number): string {
   return `${formatNumber(Math.round(temperatureC))}°`;
 }
@@ -15,10 +13,6 @@ export function formatTemperature(temperatureC: number): string {
 /** Keeps one decimal place below 10 mm. */
 export function formatRain(rainMm: number): string {
   return t('weather.millimetres', { value: formatNumber(rainMm.toFixed(rainMm < 10 ? 1 : 0)) });
-}
-
-export function formatWeekday(businessDate: string): string {
-  return t(`weather.weekdays.${WEEKDAY_KEYS[new Date(businessDate).getUTCDay()] ?? 'sun'}`);
 }
 
 export function describeNextRain(hours: ForecastHour[], today: string): string {

@@ -32,7 +32,9 @@ export async function findStaleAgents(db: Db): Promise<StaleAgents | undefined> 
   const collectors = await listActiveMembers(db, 'collector');
   const agents = status.agents.flatMap(({ member_id: memberId, last_synced_at: lastSyncedAt }) => {
     const name = collectors.find((member) => member.id === memberId)?.name;
-    return name && isSyncStale(lastSyncedAt, new Date(status.checked_at)) ? { memberId, name, lastSyncedAt } : [];
+    return name && isSyncStale(lastSyncedAt, new Date(status.checked_at))
+      ? { memberId, name, lastSyncedAt }
+      : [];
   });
   return { checkedAt: status.checked_at, agents };
 }

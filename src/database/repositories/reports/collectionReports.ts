@@ -76,9 +76,10 @@ export async function listIntervalTotals(
   filter: ReportFilter,
   unit: CalendarUnit,
 ): Promise<IntervalTotals[]> {
-  const businessDate = sql<string>`date(${collections.collected_at}, ${`+${BUSINESS_UTC_OFFSET_MINUTES} minutes`})`.as(
-    'business_date',
-  );
+  const businessDate =
+    sql<string>`date(${collections.collected_at}, ${`+${BUSINESS_UTC_OFFSET_MINUTES} minutes`})`.as(
+      'business_date',
+    );
   const dailyTotals = await db
     .select({ ...totalsFields, businessDate })
     .from(collections)
@@ -93,13 +94,21 @@ export async function listIntervalTotals(
 /** Each dimension's column in `collections`, and the table that it refers to. */
 const dimensionSources = {
   commodity: { foreignKey: collections.commodity_id, table: commodities, name: commodities.name },
-  point: { foreignKey: collections.collection_point_id, table: collectionPoints, name: collectionPoints.name },
+  point: {
+    foreignKey: collections.collection_point_id,
+    table: collectionPoints,
+    name: collectionPoints.name,
+  },
   agent: { foreignKey: collections.agent_id, table: members, name: members.name },
   village: { foreignKey: collections.farmer_id, table: farmers, name: farmers.village },
 } satisfies Record<Dimension, { foreignKey: SQLiteColumn; table: unknown; name: SQLiteColumn }>;
 
 /** Totals the collections by `dimension`, the heaviest group first. */
-export async function listGroupTotals(db: Db, filter: ReportFilter, dimension: Dimension): Promise<GroupTotals[]> {
+export async function listGroupTotals(
+  db: Db,
+  filter: ReportFilter,
+  dimension: Dimension,
+): Promise<GroupTotals[]> {
   const { foreignKey, table, name } = dimensionSources[dimension];
   // Grouping before the join looks up each name once. The unary plus keeps SQLite on the index of the date range.
   const subtotals = db
@@ -113,7 +122,10 @@ export async function listGroupTotals(db: Db, filter: ReportFilter, dimension: D
     .where(await buildCountedCondition(db, filter))
     .groupBy(sql`+${foreignKey}`)
     .as('subtotals');
-  const key = dimension === 'village' ? sql<string>`coalesce(${name}, '') COLLATE NOCASE` : sql<string>`${subtotals.id}`;
+  const key =
+    dimension === 'village'
+      ? sql<string>`coalesce(${name}, '') COLLATE NOCASE`
+      : sql<string>`${subtotals.id}`;
   const netKg = sumHundredths(sql`${subtotals.netKg}`);
   return db
     .select({
@@ -127,4 +139,21 @@ export async function listGroupTotals(db: Db, filter: ReportFilter, dimension: D
     .leftJoin(table, eq(table.id, subtotals.id))
     .groupBy(key)
     .orderBy(desc(netKg), name);
+}
+
+/** Returns the filter that selects the collections of one group of `listGroupTotals`. */
+export function buildGroupFilter(dimension: Dimension, key: string): CollectionFilter {
+  const filters = {
+    commodity: { commodityId: key },
+    point: { pointId: key },
+    agent: { agentId: key },
+    village: { village: key },
+  };
+  return filters[dimension];
+}
+
+export async function findGroupName(db: Db, dimension: Dimension, key: string): Promise<string | undefined> {
+  if (dimension === 'village') return key || undefined;
+  const { table, name } = dimensionSources[dimension];
+  return (await db.select({ name }).from(table).where(eq(table.id, key)).get())?.name;
 }

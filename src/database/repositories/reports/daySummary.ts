@@ -1,5 +1,5 @@
-import { ALL_ROWS } from '../../sqlHelpers';
 import type { Db } from '../../LocalDatabase';
+import { ALL_ROWS } from '../../sqlHelpers';
 import type { Collection } from '../../tables/collections';
 import { listCollections } from '../collectionQueries';
 import { type CollectionSummary, getCollectionSummary, listGroupTotals } from './collectionReports';

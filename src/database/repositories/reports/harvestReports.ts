@@ -8,7 +8,7 @@ import { type Page, sumHundredths } from '../../sqlHelpers';
 import { farmers } from '../../tables/farmers';
 import { type CropSeason, cropSeasons, farms } from '../../tables/farmTables';
 
-export const HARVEST_WEEK_COUNT = 12;
+const HARVEST_WEEK_COUNT = 12;
 
 /** `from` and `to` bound the expected harvest date, and are both included. */
 export interface HarvestFilter extends Partial<DateRange> {
@@ -25,6 +25,7 @@ export interface HarvestTotals {
 
 export interface HarvestForecast {
   /** From the Monday of the current week, for `HARVEST_WEEK_COUNT` weeks. */
+  dateRange: DateRange;
   total: HarvestTotals;
   weeks: (HarvestTotals & { dateRange: DateRange })[];
   crops: (HarvestTotals & { crop: string })[];
@@ -82,6 +83,7 @@ export async function getHarvestForecast(db: Db, today: string): Promise<Harvest
     .groupBy(cropName)
     .orderBy(desc(totalsFields.expectedKg), cropName);
   return {
+    dateRange: { from, to },
     total: await getHarvestTotals(db, { from, to }),
     weeks,
     crops: crops.map((totals) => ({ ...totals, filter: { from, to, crop: totals.crop } })),

@@ -36,13 +36,18 @@ function buildDeliveryCondition({ dateRange, warehouseId }: LossFilter): SQL | u
     eq(trips.status, 'delivered'),
     ne(trips.sync_state, 'rejected'),
     isInDateRange(deliveredAt, dateRange),
-    warehouseId ? or(eq(trips.origin_warehouse_id, warehouseId), eq(trips.dest_warehouse_id, warehouseId)) : undefined,
+    warehouseId
+      ? or(eq(trips.origin_warehouse_id, warehouseId), eq(trips.dest_warehouse_id, warehouseId))
+      : undefined,
   );
 }
 
 /** Compares the receipts' weights with what the warehouse weighed when it received them. */
 export async function getIntakeLoss(db: Db, filter: LossFilter): Promise<WeighingLoss> {
-  const isInScope = and(buildScopeCondition(filter), isInDateRange(stockMovements.created_at, filter.dateRange));
+  const isInScope = and(
+    buildScopeCondition(filter),
+    isInDateRange(stockMovements.created_at, filter.dateRange),
+  );
   const received = await db
     .select({ qty_kg: sumHundredths(stockMovements.qty_kg) })
     .from(stockMovements)

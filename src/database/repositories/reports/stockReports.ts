@@ -10,10 +10,20 @@ import {
   type StockFlowTerm,
   sumStockFlows,
 } from '../../../../domain/reports/stockFlow';
-import { type MovementKind, negateQuantity, WEIGHING_DIFFERENCE_REASON } from '../../../../domain/stock/movement';
+import {
+  type MovementKind,
+  negateQuantity,
+  WEIGHING_DIFFERENCE_REASON,
+} from '../../../../domain/stock/movement';
 import { findByStockKey, sumQuantities } from '../../../../domain/stock/stockLine';
 import type { Db } from '../../LocalDatabase';
-import { isBeforeBusinessDate, isInDateRange, isSinceBusinessDate, type Page, sumHundredths } from '../../sqlHelpers';
+import {
+  isBeforeBusinessDate,
+  isInDateRange,
+  isSinceBusinessDate,
+  type Page,
+  sumHundredths,
+} from '../../sqlHelpers';
 import { stockMovements, warehouses } from '../../tables/stockTables';
 import { applyCurrentBalances, type LedgerEntry, selectLedgerEntries } from '../ledgerQueries';
 import { getBalanceState, type StockBalance } from '../stockBalances';
@@ -78,7 +88,8 @@ async function listCurrentBalances(db: Db, filter: StockReportFilter): Promise<S
     }
   }
   return totals.filter(
-    ({ commodity_id, grade }) => commodity_id === (filter.commodityId ?? commodity_id) && grade === (filter.grade ?? grade),
+    ({ commodity_id, grade }) =>
+      commodity_id === (filter.commodityId ?? commodity_id) && grade === (filter.grade ?? grade),
   );
 }
 

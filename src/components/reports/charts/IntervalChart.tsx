@@ -1,0 +1,98 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+
+import type { DateRange } from '../../../../domain/date';
+import { type CalendarUnit, containsDate, DAYS_PER_WEEK } from '../../../../domain/reports/period';
+import { formatDateRange } from '../../../i18n/format';
+import { useToday } from '../../common/hooks/useToday';
+import { Text } from '../../common/Text';
+import { chooseChartScale, formatScaledValue, getAxisLabels, type Measure } from '../reportFormat';
+import { ChartCard } from './ChartCard';
+
+const BAR_HEIGHT = { minimum: 3, maximum: 108 };
+/** A week fits the narrowest phone. A longer chart scrolls, and keeps columns that a thumb can hit. */
+const MIN_COLUMN_WIDTH = { week: 34, scrolling: 44 };
+
+/** When the columns do not fit `chartWidth`, half of one shows at the edge, which tells the user to scroll. */
+function getColumnWidth(barCount: number, chartWidth: number, fontScale: number): number {
+  const minWidth = MIN_COLUMN_WIDTH[barCount > DAYS_PER_WEEK ? 'scrolling' : 'week'] * fontScale;
+  if (chartWidth === 0 || barCount * minWidth <= chartWidth) return minWidth;
+  return chartWidth / (Math.max(1, Math.floor(chartWidth / minWidth - 0.5)) + 0.5);
+}
+
+export interface IntervalBar {
+  dateRange: DateRange;
+  /** In kg or rupees. */
+  value: string;
+  /** The exact figures, for a screen reader. */
+  description: string;
+}
+
+interface IntervalChartProps {
+  bars: IntervalBar[];
+  unit: CalendarUnit;
+  measure: Measure;
+  /** The end that a chart which scrolls shows first. */
+  initialEdge: 'start' | 'end';
+  onSelect: (dateRange: DateRange) => void;
+}
+
+/** A column chart over time. Each whole column is a labelled button, which gifted-charts' bars cannot be. */
+export function IntervalChart({ bars, unit, measure, initialEdge, onSelect }: IntervalChartProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { fontScale } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const [chartWidth, setChartWidth] = useState(0);
+  const values = bars.map((bar) => bar.value);
+  const scale = chooseChartScale(measure, values);
+  const maximumValue = Math.max(1, ...values.map(Number));
+  const minWidth = getColumnWidth(bars.length, chartWidth, fontScale);
+
+  function renderColumn({ dateRange, value, description }: IntervalBar): ReactNode {
+    const isCurrent = containsDate(dateRange, today);
+    const [firstLabel, secondLabel] = getAxisLabels(dateRange, unit, bars.length);
+    const height = Math.max(BAR_HEIGHT.minimum, (Number(value) / maximumValue) * BAR_HEIGHT.maximum);
+    return (
+      <Pressable
+        key={dateRange.from}
+        role="button"
+        aria-label={`${formatDateRange(dateRange)}: ${description}`}
+        onPress={() => onSelect(dateRange)}
+        className="grow basis-0 items-center justify-end rounded-xl py-1 active:bg-input-background"
+        style={{ minWidth }}
+      >
+        <Text variant="caption" color={Number(value) > 0 ? 'text' : 'text-muted'} numberOfLines={1}>
+          {formatScaledValue(value, scale)}
+        </Text>
+        <View
+          className={`mb-1 w-3/4 max-w-12 rounded-lg ${isCurrent ? 'bg-accent' : 'bg-chart-bar'}`}
+          style={{ height }}
+        />
+        <Text variant="caption" color={isCurrent ? 'accent' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
+          {firstLabel}
+        </Text>
+        <Text variant="caption" color="text-muted" numberOfLines={1} adjustsFontSizeToFit className="-mt-0.5">
+          {secondLabel}
+        </Text>
+      </Pressable>
+    );
+  }
+
+  return (
+    <ChartCard title={t(`reports.chartTitles.${unit}`, { scale: t(`reports.scales.${scale.name}`) })}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={() =>
+          initialEdge === 'end' && scrollRef.current?.scrollToEnd({ animated: false })
+        }
+        contentContainerClassName="grow"
+      >
+        {bars.map(renderColumn)}
+      </ScrollView>
+    </ChartCard>
+  );
+}
