@@ -32,7 +32,7 @@ export class SimulatedDevice {
   readonly adapters: CoreAdapters;
   readonly fileSystem = new MemoryFileSystem();
 
-  private readonly directory = mkdtempSync(path.join(tmpdir(), 'kothar-device-'));
+  readonly directory = mkdtempSync(path.join(tmpdir(), 'kothar-device-'));
 
   constructor(private readonly backend: Backend) {
     this.adapters = {
@@ -84,6 +84,11 @@ export class SimulatedDevice {
   /** Ends the process without signing out, and starts again from the stored files. */
   async restart(): Promise<void> {
     await this.closeSession();
+    await this.launch();
+  }
+
+  /** Starts from the stored files, and abandons the previous process as it is. */
+  async launch(): Promise<void> {
     this.sessionManager = this.createSessionManager();
     await this.sessionManager.restoreSession();
   }

@@ -25,6 +25,5 @@ export interface SyncTable {
   uniqueConstraintErrors?: Record<string, ErrorCode>;
 }
 
-export const decimalSchema = z
-  .string()
-  .meta({ id: 'Decimal', description: 'A decimal number', example: '25.50' });
+/** It has no component id, because one `.nullable()` use would make the shared component nullable. */
+export const decimalSchema = z.string().meta({ description: 'A decimal number', example: '25.50' });
