@@ -12,12 +12,12 @@ import { rejectedRecords, reviewFlags } from '../../../src/database/tables/revie
 import { generateLogin } from '../../backend/organisations';
 import {
   type CommandContext,
+  defineCommands,
   generateName,
   hasChance,
   listRows,
   pickCandidate,
   pickRow,
-  type WriteCommand,
 } from './writeCommand';
 
 function generateRoles(context: CommandContext): Role[] {
@@ -25,7 +25,7 @@ function generateRoles(context: CommandContext): Role[] {
   return chosenRoles.length > 0 ? chosenRoles : ['field'];
 }
 
-export const administrationCommands: WriteCommand[] = [
+export const administrationCommands = defineCommands([
   {
     name: 'invite member',
     operations: [saveMemberOperation],
@@ -86,4 +86,4 @@ export const administrationCommands: WriteCommand[] = [
       );
     },
   },
-];
+]);

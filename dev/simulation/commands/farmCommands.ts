@@ -23,13 +23,13 @@ import { type Farmer, farmers } from '../../../src/database/tables/farmers';
 import { cropSeasons, type Farm, farms } from '../../../src/database/tables/farmTables';
 import {
   type CommandContext,
+  defineCommands,
   generateDecimal,
   generateName,
   hasChance,
   listRows,
   pickEditedRow,
   pickRow,
-  type WriteCommand,
 } from './writeCommand';
 
 export function generateFarmerFields(context: CommandContext, member_code: string): FarmerFields {
@@ -68,7 +68,7 @@ async function savePhoto({ createUuid, photoFiles }: CommandContext): Promise<st
   return photoId;
 }
 
-export const farmCommands: WriteCommand[] = [
+export const farmCommands = defineCommands([
   {
     name: 'save farmer',
     operations: [saveFarmerOperation],
@@ -181,4 +181,4 @@ export const farmCommands: WriteCommand[] = [
       });
     },
   },
-];
+]);

@@ -20,7 +20,7 @@ import { ledgerEntries } from '../../../src/database/tables/ledgerTables';
 import { collectionPoints, commodities } from '../../../src/database/tables/referenceTables';
 import { pickFarmer } from './farmCommands';
 import { NO_POSITION } from './settingsCommands';
-import { type CommandContext, generateDecimal, pickRow, type WriteCommand } from './writeCommand';
+import { type CommandContext, defineCommands, generateDecimal, pickRow } from './writeCommand';
 
 export async function recordGeneratedCollection(context: CommandContext): Promise<void> {
   const { db, now, random } = context;
@@ -41,7 +41,7 @@ export async function recordGeneratedCollection(context: CommandContext): Promis
   });
 }
 
-export const moneyCommands: WriteCommand[] = [
+export const moneyCommands = defineCommands([
   {
     name: 'record collection',
     operations: [recordCollectionOperation],
@@ -96,4 +96,4 @@ export const moneyCommands: WriteCommand[] = [
     weight: 5,
     run: async (context) => reverseEntry(context, (await pickRow(context, ledgerEntries)).id, 'Paid twice'),
   },
-];
+]);

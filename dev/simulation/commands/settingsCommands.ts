@@ -32,6 +32,7 @@ import { commodities } from '../../../src/database/tables/referenceTables';
 import { syncedTables } from '../../../src/database/tables/syncedTables';
 import {
   type CommandContext,
+  defineCommands,
   generateDecimal,
   generateName,
   hasChance,
@@ -70,7 +71,7 @@ function createReferenceCommands(
   ];
 }
 
-export const settingsCommands: WriteCommand[] = [
+export const settingsCommands = defineCommands([
   ...createReferenceCommands(
     'commodities',
     [saveCommodityOperation, archiveCommodityOperation],
@@ -134,4 +135,4 @@ export const settingsCommands: WriteCommand[] = [
         district: 'Pune',
       }),
   },
-];
+]);

@@ -33,11 +33,11 @@ import { warehouses } from '../../../src/database/tables/stockTables';
 import { buyers, trips, vehicles } from '../../../src/database/tables/tripTables';
 import {
   type CommandContext,
+  defineCommands,
   hasChance,
   listRows,
   pickCandidate,
   pickRow,
-  type WriteCommand,
 } from './writeCommand';
 
 function scaleLine(
@@ -133,7 +133,7 @@ export async function saveGeneratedTrip(context: CommandContext, id: string): Pr
   });
 }
 
-export const stockCommands: WriteCommand[] = [
+export const stockCommands = defineCommands([
   {
     name: 'receive collections',
     operations: [receiveCollectionsOperation],
@@ -187,4 +187,4 @@ export const stockCommands: WriteCommand[] = [
       await changeTripStatus(context, { id: trip.id, status, weighed_load });
     },
   },
-];
+]);

@@ -21,6 +21,10 @@ export interface WriteCommand {
   run(context: CommandContext): Promise<unknown>;
 }
 
+export function defineCommands(commands: WriteCommand[]): WriteCommand[] {
+  return commands;
+}
+
 /** The device has no row to which the command applies, so a user could not have run it. */
 export class NoCandidateError extends Error {}
 

@@ -4,6 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { getPhotoPath, uploadPhotoOperation } from '../../../domain/observation';
 import { getOperationKey } from '../../../domain/sync/operation';
+import { changeTripStatusOperation } from '../../../domain/trips/trip';
 import { listUnsyncedItems } from '../../../src/database/queue/queueStatus';
 import { ALL_ROWS } from '../../../src/database/sqlHelpers';
 import type { Row } from '../../../src/database/tables/queueTables';
@@ -69,7 +70,8 @@ export async function assertItemsAccountedFor(
       state === 'rejected' || state === 'held',
       `${description} is not on the server, and its state is ${state}`,
     );
-    if (item.action === 'record' && item.table !== 'ledger_entries') {
+    // The admin has the record too, unless a restore has erased it from their list.
+    if (item.action === 'record' && item.table !== 'ledger_entries' && !history.hasEvent('restoreBackup')) {
       const status = rows.rejected_records.find((record) => record.item_id === item.id)?.status;
       assert(status === 'open' || status === 'dismissed', `The review status of ${description} is ${status}`);
     }
@@ -80,7 +82,7 @@ export async function assertItemsAccountedFor(
 function assertAnswersAgree(item: SavedItem, history: History): void {
   const finalAnswers = item.answers.filter(
     (answer) =>
-      answer.outcome !== 'dependency_rejected' && (isSuccess(answer) || !history.hasEvent('changeSyncEpoch')),
+      answer.outcome !== 'dependency_rejected' && (isSuccess(answer) || !history.hasEvent('restoreBackup')),
   );
   const outcomes = [...new Set(finalAnswers.map((answer) => answer.outcome))];
   assert(
@@ -89,10 +91,11 @@ function assertAnswersAgree(item: SavedItem, history: History): void {
   );
 }
 
+/** A trip's movements depend on the status that the server finds, so `assertStockConsistent` checks them. */
 function assertCreatedRowsMatch(rows: ServerRows, history: History): void {
-  const expectedRowIds = new Set<string>();
+  const expectedRowIds = new Set(rows.stock_movements.filter(({ trip_id }) => trip_id).map(({ id }) => id));
   for (const item of history.itemsById.values()) {
-    if (!isStored(item, rows)) continue;
+    if (!isStored(item, rows) || item.action === changeTripStatusOperation.action) continue;
     for (const { table, row_id } of item.createdRows) {
       expectedRowIds.add(row_id);
       assert(

@@ -76,6 +76,13 @@ export class History {
     item?.answers.push({ outcome: 'applied', version: 0, batchIndex: 0 });
   }
 
+  /** A restore undoes what the server did after `version`. */
+  deleteAnswersAfter(version: number): void {
+    for (const item of this.itemsById.values()) {
+      item.answers = item.answers.filter((answer) => answer.version <= version);
+    }
+  }
+
   describeItem(itemId: string): string {
     const item = this.getItem(itemId);
     return `item ${itemId.slice(0, 8)} (${getOperationKey(item)} of row ${item.row_id.slice(0, 8)})`;

@@ -12,14 +12,14 @@ export type SimulatedMember = Login & { id: string; roles: Role[] };
 
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 
-/** Creates a pool that returns values in their API form. */
+/** Creates a pool that returns values in their API form. Its one connection stays open, and holds the backup. */
 export function createDatabasePool(databaseUrl: string): pg.Pool {
   const types = new pg.TypeOverrides();
   const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
   types.setTypeParser(DATE, (text) => text);
   types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
   types.setTypeParser(INT8, Number);
-  return new pg.Pool({ connectionString: databaseUrl, types, max: 1 });
+  return new pg.Pool({ connectionString: databaseUrl, types, max: 1, idleTimeoutMillis: 0 });
 }
 
 /** One run's organisation, read and changed as the database's owner and not through the code under test. */
@@ -59,6 +59,35 @@ export class ServerDatabase {
     const statements = tableNames.map((name) => `SELECT * FROM ${name} WHERE org_id = get_org_id()`);
     const results = await this.runStatements(statements.join(';'));
     return Object.fromEntries(tableNames.map((name, index) => [name, results[index]?.rows])) as ServerRows;
+  }
+
+  /** Copies the organisation's rows to temporary tables, because a dump would hold every earlier run too. Returns their version. */
+  async createBackup(): Promise<number> {
+    const statements = (await this.listOrganisationTables()).map(
+      ({ name, columns }) =>
+        `CREATE TEMPORARY TABLE backup_${name} AS SELECT ${columns} FROM ${name} WHERE org_id = get_org_id()`,
+    );
+    await this.runStatements(['DISCARD TEMP', ...statements].join(';'));
+    const [counters] = await this.listRows<{ change_version: number }>('organisation_counters');
+    return counters?.change_version ?? 0;
+  }
+
+  /** Needs a superuser, because it turns triggers and foreign keys off. */
+  async restoreBackup(): Promise<void> {
+    const statements = (await this.listOrganisationTables()).flatMap(({ name, columns }) => [
+      `DELETE FROM ${name} WHERE org_id = get_org_id()`,
+      `INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE SELECT ${columns} FROM backup_${name}`,
+    ]);
+    await this.runStatements(['SET LOCAL session_replication_role = replica', ...statements].join(';'));
+  }
+
+  private async listOrganisationTables(): Promise<{ name: string; columns: string }[]> {
+    const { rows } = await this.pool.query(`
+      SELECT relname AS name, string_agg(quote_ident(attname), ', ') FILTER (WHERE attgenerated = '') AS columns
+      FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
+      WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND attnum > 0 AND NOT attisdropped
+      GROUP BY relname HAVING bool_or(attname = 'org_id')`);
+    return rows;
   }
 
   /** PostgreSQL runs the statements of one query in one transaction. */

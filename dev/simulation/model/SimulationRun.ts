@@ -37,9 +37,10 @@ export class SimulationRun {
   private readonly devices: ModelDevice[];
   /** Members who have used a device, and whose file on it is still to be checked. */
   private readonly formerMembers = new Map<ModelDevice, Set<SimulatedMember>>();
+  private backupVersion = 0;
 
   constructor(
-    backend: Backend,
+    private readonly backend: Backend,
     pool: Pool,
     private readonly scenario: Scenario,
   ) {
@@ -80,6 +81,13 @@ export class SimulationRun {
     await adminDevice.synchronize(FAULTLESS_SYNC);
     assert(await adminDevice.runCommand(initialDataCommand, new SeededRandom(this.scenario.seed)));
     for (const device of this.devices) await device.synchronize(FAULTLESS_SYNC);
+    await this.createBackup();
+  }
+
+  private async createBackup(): Promise<void> {
+    if (this.scenario.steps.some((step) => step.kind === 'restoreBackup')) {
+      this.backupVersion = await this.database.createBackup();
+    }
   }
 
   private async executeStep(step: Step): Promise<void> {
@@ -101,11 +109,12 @@ export class SimulationRun {
         return this.network.deliverDelayedRequests();
       case 'restartServer':
         return this.network.restartInstance(step.instanceIndex, 'SIGTERM');
-      case 'changeSyncEpoch':
-        return void (await this.database.updateRows(
-          'organisation_counters',
-          'sync_epoch = gen_random_uuid()',
-        ));
+      case 'createBackup':
+        return this.createBackup();
+      case 'restoreBackup':
+        await this.database.restoreBackup();
+        await this.backend.runOperatorCommand(['finish-restore']);
+        return this.history.deleteAnswersAfter(this.backupVersion);
       default:
         return this.executeDeviceStep(getAt(this.devices, step.deviceIndex), step);
     }

@@ -53,7 +53,9 @@ export type Step =
   | { kind: 'switchMember'; deviceIndex: number; memberIndex: number }
   | { kind: 'deliverDelayedRequests' }
   | { kind: 'restartServer'; instanceIndex: number }
-  | { kind: 'changeSyncEpoch' };
+  | { kind: 'createBackup' }
+  /** Restores the latest backup, or the organisation's initial data. */
+  | { kind: 'restoreBackup' };
 
 function chooseByWeight<Value>(entries: [number, Arbitrary<Value>][]): Arbitrary<Value> {
   return fc.oneof(...entries.map(([weight, arbitrary]) => ({ weight, arbitrary })));
@@ -103,7 +105,8 @@ const step = chooseByWeight<Step>([
   [3, fc.record({ kind: fc.constant('switchMember'), deviceIndex, memberIndex: deviceIndex })],
   [20, fc.record({ kind: fc.constant('deliverDelayedRequests') })],
   [1, fc.record({ kind: fc.constant('restartServer'), instanceIndex: fc.nat(1) })],
-  [2, fc.record({ kind: fc.constant('changeSyncEpoch') })],
+  [6, fc.record({ kind: fc.constant('createBackup') })],
+  [3, fc.record({ kind: fc.constant('restoreBackup') })],
 ]);
 
 export const scenario = fc.record({
