@@ -15,6 +15,7 @@ export function buildPullResponse(overrides = {}) {
     cursor: 'cursor',
     version: 1,
     sync_epoch: '00000000-0000-0000-0000-000000000000',
+    is_outdated: false,
     is_reset: false,
     has_more: false,
     has_more_required: false,

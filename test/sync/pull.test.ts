@@ -4,7 +4,7 @@ import { collections } from '../../src/database/tables/collections';
 import { gradeRates } from '../../src/database/tables/referenceTables';
 import { syncedTables } from '../../src/database/tables/syncedTables';
 import { createTimeoutError, listLocalRows } from '../support/devices';
-import { addCollections } from '../support/records';
+import { addCollections, addRate } from '../support/records';
 import { setUpBackend } from '../support/setUpBackend';
 
 const fixture = setUpBackend();
@@ -52,6 +52,13 @@ it('resumes an interrupted pull after a restart', async () => {
   await device.synchronize();
   expect(await listLocalRows(device, collections)).toHaveLength(20);
   expect(device.session.syncService.activity.pulledRowCount).toBe(17);
+});
+
+it('also pulls what changed in the finished tables of an interrupted pull', async () => {
+  const device = await createInterruptedDevice();
+  await organisation.writeAsAdmin((context) => addRate(context, ids.commodity_id));
+  await device.synchronize();
+  expect(await listLocalRows(device, gradeRates)).toHaveLength(3);
 });
 
 it('removes the rows that a changed role may not read', async () => {

@@ -28,6 +28,7 @@ const responseSchema = z
     cursor: z.string(),
     version: z.int().meta({ description: "The organisation's version when this cycle started" }),
     sync_epoch: syncEpochSchema,
+    is_outdated: z.boolean().meta({ description: 'The version has risen since this cycle started' }),
     is_reset: z.boolean().meta({ description: 'The cycle starts from nothing: drop rows of earlier pulls' }),
     has_more: z.boolean(),
     has_more_required: z
@@ -73,6 +74,7 @@ async function pullChanges(
     ),
     version,
     sync_epoch: syncState.syncEpoch,
+    is_outdated: version < syncState.version,
     is_reset: cursor !== since,
     has_more: nextPosition !== undefined,
     has_more_required: requiredTables.some((table) => table.name === nextPosition?.table),

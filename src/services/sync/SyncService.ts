@@ -98,6 +98,8 @@ export class SyncService {
         if (page.has_more || page.version < pushedVersion) this.isRunRequested = true;
         if (!page.has_more) {
           pushedVersion = 0;
+          // The cycle may have been interrupted days ago, and lacks the later changes of the tables it had read.
+          if (page.is_outdated) this.isRunRequested = true;
           await this.retryReplays();
         }
       }
