@@ -17,6 +17,10 @@ export class ServerInstance {
     this.apiUrl = `http://${LOOPBACK_HOST}:${port}`;
   }
 
+  get processId(): number | undefined {
+    return this.serverProcess?.pid;
+  }
+
   async start(): Promise<void> {
     this.serverProcess = spawn(process.execPath, this.nodeArguments, {
       cwd: SERVER_DIRECTORY,

@@ -1,7 +1,6 @@
-import { randomUUID } from 'expo-crypto';
-
 import { version } from '../../package.json';
 import type { DeviceAdapters } from '../../src/device/deviceAdapters';
+import { createUuid } from '../../src/device/native/createUuid';
 import { openDatabase } from '../../src/device/native/openDatabase';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDocuments } from './browserDocuments';
@@ -25,7 +24,7 @@ export const browserAdapters: DeviceAdapters = {
     setItem: async (key, value) => localStorage.setItem(key, value),
     deleteItem: async (key) => localStorage.removeItem(key),
   },
-  createUuid: randomUUID,
+  createUuid,
   getDeviceTimeMs: () => Date.now(),
   getPreferredLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
   network: browserNetwork,

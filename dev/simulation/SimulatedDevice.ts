@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { type AxiosResponse, getAdapter, type InternalAxiosRequestConfig } from 'axios';
+import { v7 as createTimeOrderedUuid } from 'uuid';
 
 import { version } from '../../package.json';
 import type { Db } from '../../src/database/LocalDatabase';
@@ -48,7 +48,7 @@ export class SimulatedDevice {
       openDatabase: async (fileName) => openNodeDatabase(path.join(this.directory, fileName)),
       openFileStore: this.fileSystem.openFileStore,
       secureStorage: createMemoryStorage(),
-      createUuid: randomUUID,
+      createUuid: () => createTimeOrderedUuid(),
       getDeviceTimeMs: () => Date.now() + this.clockErrorMs,
     };
     this.sessionManager = this.createSessionManager();

@@ -138,5 +138,5 @@ export function formatChallanNumber(
   trip: { id: string; planned_date: string },
 ): string {
   const datePart = trip.planned_date.slice(2).replace(/-/g, '');
-  return [organisationCode, 'DC', datePart, trip.id.slice(0, 6).toUpperCase()].join('-');
+  return [organisationCode, 'DC', datePart, trip.id.slice(-6).toUpperCase()].join('-');
 }

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { syncTables } from '../src/sync/syncTables';
+import { buildFarmItem } from './support/farmItems';
 import { buildFarmerItem, createCollectionFixture } from './support/items';
 import { createAdmin, createMember, runAsOwner } from './support/members';
 
@@ -85,4 +86,26 @@ it('starts again after a role change', async () => {
     is_reset: true,
     tables: { grade_rates: [{ grade: 'A' }] },
   });
+});
+
+it('reports the delivered share of a cycle that has more', async () => {
+  const admin = await createAdmin();
+  const { cursor } = await admin.pull();
+  await admin.push(...Array.from({ length: 5 }, () => buildFarmerItem()));
+  const pages = await pullCycle(admin, { since: cursor, limit: 2 });
+  expect(pages.map((page) => page.progress)).toEqual([0.4, 0.8, undefined]);
+});
+
+it('ends a page early when its rows are large', async () => {
+  const admin = await createAdmin();
+  const farmer = buildFarmerItem();
+  await admin.push(farmer);
+  const { cursor } = await admin.pull();
+  const boundary = Array.from({ length: 400 }, (_, index) => ({
+    lat: 18.52 + Math.sin((index * Math.PI) / 200) / 200,
+    lng: 73.85 + Math.cos((index * Math.PI) / 200) / 200,
+  }));
+  await admin.push(...[1, 2, 3].map(() => buildFarmItem(farmer.payload.id, { boundary })));
+  const pages = await pullCycle(admin, { since: cursor, limit: 10 });
+  expect(pages.map((page) => page.tables.farms.length)).toEqual([2, 1]);
 });

@@ -15,6 +15,9 @@ const CONNECTION_SETTINGS = `
   PRAGMA synchronous = FULL; -- A committed receipt must survive a dead battery.
   PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -16000; -- KiB. It holds the index pages that one pulled page changes.
+  PRAGMA temp_store = MEMORY; -- Statement journals, which no recovery reads.
+  PRAGMA wal_autocheckpoint = 8000; -- Pages. A long pull then copies each index page to the file less often.
+  PRAGMA journal_size_limit = 4000000; -- Bytes. The WAL file shrinks again after a long pull.
 `;
 
 /** One member's SQLite file. A mutex gives each callback the connection to itself. */

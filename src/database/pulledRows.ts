@@ -19,6 +19,8 @@ export type InitialPullPhase = 'required' | 'history' | 'complete';
 
 export const pullCursor = defineStoredValue<string>('pullCursor');
 export const lastSyncedAt = defineStoredValue<string>('lastSyncedAt');
+/** The stored share of the latest cycle that needed several pages, from 0 to 1. */
+export const pullProgress = defineStoredValue<number>('pullProgress');
 const initialPullPhase = defineStoredValue<InitialPullPhase>('initialPullPhase');
 
 export async function getInitialPullPhase(db: Db): Promise<InitialPullPhase> {
@@ -76,7 +78,7 @@ export async function clearPulledRows(db: Db, retainedRowIds: string[]): Promise
   for (const tableName of tableNames) {
     await removeServerRows(db, tableName, not(isInList(syncedTables[tableName].id, retainedRowIds)));
   }
-  for (const value of [pullCursor, lastSyncedAt, initialPullPhase]) await value.remove(db);
+  for (const value of [pullCursor, pullProgress, lastSyncedAt, initialPullPhase]) await value.remove(db);
 }
 
 /** Stores a page with its cursor. `profileRowIds` are the member's own rows, which the app needs during a reset. */
@@ -86,6 +88,7 @@ export async function storePulledPage(db: Db, page: PullResponse, profileRowIds:
   if (page.farm_access) await applyFarmAccess(db, page.farm_access);
   await markAcceptedItemsApplied(db, page.tables.rejected_records ?? [], page.version);
   await pullCursor.set(db, page.cursor);
+  if (page.progress !== undefined) await pullProgress.set(db, page.progress);
 
   if (!page.has_more) {
     await retainAppliedItems(db, new Date(page.server_time), page.version);

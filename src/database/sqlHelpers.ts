@@ -76,7 +76,8 @@ export async function replaceRows(
   );
   const columnNames = sql.raw(columns.map((column) => `"${column.name}"`).join(', '));
   const columnValues = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
-  await db.run(
-    sql`INSERT OR REPLACE INTO ${table} (${columnNames}) SELECT ${columnValues} FROM json_each(${JSON.stringify(valueLists)})`,
-  );
+  // Converting each row to JSONB once spares a lookup in SQLite's cache of parsed JSON for every column.
+  await db.run(sql`
+    WITH source AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(valueLists)}))
+    INSERT OR REPLACE INTO ${table} (${columnNames}) SELECT ${columnValues} FROM source`);
 }

@@ -1,6 +1,6 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 
-import { getInitialPullPhase, lastSyncedAt } from '../database/pulledRows';
+import { getInitialPullPhase, lastSyncedAt, pullProgress } from '../database/pulledRows';
 import { getQueueCounts } from '../database/queue/queueStatus';
 import { findProfile } from '../database/repositories/profileRepository';
 import type { MemberSession } from '../services/session/MemberSession';
@@ -20,6 +20,7 @@ export function connectSession(
         const status = {
           ...(await getQueueCounts(db)),
           lastSyncedAt: (await lastSyncedAt.get(db)) ?? null,
+          pullProgress: (await pullProgress.get(db)) ?? 0,
           initialPullPhase: await getInitialPullPhase(db),
         };
         dispatch(profileChanged(profile));

@@ -8,6 +8,7 @@ import { sessionChanged } from './sessionSlice';
 /** The part of the sync status that is read from SQLite. `initialPullPhase` is null until the first read. */
 export interface StoredSyncStatus extends QueueCounts {
   lastSyncedAt: string | null;
+  pullProgress: number;
   initialPullPhase: InitialPullPhase | null;
 }
 
@@ -18,6 +19,7 @@ const initialState: SyncStatus = {
   waitingCount: 0,
   rejectedCount: 0,
   lastSyncedAt: null,
+  pullProgress: 0,
   initialPullPhase: null,
 };
 

@@ -1,5 +1,5 @@
 import { SimulatedDevice } from '../../dev/simulation/SimulatedDevice';
-import { getInitialPullPhase } from '../../src/database/pulledRows';
+import { getInitialPullPhase, pullProgress } from '../../src/database/pulledRows';
 import { collections } from '../../src/database/tables/collections';
 import { gradeRates } from '../../src/database/tables/referenceTables';
 import { syncedTables } from '../../src/database/tables/syncedTables';
@@ -74,4 +74,24 @@ it('makes one request when there is nothing to do', async () => {
   device.interceptRequest = jest.fn((_config, send) => send());
   await device.synchronize();
   expect(device.interceptRequest).toHaveBeenCalledTimes(1);
+});
+
+it('stores the progress of an interrupted pull', async () => {
+  const device = await createInterruptedDevice();
+  expect(await device.read((db) => pullProgress.get(db))).toBe(10 / 27);
+});
+
+it('requests the next page before the current one is stored', async () => {
+  const device = new SimulatedDevice(fixture.backend);
+  organisation.devices.push(device);
+  await device.signIn(organisation.admin);
+  const events = [];
+  device.session.database.subscribe(() => events.push('stored'));
+  device.interceptRequest = (config, send) => {
+    events.push('requested');
+    config.params.limit = 20;
+    return send();
+  };
+  await device.synchronize();
+  expect(events).toEqual(['requested', 'requested', 'stored', 'stored']);
 });

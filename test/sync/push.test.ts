@@ -1,8 +1,11 @@
 import { gunzipSync } from 'node:zlib';
 
+import { listNextBatch } from '../../src/database/queue/pushQueue';
 import { getQueueCounts } from '../../src/database/queue/queueStatus';
 import { collections } from '../../src/database/tables/collections';
 import { createTimeoutError, listLocalRows, listQueue, synchronizeWithTimeout } from '../support/devices';
+import { addFarm } from '../support/farms';
+import { createCircle } from '../support/geometry';
 import { addCollection, addCollections, addRate } from '../support/records';
 import { setUpBackend } from '../support/setUpBackend';
 
@@ -110,4 +113,11 @@ it("leaves the queue intact after a captive portal's page", async () => {
   expect(await listQueue(device)).toMatchObject([
     { state: 'pending', last_error: { code: 'unexpected_response' } },
   ]);
+});
+
+it('ends a batch early when its items are large', async () => {
+  const { adminDevice } = organisation;
+  for (let index = 0; index < 3; index += 1)
+    await adminDevice.write((context) => addFarm(context, ids.farmer_id, { boundary: createCircle(200) }));
+  expect(await adminDevice.read((db) => listNextBatch(db, 10))).toHaveLength(2);
 });

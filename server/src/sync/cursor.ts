@@ -16,8 +16,15 @@ const cursorSchema = z.object({
   scope: z.string(),
   /** Every readable row up to this change_version was delivered by a completed cycle. */
   completedVersion: z.int(),
-  /** Present while a cycle is incomplete. `version` is the organisation's version at its start. */
-  cycle: z.object({ version: z.int(), position: positionSchema }).optional(),
+  /** Present while a cycle is incomplete. `version` and `rowCount` are as at its start. */
+  cycle: z
+    .object({
+      version: z.int(),
+      rowCount: z.int().min(0),
+      deliveredRowCount: z.int().min(0),
+      position: positionSchema,
+    })
+    .optional(),
 });
 export type Cursor = z.output<typeof cursorSchema>;
 

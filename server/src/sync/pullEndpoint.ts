@@ -6,7 +6,7 @@ import { updateRow } from '../database/rows';
 import { farmAccessSchema, findChangedFarmAccess } from '../farms/farmAccess';
 import { defineMemberEndpoint } from '../http/endpoint';
 import { type Cursor, encodeCursor, encodedCursorSchema, syncEpochSchema } from './cursor';
-import { type ChangePage, readChangePage, readSyncState } from './readChanges';
+import { type ChangePage, countChangedRows, readChangePage, readSyncState } from './readChanges';
 import { requiredTables, syncTables } from './syncTables';
 
 const querySchema = z.object({
@@ -34,6 +34,10 @@ const responseSchema = z
     has_more_required: z
       .boolean()
       .meta({ description: 'Reference data, rates or farmers remain in this cycle' }),
+    progress: z
+      .number()
+      .optional()
+      .meta({ description: 'The delivered share of a cycle that has more, from 0 to 1' }),
     farm_access: farmAccessSchema.optional(),
     server_time: z.iso.datetime(),
   })
@@ -49,14 +53,20 @@ async function pullChanges(
   const cursor: Cursor = since?.scope === scope ? since : { scope, completedVersion: 0 };
   const version = cursor.cycle?.version ?? syncState.version;
 
-  const { rowsByTable, nextPosition }: ChangePage =
+  const { rowsByTable, rowCount, nextPosition }: ChangePage =
     version === cursor.completedVersion
-      ? { rowsByTable: {} }
+      ? { rowsByTable: {}, rowCount: 0 }
       : await readChangePage(transaction, {
           sinceVersion: cursor.completedVersion,
           position: cursor.cycle?.position,
           limit,
         });
+  const cycle = nextPosition && {
+    version,
+    rowCount: cursor.cycle?.rowCount ?? (await countChangedRows(transaction, cursor.completedVersion)),
+    deliveredRowCount: (cursor.cycle?.deliveredRowCount ?? 0) + rowCount,
+    position: nextPosition,
+  };
 
   // The device pushes before it pulls, so this also says that its ready items have arrived.
   await updateRow(transaction, 'devices', {
@@ -67,17 +77,14 @@ async function pullChanges(
 
   return {
     tables: rowsByTable,
-    cursor: encodeCursor(
-      nextPosition
-        ? { ...cursor, cycle: { version, position: nextPosition } }
-        : { scope, completedVersion: version },
-    ),
+    cursor: encodeCursor(cycle ? { ...cursor, cycle } : { scope, completedVersion: version }),
     version,
     sync_epoch: syncState.syncEpoch,
     is_outdated: version < syncState.version,
     is_reset: cursor !== since,
     has_more: nextPosition !== undefined,
     has_more_required: requiredTables.some((table) => table.name === nextPosition?.table),
+    progress: cycle && cycle.deliveredRowCount / Math.max(cycle.rowCount, cycle.deliveredRowCount),
     farm_access: nextPosition ? undefined : await findChangedFarmAccess(context, cursor.completedVersion),
     server_time: getCurrentTime().toISOString(),
   };

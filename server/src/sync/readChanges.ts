@@ -6,6 +6,12 @@ import type { SyncTable } from './syncTable';
 import { syncTables } from './syncTables';
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+/** A full page is then 1 MB of JSON, which gzips to what a 400 kbit/s link carries in about 5 s. */
+const PAGE_BYTES_PER_ROW = 500;
+/** A smaller page would take no less time, because the round trip dominates. */
+const MIN_PAGE_BYTE_COUNT = 20_000;
+/** Bounds the rows that are read and then left out of a page that is full by size. */
+const QUERY_ROW_COUNT = 300;
 
 type RowKey = TablePosition['lastRow'];
 
@@ -16,6 +22,7 @@ interface VersionedRow {
 
 export interface ChangePage {
   rowsByTable: Record<string, object[]>;
+  rowCount: number;
   /** Where the next page starts; absent when every table has been read to its end. */
   nextPosition?: TablePosition;
 }
@@ -46,8 +53,32 @@ async function readRowsAfter(
   return rows;
 }
 
+/** Yields the readable rows that changed after `sinceVersion`, table by table, starting after `position`. */
+async function* iterateChangedRows(
+  transaction: Transaction,
+  sinceVersion: number,
+  position: TablePosition | undefined,
+): AsyncGenerator<{ row: object; position: TablePosition }> {
+  const startIndex = Math.max(
+    0,
+    syncTables.findIndex((table) => table.name === position?.table),
+  );
+  for (const table of syncTables.slice(startIndex)) {
+    let lastRow =
+      table.name === position?.table ? position.lastRow : { changeVersion: sinceVersion, id: MAX_UUID };
+    let rows: VersionedRow[];
+    do {
+      rows = await readRowsAfter(transaction, table, lastRow, QUERY_ROW_COUNT);
+      for (const { change_version, ...row } of rows) {
+        lastRow = { changeVersion: change_version, id: row.id };
+        yield { row, position: { table: table.name, lastRow } };
+      }
+    } while (rows.length === QUERY_ROW_COUNT);
+  }
+}
+
 /**
- * Reads up to `limit` readable rows that changed after `sinceVersion`, starting at `position`.
+ * Reads one page, which ends at `limit` rows, or earlier when they are large, such as walked boundaries.
  * There is no upper bound on change_version: with one, a row that changes during a cycle would be
  * missing from that cycle, and a device would drop its local copy of a receipt until the next.
  */
@@ -55,26 +86,26 @@ export async function readChangePage(
   transaction: Transaction,
   { sinceVersion, position, limit }: { sinceVersion: number; position?: TablePosition; limit: number },
 ): Promise<ChangePage> {
-  const rowsByTable: ChangePage['rowsByTable'] = {};
-  const tableStartKey = { changeVersion: sinceVersion, id: MAX_UUID };
-  const startIndex = Math.max(
-    0,
-    syncTables.findIndex((table) => table.name === position?.table),
-  );
-  let remainingRowCount = limit;
-
-  for (const table of syncTables.slice(startIndex)) {
-    const startKey = table.name === position?.table ? position.lastRow : tableStartKey;
-    const rows = await readRowsAfter(transaction, table, startKey, remainingRowCount);
-    const lastRow = rows.at(-1);
-    if (!lastRow) continue;
-
-    rowsByTable[table.name] = rows.map(({ change_version: _, ...row }) => row);
-    remainingRowCount -= rows.length;
-    if (remainingRowCount === 0) {
-      const lastRowKey = { changeVersion: lastRow.change_version, id: lastRow.id };
-      return { rowsByTable, nextPosition: { table: table.name, lastRow: lastRowKey } };
-    }
+  const page: ChangePage = { rowsByTable: {}, rowCount: 0 };
+  let byteCount = 0;
+  for await (const change of iterateChangedRows(transaction, sinceVersion, position)) {
+    (page.rowsByTable[change.position.table] ??= []).push(change.row);
+    page.rowCount += 1;
+    byteCount += Buffer.byteLength(JSON.stringify(change.row));
+    if (page.rowCount === limit || byteCount >= Math.max(MIN_PAGE_BYTE_COUNT, limit * PAGE_BYTES_PER_ROW))
+      return { ...page, nextPosition: change.position };
   }
-  return { rowsByTable };
+  return page;
+}
+
+export async function countChangedRows(transaction: Transaction, sinceVersion: number): Promise<number> {
+  let rowCount = 0;
+  for (const table of syncTables) {
+    const { rows } = await transaction.query<{ count: number }>(
+      `SELECT count(*) FROM ${pg.escapeIdentifier(table.name)} WHERE org_id = get_org_id() AND change_version > $1`,
+      [sinceVersion],
+    );
+    rowCount += rows[0]?.count ?? 0;
+  }
+  return rowCount;
 }

@@ -24,16 +24,36 @@ const isReadyToPush = and(
   or(not(isHeldItem), and(isReviewable, not(isReportedAsHeld))),
 );
 
-/** Lists the first `limit` items that are ready to be sent. */
+/** A full batch is then about 500,000 characters, which gzip to what a 400 kbit/s link carries in a few seconds. */
+const BATCH_CHARACTERS_PER_ITEM = 1000;
+
+/** Counts the ready items that fit in a batch: at most `limit`, and fewer when they are large. */
+async function countBatchItems(db: Db, limit: number): Promise<number> {
+  const items = await db
+    .select({ characterCount: sql<number>`length(${syncItems.payload})` })
+    .from(syncItems)
+    .where(isReadyToPush)
+    .orderBy(syncItems.position)
+    .limit(limit);
+  let characterCount = 0;
+  for (const [index, item] of items.entries()) {
+    characterCount += item.characterCount;
+    if (characterCount >= limit * BATCH_CHARACTERS_PER_ITEM) return index + 1;
+  }
+  return items.length;
+}
+
+/** Lists the first items that are ready to be sent, at most `limit`. */
 export async function listNextBatch(db: Db, limit: number): Promise<PushItem[]> {
+  const itemCount = await countBatchItems(db, limit);
+  if (itemCount === 0) return [];
   const { id, table, op, action, payload, replay_until } = syncItems;
   const rows = await db
     .select({ id, table, op, action, payload, replay_until, isHeld: sql`${isHeldItem}`.mapWith(Boolean) })
     .from(syncItems)
     .where(isReadyToPush)
     .orderBy(syncItems.position)
-    .limit(limit);
-  if (rows.length === 0) return [];
+    .limit(itemCount);
 
   const items = rows.map(({ isHeld, replay_until: replayUntil, ...item }): PushItem => ({
     ...item,

@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
@@ -9,6 +8,7 @@ import { z } from 'zod';
 import type { DeviceAdapters } from '../deviceAdapters';
 import { createFileAdapters } from './createFileAdapters';
 import { createMapAdapters } from './createMapAdapters';
+import { createUuid } from './createUuid';
 import { documentOutput } from './documentOutput';
 import { locationProvider } from './locationProvider';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -34,7 +34,7 @@ export function createNativeAdapters(): DeviceAdapters {
     openDatabase,
     openFileStore,
     secureStorage,
-    createUuid: randomUUID,
+    createUuid,
     getDeviceTimeMs: Date.now,
     getPreferredLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
     network: networkMonitor,

@@ -27,6 +27,8 @@ export const initialSyncActivity: SyncActivity = {
   failure: null,
 };
 
+type FetchedPage = PullResponse & { since: string | undefined };
+
 interface SyncServiceOptions {
   database: LocalDatabase;
   api: MemberApi;
@@ -89,11 +91,13 @@ export class SyncService {
     let failure: Failure | null = null;
     try {
       let pushedVersion = 0;
+      let prefetchedPage: FetchedPage | undefined;
       // The queue is pushed between pages, so that a long pull does not delay a new receipt.
       while (this.isRunRequested) {
         this.isRunRequested = false;
         pushedVersion = (await this.pushQueue()) ?? pushedVersion;
-        const page = await this.pullPage();
+        const page = await this.getNextPage(prefetchedPage);
+        prefetchedPage = await this.storePageAndPrefetch(page);
         // A cycle that started before the push lacks its effects, so one more cycle follows.
         if (page.has_more || page.version < pushedVersion) this.isRunRequested = true;
         if (!page.has_more) {
@@ -134,14 +138,32 @@ export class SyncService {
     }
   }
 
-  private async pullPage(): Promise<PullResponse> {
-    const { database, api, clock, appVersion, profileRowIds } = this.options;
-    const since = await database.read((db) => pullCursor.get(db));
+  private async fetchPage(since: string | undefined): Promise<FetchedPage> {
+    const { api, appVersion } = this.options;
     const limit = this.pullSize.value;
     const page = await this.pullSize.measureRequest(limit, () =>
       pullChanges(api, { since, limit, app_version: appVersion }),
     );
+    return { ...page, since };
+  }
 
+  /** A prefetched page is outdated when the cursor has been dropped since, as after a restore. */
+  private async getNextPage(prefetchedPage: FetchedPage | undefined): Promise<FetchedPage> {
+    const since = await this.options.database.read((db) => pullCursor.get(db));
+    return prefetchedPage && prefetchedPage.since === since ? prefetchedPage : this.fetchPage(since);
+  }
+
+  /** Downloads the following page while SQLite stores `page`. Both have ended when this resolves or rejects. */
+  private async storePageAndPrefetch(page: PullResponse): Promise<FetchedPage | undefined> {
+    const prefetch = page.has_more ? this.fetchPage(page.cursor) : undefined;
+    const storage = this.storePage(page);
+    await Promise.allSettled([prefetch, storage]);
+    await storage;
+    return prefetch;
+  }
+
+  private async storePage(page: PullResponse): Promise<void> {
+    const { database, clock, profileRowIds } = this.options;
     await database.write('sync', async (db) => {
       await clock.recordServerTime(db, page.server_time);
       // After a restore the page is dropped, and the pull starts again once the replayed items are pushed.
@@ -151,7 +173,6 @@ export class SyncService {
     const rowCount = Object.values(page.tables).reduce((total, rows) => total + rows.length, 0);
     this.updateActivity({ pulledRowCount: this.activity.pulledRowCount + rowCount });
     this.hasNewRows ||= rowCount > 0;
-    return page;
   }
 
   private async retryReplays(): Promise<void> {
