@@ -1,11 +1,16 @@
 import Big from 'big.js';
 
 import { addBusinessDays, getBusinessDate } from '../../domain/date';
+import type { DeductionTerms } from '../../domain/deductions';
 import type { Grade } from '../../domain/gradeRate';
 import { recordCollection, voidCollection } from '../../src/database/repositories/collectionRepository';
 import { saveFarmer } from '../../src/database/repositories/farmerRepository';
 import { addGradeRate } from '../../src/database/repositories/gradeRateRepository';
-import { saveCollectionPoint, saveCommodity } from '../../src/database/repositories/referenceRepository';
+import {
+  saveCollectionPoint,
+  saveCommodity,
+  setDeductionTerms,
+} from '../../src/database/repositories/referenceRepository';
 import type { WriteContext } from '../../src/database/writeContext';
 import type { SeededRandom } from './SeededRandom';
 
@@ -21,10 +26,21 @@ const POINTS = [
   { name: 'Nighoj', lat: 18.9553, lng: 74.2786 },
   { name: 'Pabal', lat: 18.8305, lng: 74.0525 },
 ];
+const SOYBEAN_TERMS: DeductionTerms = {
+  tare_per_bag_kg: '0.50',
+  handling_per_bag: '5.00',
+  moisture_limit_percent: '12.00',
+  deduction_percent_per_point: '1.00',
+};
 /** Wheat has no rate for grade C, which shows the missing-rate message. */
-const COMMODITIES: { name: string; icon: string; rates: Partial<Record<Grade, string>> }[] = [
+const COMMODITIES: {
+  name: string;
+  icon: string;
+  rates: Partial<Record<Grade, string>>;
+  terms?: DeductionTerms;
+}[] = [
   { name: 'Wheat', icon: 'wheat', rates: { A: '25.50', B: '24.00' } },
-  { name: 'Soybean', icon: 'soybean', rates: { A: '48.92', B: '46.00', C: '42.50' } },
+  { name: 'Soybean', icon: 'soybean', rates: { A: '48.92', B: '46.00', C: '42.50' }, terms: SOYBEAN_TERMS },
   { name: 'Onion', icon: 'onion', rates: { A: '17.00', B: '14.50', C: '9.00' } },
   { name: 'Maize', icon: 'maize', rates: { A: '22.25', B: '21.00', C: '19.00' } },
 ];
@@ -39,10 +55,11 @@ export interface DemoReferenceIds {
 async function addDemoCommodities(context: WriteContext, historyDayCount: number): Promise<string[]> {
   const today = getBusinessDate(context.now);
   const commodityIds: string[] = [];
-  for (const { name, icon, rates } of COMMODITIES) {
+  for (const { name, icon, rates, terms } of COMMODITIES) {
     const commodityId = context.createUuid();
     commodityIds.push(commodityId);
     await saveCommodity(context, commodityId, { name, icon });
+    if (terms) await setDeductionTerms(context, commodityId, terms);
     for (const [grade, rate] of Object.entries(rates)) {
       const fields = { commodity_id: commodityId, grade: grade as Grade };
       await addGradeRate(context, {
@@ -108,6 +125,8 @@ export async function addDemoCollections(
         bags,
         gross_kg: String(bags * 50 + random.nextInteger(0, 40)),
         tare_kg: String(bags / 2),
+        // Ignored for a commodity without a moisture limit.
+        moisture_percent: String(random.nextInteger(20, 30) / 2),
         lat: (188_270 + random.nextInteger(0, 20)) / 10_000,
         lng: (743_730 + random.nextInteger(0, 20)) / 10_000,
       });

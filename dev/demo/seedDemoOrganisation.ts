@@ -8,6 +8,7 @@ import { SimulatedDevice } from '../simulation/SimulatedDevice';
 import { addDemoCollections, addDemoReferenceData } from './demoCollections';
 import { addDemoFarms } from './demoFarms';
 import { demoLogins } from './demoLogins';
+import { addDemoPayments } from './demoPayments';
 import { addDemoStockHistory, addDemoStockReferenceData } from './demoStock';
 import { addDemoTrips } from './demoTrips';
 import { SeededRandom } from './SeededRandom';
@@ -71,4 +72,7 @@ export async function seedDemoOrganisation(backend: Backend): Promise<void> {
   );
   await writeAsRole(backend, 'warehouse', (context) => addDemoStockHistory(context, HISTORY_DAY_COUNT));
   await writeAsRole(backend, 'logistics', addDemoTrips);
+  await writeAsRole(backend, 'admin', (context) =>
+    addDemoPayments(context, random, { farmerIds: ids.farmerIds, historyDayCount: HISTORY_DAY_COUNT }),
+  );
 }
