@@ -27,6 +27,6 @@ export function calculateExcess(amount: string, balance: string): string | null 
 const RECENT_SYNC_MS = 15 * 60 * 1000;
 
 /** After this interval, another phone may have paid the dues that this one shows. */
-export function hasSyncedRecently(lastSyncedAt: string | undefined, now: Date): boolean {
-  return lastSyncedAt !== undefined && now.getTime() - Date.parse(lastSyncedAt) <= RECENT_SYNC_MS;
+export function hasSyncedRecently(lastSyncedAt: string, now: Date): boolean {
+  return now.getTime() - Date.parse(lastSyncedAt) <= RECENT_SYNC_MS;
 }

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { type FarmerTotals, getBalanceStatus } from '../../../domain/ledger/balance';
 import { getCollectionTotals } from '../../database/repositories/collectionQueries';
+import { getFarmerTotals } from '../../database/repositories/farmerBalances';
 import { deleteFarmer } from '../../database/repositories/farmerRepository';
 import { findRow } from '../../database/rows';
 import { type Farmer, farmers } from '../../database/tables/farmers';
@@ -27,14 +29,24 @@ import { SyncBadge } from '../common/SyncBadge';
 import { Text } from '../common/Text';
 import { FarmerFarms } from '../farms/FarmerFarms';
 import { FarmerBalanceSection } from '../payments/FarmerBalanceSection';
+import { formatBalance } from '../payments/paymentFormat';
 import { FarmerCard } from './FarmerCard';
 
-function SupplyTotalsCard({ farmerId }: { farmerId: string }): ReactNode {
+interface FarmerDetails {
+  farmer: Farmer;
+  /** Present for the admin alone. */
+  ledgerTotals?: FarmerTotals;
+}
+
+function SupplyTotalsCard({ farmer: { id: farmerId }, ledgerTotals }: FarmerDetails): ReactNode {
   const { t } = useTranslation();
   const { data: totals } = useLocalQuery(['farmerTotals', farmerId], (db) =>
     getCollectionTotals(db, { farmerId }),
   );
-  if (!totals || totals.receiptCount === 0) return null;
+  if (!totals) return null;
+  if (ledgerTotals)
+    return <FarmerBalanceSection farmerId={farmerId} totals={ledgerTotals} netKg={totals.netKg} />;
+  if (totals.receiptCount === 0) return null;
   return (
     <Card className="flex-row flex-wrap gap-x-4">
       <Figure label={t('farmers.supplied')} value={formatQuintals(totals.netKg)} />
@@ -48,9 +60,14 @@ function SupplyTotalsCard({ farmerId }: { farmerId: string }): ReactNode {
   );
 }
 
-function FarmerActions({ farmer }: { farmer: Farmer }): ReactNode {
+function FarmerActions({ farmer, ledgerTotals }: FarmerDetails): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
+  const balance = ledgerTotals?.balance ?? '0';
+  const deleteMessage =
+    getBalanceStatus(balance) === 'settled'
+      ? t('farmers.deleteMessage')
+      : `${t('farmers.deleteMessage')} ${t('payments.warnings.deletedBalance', { balance: formatBalance(balance) })}`;
   return (
     <View className="-mb-2 flex-row flex-wrap justify-between gap-x-4 border-t border-border">
       <Button
@@ -63,7 +80,7 @@ function FarmerActions({ farmer }: { farmer: Farmer }): ReactNode {
       <DeleteButton
         label={t('farmers.delete')}
         question={t('farmers.deleteTitle', { name: farmer.name })}
-        consequence={t('farmers.deleteMessage')}
+        consequence={deleteMessage}
         deleteRow={(context) => deleteFarmer(context, farmer.id)}
         onDeleted={navigation.goBack}
       />
@@ -71,11 +88,10 @@ function FarmerActions({ farmer }: { farmer: Farmer }): ReactNode {
   );
 }
 
-function FarmerDetail({ farmer }: { farmer: Farmer }): ReactNode {
+function FarmerDetail({ farmer, ledgerTotals }: FarmerDetails): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const canCollect = usePermission('recordCollections');
-  const canManagePayments = usePermission('managePayments');
   const farmerId = farmer.id;
   const collectionQuery = useCollectionListQuery({ farmerId });
   const collectAction = {
@@ -114,11 +130,10 @@ function FarmerDetail({ farmer }: { farmer: Farmer }): ReactNode {
                   value={farmer.bank_last4 ? `•••• ${farmer.bank_last4}` : t('common.notGiven')}
                 />
               </View>
-              {!farmer.deleted && <FarmerActions farmer={farmer} />}
+              {!farmer.deleted && <FarmerActions farmer={farmer} ledgerTotals={ledgerTotals} />}
             </FarmerCard>
             <IncompleteDataBanner />
-            {canManagePayments && <FarmerBalanceSection farmerId={farmerId} />}
-            <SupplyTotalsCard farmerId={farmerId} />
+            <SupplyTotalsCard farmer={farmer} ledgerTotals={ledgerTotals} />
             <FarmerFarms farmer={farmer} />
           </>
         }
@@ -136,10 +151,15 @@ function FarmerDetail({ farmer }: { farmer: Farmer }): ReactNode {
 export function FarmerDetailScreen({ route }: ScreenProps<'FarmerDetail'>): ReactNode {
   const { t } = useTranslation();
   const { farmerId } = route.params;
-  const query = useLocalQuery(['farmer', farmerId], (db) => findRow(db, farmers, farmerId));
+  const canManagePayments = usePermission('managePayments');
+  const query = useLocalQuery(['farmerDetails', farmerId, canManagePayments], async (db) => {
+    const farmer = await findRow(db, farmers, farmerId);
+    const ledgerTotals = canManagePayments ? await getFarmerTotals(db, farmerId) : undefined;
+    return farmer && { farmer, ledgerTotals };
+  });
   return (
     <QueryScreen title={t('fields.farmer_id')} skeleton="detail" query={query}>
-      {(farmer) => <FarmerDetail farmer={farmer} />}
+      {(details) => <FarmerDetail {...details} />}
     </QueryScreen>
   );
 }

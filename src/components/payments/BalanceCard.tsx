@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FarmerTotals } from '../../../domain/ledger/balance';
+import { formatQuintals } from '../../i18n/format';
 import { formatRupees } from '../../i18n/numberFormat';
 import { Card } from '../common/Card';
 import { DetailRow } from '../common/DetailRow';
@@ -12,17 +13,20 @@ import { describeBalance, formatBalanceChange } from './paymentFormat';
 
 interface BalanceCardProps {
   totals: FarmerTotals;
+  /** The weight behind `totals.supplied`. */
+  netKg?: string;
   /** Links under the figures. */
   children?: ReactNode;
 }
 
 /** A farmer's supplied, paid and due. */
-export function BalanceCard({ totals, children }: BalanceCardProps): ReactNode {
+export function BalanceCard({ totals, netKg, children }: BalanceCardProps): ReactNode {
   const { t } = useTranslation();
   const balance = describeBalance(totals.balance);
   return (
     <Card testID="balance-card" className="gap-2 py-3">
       <View>
+        {netKg && <DetailRow label={t('fields.net_kg')} value={formatQuintals(netKg)} />}
         <DetailRow label={t('payments.supplied')} value={formatRupees(totals.supplied)} />
         {!new Big(totals.corrections).eq(0) && (
           <DetailRow label={t('payments.corrections')} value={formatBalanceChange(totals.corrections)} />

@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { FarmerTotals } from '../../../domain/ledger/balance';
 import { useMainNavigation } from '../../navigation/routeTypes';
 import { Button } from '../common/Button';
 import { BalanceCard } from './BalanceCard';
-import { useFarmerAccount } from './farmerAccount';
+
+interface FarmerBalanceSectionProps {
+  farmerId: string;
+  totals: FarmerTotals;
+  netKg: string;
+}
 
 /** The part of the farmer's detail screen that only the admin sees. */
-export function FarmerBalanceSection({ farmerId }: { farmerId: string }): ReactNode {
+export function FarmerBalanceSection({ farmerId, totals, netKg }: FarmerBalanceSectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
-  const { data: account } = useFarmerAccount(farmerId);
-  if (!account) return null;
   return (
-    <BalanceCard totals={account.totals}>
+    <BalanceCard totals={totals} netKg={netKg}>
       <Button
         variant="link"
         icon="currency-inr"

@@ -33,7 +33,7 @@ export function StatementLineRow({ line, today }: { line: StatementLine; today: 
       <EntryIcon kind={line.source === 'entry' ? line.entry.kind : 'collection'} />
       <View className="flex-1">
         <View className="flex-row justify-between gap-x-2">
-          <Text variant="strong" className="shrink">
+          <Text variant="strong" className="flex-1">
             {title}
           </Text>
           <Text variant="strong" color={new Big(line.balanceChange).gt(0) ? 'accent' : 'text'}>

@@ -27,7 +27,7 @@ export const ledgerMigration = `
     created_at TEXT NOT NULL
   );
   CREATE INDEX ledger_entries_farmer ON ledger_entries (farmer_id, entry_date, sync_state, balance_change);
-  CREATE INDEX ledger_entries_date ON ledger_entries (entry_date, created_at);
+  CREATE INDEX ledger_entries_date ON ledger_entries (entry_date, created_at, farmer_id, reference);
   CREATE INDEX ledger_entries_reversed ON ledger_entries (reversed_entry_id) WHERE reversed_entry_id IS NOT NULL;
 
   DROP INDEX collections_farmer;

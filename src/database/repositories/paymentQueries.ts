@@ -45,7 +45,7 @@ export function listEntries(db: Db, searchText: string, page: Page): Promise<Ent
     .from(ledgerEntries)
     .leftJoin(farmers, eq(farmers.id, ledgerEntries.farmer_id))
     .where(referenceText === '' ? undefined : matchesSearchText)
-    .orderBy(desc(ledgerEntries.entry_date), desc(ledgerEntries.created_at), ledgerEntries.id)
+    .orderBy(desc(ledgerEntries.entry_date), desc(ledgerEntries.created_at), desc(ledgerEntries.farmer_id))
     .limit(page.limit)
     .offset(page.offset);
 }

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { listEntries } from '../../../database/repositories/paymentQueries';
+import { getPaidOnDate, listEntries } from '../../../database/repositories/paymentQueries';
 import { formatRelativeDate } from '../../../i18n/format';
+import { formatRupees } from '../../../i18n/numberFormat';
 import { EmptyState, NoResultsState } from '../../common/EmptyState';
+import { useLocalQuery } from '../../common/hooks/useLocalQuery';
 import { usePagedQuery } from '../../common/hooks/usePagedQuery';
 import { useToday } from '../../common/hooks/useToday';
 import { IncompleteDataBanner } from '../../common/IncompleteDataBanner';
@@ -12,10 +14,26 @@ import { PagedList } from '../../common/PagedList';
 import { SectionHeader } from '../../common/SectionHeader';
 import { EntryRow } from '../EntryRow';
 
+/** A search hides the total, which covers all farmers. */
+function DateHeading({ date, showsTotal }: { date: string; showsTotal: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { data: paid } = useLocalQuery(['paidOnDate', date], (db) => getPaidOnDate(db, date));
+  return (
+    <View className="pt-2">
+      <SectionHeader
+        title={formatRelativeDate(date, today)}
+        detail={
+          showsTotal && paid ? t('payments.dues.paidOnDate', { amount: formatRupees(paid) }) : undefined
+        }
+      />
+    </View>
+  );
+}
+
 /** The entries of all farmers, newest first. */
 export function EntryList({ searchText }: { searchText: string }): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
   const query = usePagedQuery(['farmerLedgerEntries', searchText], (db, page) =>
     listEntries(db, searchText, page),
   );
@@ -27,9 +45,7 @@ export function EntryList({ searchText }: { searchText: string }): ReactNode {
       renderRow={(item, previousItem) => (
         <>
           {previousItem?.entry.entry_date !== item.entry.entry_date && (
-            <View className="pt-2">
-              <SectionHeader title={formatRelativeDate(item.entry.entry_date, today)} />
-            </View>
+            <DateHeading date={item.entry.entry_date} showsTotal={searchText === ''} />
           )}
           <EntryRow {...item} />
         </>

@@ -32,7 +32,7 @@ export function BatchAmountRow<Output>({
   const excess = amount && calculateExcess(amount, totals.balance);
   return (
     <View className="border-b border-border pb-3">
-      <View className="flex-row items-start gap-2">
+      <View className="flex-row items-center gap-2">
         <TextField
           control={control}
           name={name}
@@ -48,13 +48,11 @@ export function BatchAmountRow<Output>({
           inputProps={{ selectTextOnFocus: true }}
         />
         {onRemove && (
-          <View className="pt-[26px]">
-            <IconButton
-              icon="close"
-              label={t('payments.batch.remove', { name: farmer.name })}
-              onPress={onRemove}
-            />
-          </View>
+          <IconButton
+            icon="close"
+            label={t('payments.batch.remove', { name: farmer.name })}
+            onPress={onRemove}
+          />
         )}
       </View>
       {excess ? (

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { sumDecimals } from '../../../../domain/decimal';
-import { getBalanceStatus } from '../../../../domain/ledger/balance';
 import { deriveId } from '../../../../domain/stock/movement';
 import { type PaymentInput, recordPayments } from '../../../database/repositories/paymentRepository';
-import { formatInputNumber, formatRupees } from '../../../i18n/numberFormat';
+import { formatRupees } from '../../../i18n/numberFormat';
 import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTypes';
 import { Figure } from '../../common/Figure';
 import { SaveFooter } from '../../common/form/SaveFooter';
@@ -21,8 +20,14 @@ import { Text } from '../../common/Text';
 import { showToast } from '../../common/ToastHost';
 import { OutdatedDuesBanner } from '../OutdatedDuesBanner';
 import { BatchAmountRow } from './BatchAmountRow';
-import { type BatchFormValues, createBatchFormSchema, parseAmount } from './entryFormSchemas';
+import {
+  type BatchFormValues,
+  createBatchFormSchema,
+  formatDefaultAmount,
+  parseAmount,
+} from './entryFormSchemas';
 import { PaymentDetailFields } from './PaymentDetailFields';
+import { useLastFocusedValue } from './useLastFocusedValue';
 import { usePaymentConfirmation } from './usePaymentConfirmation';
 import { type PaymentFormData, usePaymentFormData } from './usePaymentFormData';
 
@@ -57,7 +62,9 @@ function BatchPaymentForm({ accounts, defaultMode }: PaymentFormData): ReactNode
   const today = useToday();
   const [batchId] = useState(useMemberSession().createUuid);
   const [farmerIds, setFarmerIds] = useState(() => accounts.map(({ farmer }) => farmer.id));
-  const includedAccounts = accounts.filter(({ farmer }) => farmerIds.includes(farmer.id));
+  const includedAccounts = useLastFocusedValue(accounts).filter(({ farmer }) =>
+    farmerIds.includes(farmer.id),
+  );
   const confirmPayments = usePaymentConfirmation(accounts);
 
   function buildInputs({ amounts, ...details }: BatchFields): PaymentInput[] {
@@ -78,10 +85,7 @@ function BatchPaymentForm({ accounts, defaultMode }: PaymentFormData): ReactNode
       entry_date: today,
       reference: '',
       amounts: Object.fromEntries(
-        accounts.map(({ farmer, totals: { balance } }) => [
-          farmer.id,
-          getBalanceStatus(balance) === 'due' ? formatInputNumber(balance) : '',
-        ]),
+        accounts.map(({ farmer, totals: { balance } }) => [farmer.id, formatDefaultAmount(balance)]),
       ),
     },
     confirmSave: (fields) => confirmPayments(buildInputs(fields)),

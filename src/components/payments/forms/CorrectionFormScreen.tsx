@@ -22,11 +22,13 @@ import { BalancePreview } from './BalancePreview';
 import { ChipField } from './ChipField';
 import { createCorrectionFormSchema, parseAmount } from './entryFormSchemas';
 import { ReasonField } from './ReasonField';
+import { useLastFocusedValue } from './useLastFocusedValue';
 
 function CorrectionForm({ farmer, totals }: FarmerAccount): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const [id] = useState(useMemberSession().createUuid);
+  const balance = useLastFocusedValue(totals.balance);
   const saveForm = useSaveForm({
     schema: createCorrectionFormSchema(today),
     defaultValues: { direction: 'increase', amount: '', entry_date: today, reason: '' },
@@ -42,10 +44,7 @@ function CorrectionForm({ farmer, totals }: FarmerAccount): ReactNode {
       title={t('payments.kinds.correction')}
       footer={
         <>
-          <BalancePreview
-            balance={totals.balance}
-            change={amount && getCorrectionChange(direction, amount)}
-          />
+          <BalancePreview balance={balance} change={amount && getCorrectionChange(direction, amount)} />
           <SaveFooter saveForm={saveForm} label={t('payments.correction.save')} />
         </>
       }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { calculateExcess, getBalanceStatus } from '../../../../domain/ledger/balance';
 import { getPaymentChange, type PaymentKind } from '../../../../domain/ledger/ledgerEntry';
 import { type PaymentInput, recordPayment } from '../../../database/repositories/paymentRepository';
-import { formatInputNumber, formatRupees } from '../../../i18n/numberFormat';
+import { formatRupees } from '../../../i18n/numberFormat';
 import type { ScreenProps } from '../../../navigation/routeTypes';
 import { Banner } from '../../common/Banner';
 import { SaveFooter } from '../../common/form/SaveFooter';
@@ -21,8 +21,9 @@ import { FarmerCard } from '../../farmers/FarmerCard';
 import { FarmerPicker } from '../../farmers/FarmerChoice';
 import { OutdatedDuesBanner } from '../OutdatedDuesBanner';
 import { BalancePreview } from './BalancePreview';
-import { createPaymentFormSchema, parseAmount } from './entryFormSchemas';
+import { createPaymentFormSchema, formatDefaultAmount, parseAmount } from './entryFormSchemas';
 import { PaymentDetailFields } from './PaymentDetailFields';
+import { useLastFocusedValue } from './useLastFocusedValue';
 import { usePaymentConfirmation } from './usePaymentConfirmation';
 import { type PaymentFormData, usePaymentFormData } from './usePaymentFormData';
 
@@ -33,7 +34,7 @@ function PaymentForm({ kind, accounts, defaultMode }: PaymentFormData & { kind: 
   const today = useToday();
   const [id] = useState(useMemberSession().createUuid);
   const confirmPayments = usePaymentConfirmation(accounts);
-  const [{ farmer, totals }] = accounts;
+  const [{ farmer, totals }] = useLastFocusedValue(accounts);
   const paysDues = kind === 'payment' && getBalanceStatus(totals.balance) === 'due';
   const buildInput = (fields: TypedFields): PaymentInput => ({
     ...fields,
@@ -46,7 +47,7 @@ function PaymentForm({ kind, accounts, defaultMode }: PaymentFormData & { kind: 
   const saveForm = useSaveForm({
     schema: createPaymentFormSchema(today),
     defaultValues: {
-      amount: paysDues ? formatInputNumber(totals.balance) : '',
+      amount: kind === 'payment' ? formatDefaultAmount(totals.balance) : '',
       mode: defaultMode,
       entry_date: today,
       reference: '',
@@ -80,13 +81,7 @@ function PaymentForm({ kind, accounts, defaultMode }: PaymentFormData & { kind: 
         kind="decimal"
         prefix="₹"
         label={t('fields.amount')}
-        hint={
-          paysDues
-            ? t('payments.form.partPaymentHint')
-            : kind === 'advance'
-              ? t('payments.kindHints.advance')
-              : undefined
-        }
+        hint={paysDues ? t('payments.form.partPaymentHint') : t(`payments.kindHints.${kind}`)}
         inputProps={{ selectTextOnFocus: true, autoFocus: !paysDues }}
       />
       {excess ? (

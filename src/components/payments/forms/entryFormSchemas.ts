@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { dateField } from '../../../../domain/fields';
+import { getBalanceStatus } from '../../../../domain/ledger/balance';
 import {
   correctionFieldsSchema,
   entryAmountField,
@@ -37,4 +38,9 @@ export function createCorrectionFormSchema(today: string): FormSchema<typeof cor
 /** Returns the stored form of a typed amount, or undefined while it is invalid. */
 export function parseAmount(text: string | undefined): string | undefined {
   return entryAmountField.safeParse(text).data;
+}
+
+/** The amount that a payment form starts with: all of the dues, or '' when nothing is due. */
+export function formatDefaultAmount(balance: string): string {
+  return getBalanceStatus(balance) === 'due' ? balance.replace(/\.00$/, '') : '';
 }
