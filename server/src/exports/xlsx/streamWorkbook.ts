@@ -1,7 +1,22 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { constants, deflateRawSync } from 'node:zlib';
+
+import { Zip, ZipPassThrough } from 'fflate';
 
 import { renderPackageParts, SHEET_PATH } from './packageParts';
 import { type CellValue, renderRow, renderSheetEnd, renderSheetStart, type SheetColumn } from './sheetXml';
+
+const DEFLATE_METHOD = 8;
+
+/** Compresses with zlib, which is several times faster than fflate's own JavaScript. */
+class DeflatedEntry extends ZipPassThrough {
+  override compression = DEFLATE_METHOD;
+
+  protected override process(chunk: Uint8Array, isFinal: boolean): void {
+    // A sync flush ends on a byte boundary without a final block, so the outputs join into one stream.
+    const finishFlush = isFinal ? constants.Z_FINISH : constants.Z_SYNC_FLUSH;
+    this.ondata(null, deflateRawSync(chunk, { level: 3, finishFlush }), isFinal);
+  }
+}
 
 export interface Sheet {
   name: string;
@@ -19,8 +34,8 @@ export async function* streamWorkbook({ name, columns, rowBatches }: Sheet): Asy
     if (error) throw error;
     pendingChunks.push(chunk);
   });
-  function addEntry(path: string): ZipDeflate {
-    const entry = new ZipDeflate(path, { level: 3 });
+  function addEntry(path: string): DeflatedEntry {
+    const entry = new DeflatedEntry(path);
     archive.add(entry);
     return entry;
   }
