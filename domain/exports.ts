@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { DateRange } from './date';
 import { dateField } from './fields';
 
 export const registerNames = ['farmers', 'collections', 'ledger', 'dues', 'stock', 'trips'] as const;
@@ -16,12 +17,11 @@ export const GEOJSON_MEDIA_TYPE = 'application/geo+json';
 export const exportRangeSchema = z
   .object({ from: dateField, to: dateField })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'export_range_reversed' });
-export type ExportRange = z.output<typeof exportRangeSchema>;
 
 /** Returns a name such as `SFP-collections-2027-01-01-to-2027-01-31.xlsx`. Farms are dated `today`. */
 export function formatExportFileName(
   name: ExportName,
-  { organisationCode, range, today }: { organisationCode: string; range: ExportRange; today: string },
+  { organisationCode, range, today }: { organisationCode: string; range: DateRange; today: string },
 ): string {
   return name === 'farms'
     ? `${organisationCode}-farms-${today}.geojson`

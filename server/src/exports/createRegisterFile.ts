@@ -1,4 +1,5 @@
-import type { ExportRange, RegisterName } from '../../../domain/exports';
+import type { DateRange } from '../../../domain/date';
+import type { RegisterName } from '../../../domain/exports';
 import type { Transaction } from '../database/transaction';
 import type { TemplateLanguage } from '../farmerImport/createTemplate';
 import { assertRowCountPermitted, collectFile } from './exportLimits';
@@ -13,7 +14,7 @@ import { tripsRegister } from './registers/tripsRegister';
 import type { CellType, CellValue, SheetColumn } from './xlsx/sheetXml';
 import { streamWorkbook } from './xlsx/streamWorkbook';
 
-const BATCH_ROW_COUNT = 500;
+const BATCH_ROW_COUNT = 250;
 /** Room for the filter button in a header cell. */
 const HEADER_PADDING = 4;
 const defaultWidths: Record<CellType, number> = {
@@ -33,7 +34,7 @@ const registers: Record<RegisterName, Register> = {
   trips: tripsRegister,
 };
 
-export function getRegisterQuery(name: RegisterName, { from, to }: ExportRange): ExportQuery {
+export function getRegisterQuery(name: RegisterName, { from, to }: DateRange): ExportQuery {
   const { query, orderBy } = registers[name];
   return { text: query, values: [from, to], orderBy };
 }
@@ -58,7 +59,7 @@ function getCellValue(
 export async function createRegisterFile(
   transaction: Transaction,
   name: RegisterName,
-  range: ExportRange,
+  range: DateRange,
   language: TemplateLanguage,
 ): Promise<Buffer<ArrayBuffer>> {
   const { sheetName, columns } = registers[name];

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import {
-  type ExportName,
   exportNames,
   exportRangeSchema,
   GEOJSON_MEDIA_TYPE,
@@ -23,15 +22,17 @@ const rowCountsEndpoint = defineMemberEndpoint(
     summary: `Counts the rows of each export, up to ${MAX_EXPORT_ROW_COUNT + 1}`,
     permission: 'exportRegisters',
     inputSchema: exportRangeSchema,
-    outputSchema: z.record(z.enum(exportNames), z.int()).meta({ id: 'ExportRowCounts' }),
+    outputSchema: z
+      .object(Object.fromEntries(exportNames.map((name) => [name, z.int()])))
+      .meta({ id: 'ExportRowCounts' }),
   },
   async ({ transaction }, range) => {
-    const rowCounts: Partial<Record<ExportName, number>> = {};
+    const rowCounts: Record<string, number> = {};
     for (const name of exportNames) {
       const query = name === 'farms' ? farmsQuery : getRegisterQuery(name, range);
       rowCounts[name] = await countExportRows(transaction, query);
     }
-    return rowCounts as Record<ExportName, number>;
+    return rowCounts;
   },
 );
 

@@ -1,5 +1,8 @@
 import type { RouteDefinitions } from '../../navigation/routeTypes';
+import { ExportsScreen } from './ExportsScreen';
 
-export type ExportParamList = Record<never, never>;
+export type ExportParamList = { Exports: undefined };
 
-export const exportRoutes: RouteDefinitions<keyof ExportParamList> = {};
+export const exportRoutes: RouteDefinitions<keyof ExportParamList> = {
+  Exports: { component: ExportsScreen, path: 'exports', permission: 'exportRegisters' },
+};

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { colors } from '../../theme';
+import { Button } from '../common/Button';
+import { FailureBanner } from '../common/FailureBanner';
+import { ProgressBar } from '../common/ProgressBar';
+import { Text } from '../common/Text';
+import type { ExportTask } from './useExportSharing';
+
+export function ExportTaskFooter({ task, onRetry }: { task: ExportTask; onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const title = t(`exports.files.${task.name}.title`);
+
+  if (task.status === 'failed') {
+    return (
+      <>
+        <FailureBanner title={t('exports.failed', { title })} failure={task.failure} />
+        <Button label={t('common.retry')} onPress={onRetry} />
+      </>
+    );
+  }
+  const fraction = task.status === 'downloading' ? task.fraction : 0;
+  return (
+    <View accessible aria-live="polite" className="gap-2 py-1">
+      <View className="flex-row items-center gap-3">
+        <ActivityIndicator color={colors.accent} />
+        <View className="flex-1">
+          <Text variant="strong">{title}</Text>
+          <Text variant="secondary">
+            {task.status === 'downloading'
+              ? t('exports.downloading', { percent: Math.round(fraction * 100) })
+              : t('exports.preparing')}
+          </Text>
+        </View>
+      </View>
+      <ProgressBar fraction={fraction} />
+    </View>
+  );
+}
