@@ -9,6 +9,7 @@ import { changeTripStatus } from '../../src/database/repositories/tripRepository
 import { formatDate } from '../../src/i18n/format';
 import { buildPullResponse } from '../support/FakeServer';
 import { addFarm, addSeason } from '../support/farms';
+import { addPayment } from '../support/ledgerRecords';
 import { addCollection, addFarmer, addReferenceData } from '../support/records';
 import { expectText, mountApp, pressControl, renderApp } from '../support/renderApp';
 import { addOnion, moveClockBack } from '../support/reportRecords';
@@ -142,6 +143,12 @@ describe('collections', () => {
     await renderReports({ queue });
     await pressControl('See all 6');
     await expectText('Kendur');
+  });
+
+  it('lead to the dues of all dates', async () => {
+    await renderReports({ queue: (context, ids) => addPayment(context, ids.farmer_id, '5000.00') });
+    await pressControl('₹27,265.00');
+    await expectText('Oldest first');
   });
 
   it('explain a period without receipts', async () => {

@@ -167,6 +167,7 @@ export const actorsByEndpoint = {
   'POST /sync': EVERYONE,
   'GET /changes': EVERYONE,
   'GET /members/{memberId}/devices': ADMIN,
+  'GET /devices/agent-sync': ADMIN,
   'POST /devices/revoke': ADMIN,
   'GET /audit': ADMIN,
   'PUT /photos/{observationId}': ['field'],

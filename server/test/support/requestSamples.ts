@@ -27,6 +27,7 @@ const requestBuilders = {
     parameters: { memberId: collector.id },
     privateText: collector.deviceId,
   }),
+  'GET /devices/agent-sync': ({ collector }) => ({ privateText: collector.id }),
   'POST /devices/revoke': async ({ collector }) => ({
     body: { id: (await createClient(collector)).deviceId },
   }),

@@ -30,13 +30,13 @@ export function getSummaryLines(summary: CollectionSummary): SummaryLines {
   if (!hasDeductions(summary)) return { lines, total: amountLine };
 
   const deductionLines = [
-    { label: t('reports.moistureDeduction'), amount: summary.moistureDeduction },
-    { label: t('reports.handlingCharge'), amount: summary.handlingCharge },
+    { label: t('fields.moisture_deduction'), amount: summary.moistureDeduction },
+    { label: t('fields.handling_charge'), amount: summary.handlingCharge },
   ]
     .filter(({ amount }) => new Big(amount).gt(0))
     .map(({ label, amount }) => ({ label, value: formatRupees(new Big(amount).neg()) }));
   return {
     lines: [...lines, amountLine, ...deductionLines],
-    total: { label: t('reports.netPayable'), value: formatRupees(summary.netPayable) },
+    total: { label: t('fields.net_payable'), value: formatRupees(summary.netPayable) },
   };
 }
