@@ -5,7 +5,6 @@ import { addBusinessDays, getBusinessDate } from '../../domain/date';
 import { lastSyncedAt } from '../../src/database/pulledRows';
 import { voidCollection } from '../../src/database/repositories/collectionRepository';
 import { agentSyncStatus } from '../../src/database/repositories/reports/agentSync';
-import { changeTripStatus } from '../../src/database/repositories/tripRepository';
 import { formatDate } from '../../src/i18n/format';
 import { buildPullResponse } from '../support/FakeServer';
 import { addFarm, addSeason } from '../support/farms';
@@ -18,7 +17,7 @@ import {
   addReceipt,
   addStockedWarehouse,
   addStockReferenceData,
-  addTrip,
+  addWeighedTrip,
   buildLine,
 } from '../support/stockRecords';
 
@@ -278,10 +277,7 @@ describe('stock', () => {
   });
 
   it('opens the trip behind the transit loss', async () => {
-    async function queue(context, ids) {
-      const id = await addTrip(context, ids, '500.00', { statuses: ['loaded', 'in_transit'] });
-      await changeTripStatus(context, { id, status: 'delivered', weighed_load: [buildLine(ids, '497.00')] });
-    }
+    const queue = (context, ids) => addWeighedTrip(context, ids, '500.00', '497.00');
     await renderApp({ path, seed: addStockedWarehouse, queue });
     await pressControl(/0.6% of 500 kg carried/);
     expect(await screen.findByRole('button', { name: '−3 kg' })).toBeOnTheScreen();

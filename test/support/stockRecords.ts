@@ -108,6 +108,13 @@ export async function addTrip(context, ids, qtyKg, { statuses = [], ...overrides
   return input.id;
 }
 
+/** As `addTrip`, for a trip that is delivered and weighed at `weighedKg`. */
+export async function addWeighedTrip(context, ids, loadedKg, weighedKg, overrides = {}) {
+  const id = await addTrip(context, ids, loadedKg, { statuses: ['loaded', 'in_transit'], ...overrides });
+  await changeTripStatus(context, { id, status: 'delivered', weighed_load: [buildLine(ids, weighedKg)] });
+  return id;
+}
+
 /** As `addTrip`, for the 515 kg collection from its collection point. */
 export function addPickup(context, ids, overrides = {}) {
   return addTrip(context, ids, '515.00', {

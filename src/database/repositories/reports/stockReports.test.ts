@@ -8,10 +8,10 @@ import {
   addReceipt,
   addStockReferenceData,
   addTrip,
+  addWeighedTrip,
   buildLine,
 } from '../../../../test/support/stockRecords';
 import { ALL_ROWS } from '../../sqlHelpers';
-import { changeTripStatus } from '../tripRepository';
 import { getIntakeLoss, getTransitLoss, listTransitLosses } from './lossReports';
 import { getStockReport, listReportMovements } from './stockReports';
 
@@ -27,17 +27,6 @@ beforeEach(async () => {
 /** Calls a helper of `stockRecords` with the clock at `time`. */
 function writeAt(time, addRecord, ...helperArguments) {
   return session.write((context) => addRecord(setBusinessTime(context, time), ids, ...helperArguments));
-}
-
-/** Delivers a trip of `loadedKg` from Shirur that is weighed at `weighedKg`. */
-async function addWeighedTrip(context, stockIds, loadedKg, weighedKg, overrides = {}) {
-  const id = await addTrip(context, stockIds, loadedKg, { statuses: ['loaded', 'in_transit'], ...overrides });
-  await changeTripStatus(context, {
-    id,
-    status: 'delivered',
-    weighed_load: [buildLine(stockIds, weighedKg)],
-  });
-  return id;
 }
 
 describe('the stock report', () => {
