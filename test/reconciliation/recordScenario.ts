@@ -45,7 +45,12 @@ async function addScenarioReferenceData(context, commodities) {
     ids.pointIds.push(context.createUuid());
     await saveCollectionPoint(context, ids.pointIds[index], { name: `Point ${index}` });
   }
-  await saveWarehouse(context, ids.warehouseId, { name: 'Shirur warehouse', capacity_kg: '500000.00', lat: null, lng: null });
+  await saveWarehouse(context, ids.warehouseId, {
+    name: 'Shirur warehouse',
+    capacity_kg: '500000.00',
+    lat: null,
+    lng: null,
+  });
   return ids;
 }
 
@@ -78,7 +83,8 @@ async function addEntry(context, farmerId, entry) {
     ? await addPayment(context, farmerId, amount, { kind: entry.kind, entry_date: entry.date })
     : await addCorrection(context, farmerId, amount, { direction: entry.kind, entry_date: entry.date });
   const reversalDate = getReversalDate(entry);
-  if (reversalDate) await reverseEntry(setBusinessTime(context, `${reversalDate}T00:10`), id, 'Entered twice');
+  if (reversalDate)
+    await reverseEntry(setBusinessTime(context, `${reversalDate}T00:10`), id, 'Entered twice');
 }
 
 /** Records `scenario` on an admin's and an agent's device, and leaves both in sync. */
@@ -86,11 +92,16 @@ export async function recordScenario(organisation, { commodities, collections, e
   const admin = await organisation.createDevice();
   const ids = await admin.write((context) => addScenarioReferenceData(context, commodities));
   await admin.synchronize();
-  const devices = { admin, agent: await organisation.createDevice(await organisation.addMember(['collector'])) };
+  const devices = {
+    admin,
+    agent: await organisation.createDevice(await organisation.addMember(['collector'])),
+  };
 
   const collectionIds = [];
   for (const collection of collections) {
-    collectionIds.push(await devices[collection.author].write((context) => issueReceipt(context, ids, collection)));
+    collectionIds.push(
+      await devices[collection.author].write((context) => issueReceipt(context, ids, collection)),
+    );
   }
   await devices.agent.synchronize();
   await admin.synchronize();

@@ -1,7 +1,15 @@
 /** A generated week of business, and its totals in integer arithmetic that shares no code with the app. */
 import fc from 'fast-check';
 
-export const DATES = ['2026-03-28', '2026-03-29', '2026-03-30', '2026-03-31', '2026-04-01', '2026-04-02', '2026-04-03'];
+export const DATES = [
+  '2026-03-28',
+  '2026-03-29',
+  '2026-03-30',
+  '2026-03-31',
+  '2026-04-01',
+  '2026-04-02',
+  '2026-04-03',
+];
 export const VILLAGES = ['Shirur', 'Shirur', 'Pabal', 'निघोज'];
 export const COMMODITY_COUNT = 2;
 export const POINT_COUNT = 2;
@@ -17,7 +25,10 @@ const createIntegerArbitrary = (min, max) => fc.integer({ min, max });
 const commodityArbitrary = fc.record({
   rate: createIntegerArbitrary(100, 9999),
   handlingPerBag: fc.option(createIntegerArbitrary(1, 2000), { freq: 3 }),
-  moisture: fc.option(fc.record({ limit: createIntegerArbitrary(800, 1400), percentPerPoint: createIntegerArbitrary(1, 300) }), { freq: 3 }),
+  moisture: fc.option(
+    fc.record({ limit: createIntegerArbitrary(800, 1400), percentPerPoint: createIntegerArbitrary(1, 300) }),
+    { freq: 3 },
+  ),
 });
 
 const collectionArbitrary = fc.record({
@@ -45,7 +56,9 @@ export const scenarioArbitrary = fc.record({
   commodities: fc.array(commodityArbitrary, { minLength: COMMODITY_COUNT, maxLength: COMMODITY_COUNT }),
   collections: fc.array(collectionArbitrary, { minLength: 12, maxLength: 30, size: 'max' }),
   entries: fc.array(entryArbitrary, { minLength: 3, maxLength: 12, size: 'max' }),
-  dateRange: fc.tuple(dateArbitrary, dateArbitrary).map((dates) => ({ from: [...dates].sort()[0], to: [...dates].sort()[1] })),
+  dateRange: fc
+    .tuple(dateArbitrary, dateArbitrary)
+    .map((dates) => ({ from: [...dates].sort()[0], to: [...dates].sort()[1] })),
 });
 
 export function formatHundredths(value) {
@@ -65,7 +78,10 @@ function divideHalfUp(dividend, divisor) {
 function priceCollection(collection, { rate, handlingPerBag, moisture }) {
   const amount = divideHalfUp(BigInt(collection.netWeight * rate), 100n);
   const excessMoisture = moisture ? Math.max(0, collection.moisture - moisture.limit) : 0;
-  const moistureDeduction = divideHalfUp(BigInt(amount) * BigInt(excessMoisture * (moisture?.percentPerPoint ?? 0)), 1_000_000n);
+  const moistureDeduction = divideHalfUp(
+    BigInt(amount) * BigInt(excessMoisture * (moisture?.percentPerPoint ?? 0)),
+    1_000_000n,
+  );
   const netPayable = Math.max(0, amount - moistureDeduction - collection.bags * (handlingPerBag ?? 0));
   return { ...collection, amount, netPayable };
 }
@@ -90,7 +106,12 @@ export function calculateExpectedTotals({ commodities, collections, entries, dat
   const isInRange = ({ date }) => from <= date && date <= to;
   const isUntilRangeEnd = ({ date }) => date <= to;
   const listBalances = (isIncluded) =>
-    VILLAGES.map((_, index) => sumValues(changes.filter((row) => row.farmerIndex === index && isIncluded(row)), 'change'));
+    VILLAGES.map((_, index) =>
+      sumValues(
+        changes.filter((row) => row.farmerIndex === index && isIncluded(row)),
+        'change',
+      ),
+    );
 
   return {
     netKg: sumValues(counted.filter(isInRange), 'netWeight'),

@@ -28,10 +28,15 @@ const sumColumns = (rows, names) => Object.fromEntries(names.map((name) => [name
 
 async function expectReportTotals({ devices: { admin } }, dateRange, expected) {
   const { netKg, amount, netPayable } = expected;
-  expect(await admin.read((db) => getCollectionSummary(db, { dateRange }))).toMatchObject({ netKg, amount, netPayable });
+  expect(await admin.read((db) => getCollectionSummary(db, { dateRange }))).toMatchObject({
+    netKg,
+    amount,
+    netPayable,
+  });
 
   const breakdowns = [await admin.read((db) => listIntervalTotals(db, { dateRange }, 'day'))];
-  for (const dimension of dimensions) breakdowns.push(await admin.read((db) => listGroupTotals(db, { dateRange }, dimension)));
+  for (const dimension of dimensions)
+    breakdowns.push(await admin.read((db) => listGroupTotals(db, { dateRange }, dimension)));
   for (const rows of breakdowns) expect(sumColumns(rows, ['netKg', 'amount'])).toEqual({ netKg, amount });
 
   const { total } = await admin.read((db) => getStockReport(db, { dateRange }));
@@ -39,7 +44,9 @@ async function expectReportTotals({ devices: { admin } }, dateRange, expected) {
 
   await refreshBalanceCache(admin.session.database);
   const dues = await admin.read((db) => getBalanceSummary(db, { status: 'due', searchText: '' }));
-  expect(dues.total).toBe(sumDecimals(expected.currentBalances.filter((balance) => !balance.startsWith('-'))));
+  expect(dues.total).toBe(
+    sumDecimals(expected.currentBalances.filter((balance) => !balance.startsWith('-'))),
+  );
 }
 
 async function expectDaySummaryTotals({ devices }, { from, to }, { netKg, amount, netPayable }) {
@@ -54,9 +61,14 @@ async function expectDaySummaryTotals({ devices }, { from, to }, { netKg, amount
 
 async function expectStatementTotals({ devices: { admin }, farmerIds }, dateRange, expected) {
   const statements = [];
-  for (const farmerId of farmerIds) statements.push(await admin.read((db) => getStatement(db, farmerId, dateRange)));
+  for (const farmerId of farmerIds)
+    statements.push(await admin.read((db) => getStatement(db, farmerId, dateRange)));
   const lines = statements.flatMap((statement) => statement.lines);
-  const sumChanges = (source) => sumColumn(lines.filter((line) => line.source === source), 'balanceChange');
+  const sumChanges = (source) =>
+    sumColumn(
+      lines.filter((line) => line.source === source),
+      'balanceChange',
+    );
 
   expect(statements.map((statement) => statement.openingBalance)).toEqual(expected.openingBalances);
   expect(statements.map((statement) => statement.closingBalance)).toEqual(expected.closingBalances);
@@ -72,23 +84,35 @@ async function expectExportTotals({ devices: { admin }, farmerIds }, dateRange, 
 
   const duesRows = await readRegister(admin, 'dues', dateRange);
   const sumByFarmer = (name) =>
-    farmerIds.map((_, index) => sumColumn(duesRows.filter((row) => row['Member ID'] === formatMemberCode(index)), name));
+    farmerIds.map((_, index) =>
+      sumColumn(
+        duesRows.filter((row) => row['Member ID'] === formatMemberCode(index)),
+        name,
+      ),
+    );
   expect(sumByFarmer('Opening balance (₹)')).toEqual(expected.openingBalances);
   expect(sumByFarmer('Due (₹)')).toEqual(expected.closingBalances);
   expect(sumColumn(duesRows, 'Supplied (₹)')).toBe(expected.netPayable);
 
-  expect(sumColumn(await readRegister(admin, 'ledger', dateRange), 'Change in dues (₹)')).toBe(expected.ledgerChange);
-  expect(sumColumn(await readRegister(admin, 'stock', dateRange), 'Quantity (kg)')).toBe(expected.stockChangeKg);
+  expect(sumColumn(await readRegister(admin, 'ledger', dateRange), 'Change in dues (₹)')).toBe(
+    expected.ledgerChange,
+  );
+  expect(sumColumn(await readRegister(admin, 'stock', dateRange), 'Quantity (kg)')).toBe(
+    expected.stockChangeKg,
+  );
 }
 
 const scenarios = fc.sample(scenarioArbitrary, { seed: SEED, numRuns: RUN_COUNT });
 
-it.each(scenarios)(`agrees to the paisa in reports, statements and exports, in scenario %# of seed ${SEED}`, async (scenario) => {
-  const recorded = await recordScenario(fixture.organisation, scenario);
-  const expected = calculateExpectedTotals(scenario);
+it.each(scenarios)(
+  `agrees to the paisa in reports, statements and exports, in scenario %# of seed ${SEED}`,
+  async (scenario) => {
+    const recorded = await recordScenario(fixture.organisation, scenario);
+    const expected = calculateExpectedTotals(scenario);
 
-  await expectReportTotals(recorded, scenario.dateRange, expected);
-  await expectDaySummaryTotals(recorded, scenario.dateRange, expected);
-  await expectStatementTotals(recorded, scenario.dateRange, expected);
-  await expectExportTotals(recorded, scenario.dateRange, expected);
-});
+    await expectReportTotals(recorded, scenario.dateRange, expected);
+    await expectDaySummaryTotals(recorded, scenario.dateRange, expected);
+    await expectStatementTotals(recorded, scenario.dateRange, expected);
+    await expectExportTotals(recorded, scenario.dateRange, expected);
+  },
+);

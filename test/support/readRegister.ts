@@ -7,7 +7,10 @@ const { readSheet } = createRequire(path.join(SERVER_DIRECTORY, 'package.json'))
 
 /** Downloads a register through the API of `device`, and returns its data rows as objects keyed by header. */
 export async function readRegister(device, registerName, dateRange) {
-  const content = await device.session.api.downloadFile({ url: `/exports/registers/${registerName}`, params: dateRange });
+  const content = await device.session.api.downloadFile({
+    url: `/exports/registers/${registerName}`,
+    params: dateRange,
+  });
   const [headers, ...rows] = await readSheet(Buffer.from(content));
   return rows.map((row) => Object.fromEntries(headers.map((header, index) => [header, row[index]])));
 }

@@ -28,5 +28,8 @@ it('reports the transit loss of a trip that another device delivered', async () 
 
   const device = await organisation.createDevice();
 
-  expect(await device.read((db) => getTransitLoss(db, buildFilter()))).toMatchObject({ recordedKg: '500.00', shortageKg: '3.00' });
+  expect(await device.read((db) => getTransitLoss(db, buildFilter()))).toMatchObject({
+    recordedKg: '500.00',
+    shortageKg: '3.00',
+  });
 });

@@ -11,13 +11,15 @@ import { chooseChartScale, formatScaledValue, getAxisLabels, type Measure } from
 import { ChartCard } from './ChartCard';
 
 const BAR_HEIGHT = { minimum: 3, maximum: 108 };
+/** Page gutters and card padding. It sizes the first frame, before the chart is measured. */
+const ESTIMATED_CHART_INSET = 74;
 /** A week fits the narrowest phone. A longer chart scrolls, and keeps columns that a thumb can hit. */
 const MIN_COLUMN_WIDTH = { week: 34, scrolling: 44 };
 
 /** When the columns do not fit `chartWidth`, half of one shows at the edge, which tells the user to scroll. */
 function getColumnWidth(barCount: number, chartWidth: number, fontScale: number): number {
   const minWidth = MIN_COLUMN_WIDTH[barCount > DAYS_PER_WEEK ? 'scrolling' : 'week'] * fontScale;
-  if (chartWidth === 0 || barCount * minWidth <= chartWidth) return minWidth;
+  if (barCount * minWidth <= chartWidth) return chartWidth / barCount;
   return chartWidth / (Math.max(1, Math.floor(chartWidth / minWidth - 0.5)) + 0.5);
 }
 
@@ -42,13 +44,13 @@ interface IntervalChartProps {
 export function IntervalChart({ bars, unit, measure, initialEdge, onSelect }: IntervalChartProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
-  const [chartWidth, setChartWidth] = useState(0);
+  const [chartWidth, setChartWidth] = useState(windowWidth - ESTIMATED_CHART_INSET);
   const values = bars.map((bar) => bar.value);
   const scale = chooseChartScale(measure, values);
   const maximumValue = Math.max(1, ...values.map(Number));
-  const minWidth = getColumnWidth(bars.length, chartWidth, fontScale);
+  const columnWidth = getColumnWidth(bars.length, chartWidth, fontScale);
 
   function renderColumn({ dateRange, value, description }: IntervalBar): ReactNode {
     const isCurrent = containsDate(dateRange, today);
@@ -60,8 +62,8 @@ export function IntervalChart({ bars, unit, measure, initialEdge, onSelect }: In
         role="button"
         aria-label={`${formatDateRange(dateRange)}: ${description}`}
         onPress={() => onSelect(dateRange)}
-        className="grow basis-0 items-center justify-end rounded-xl py-1 active:bg-input-background"
-        style={{ minWidth }}
+        className="items-center justify-end rounded-xl py-1 active:bg-input-background"
+        style={{ width: columnWidth }}
       >
         <Text variant="caption" color={Number(value) > 0 ? 'text' : 'text-muted'} numberOfLines={1}>
           {formatScaledValue(value, scale)}
@@ -89,7 +91,6 @@ export function IntervalChart({ bars, unit, measure, initialEdge, onSelect }: In
         onContentSizeChange={() =>
           initialEdge === 'end' && scrollRef.current?.scrollToEnd({ animated: false })
         }
-        contentContainerClassName="grow"
       >
         {bars.map(renderColumn)}
       </ScrollView>

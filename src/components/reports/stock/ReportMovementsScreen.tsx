@@ -30,7 +30,7 @@ function FlowCard({ filter, term }: { filter: StockReportFilter; term: StockFlow
   return (
     <QueryContent query={query} skeleton="chart">
       {({ total }) => (
-        <Card className="!py-2">
+        <Card className="py-2">
           <StockFlowChart
             flow={total}
             selectedTerm={term}
