@@ -69,6 +69,12 @@ describe('access', () => {
   });
 });
 
+it('opens the exports from the header', async () => {
+  await renderReports();
+  await pressControl('Export');
+  expect(await screen.findByRole('heading', { name: 'Export' })).toBeOnTheScreen();
+});
+
 describe('collections', () => {
   it('total the last 7 days at first', async () => {
     await renderReports();

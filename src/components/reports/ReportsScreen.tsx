@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createDateRange } from '../../../domain/date';
 import { getPeriodRange } from '../../../domain/reports/period';
-import type { TabParamList } from '../../navigation/routeTypes';
+import { type TabParamList, useMainNavigation } from '../../navigation/routeTypes';
 import { useSyncRefreshControl } from '../common/hooks/useSyncRefreshControl';
 import { useToday } from '../common/hooks/useToday';
 import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
@@ -23,6 +23,7 @@ export function ReportsScreen({
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Reports'>): ReactNode {
   const { t } = useTranslation();
+  const mainNavigation = useMainNavigation();
   const today = useToday();
   const refreshControl = useSyncRefreshControl();
   const section = reportSections.find((name) => name === route.params?.section) ?? 'collections';
@@ -32,7 +33,15 @@ export function ReportsScreen({
   const dateRange = period === 'custom' ? createDateRange(...customDates) : getPeriodRange(period, today);
 
   return (
-    <Screen title={t('tabs.Reports')} refreshControl={refreshControl}>
+    <Screen
+      title={t('tabs.Reports')}
+      action={{
+        icon: 'microsoft-excel',
+        label: t('exports.title'),
+        onPress: () => mainNavigation.navigate('Exports'),
+      }}
+      refreshControl={refreshControl}
+    >
       <SectionTabs value={section} onChange={(value) => navigation.setParams({ section: value })} />
       {section !== 'harvest' && (
         <PeriodPicker
