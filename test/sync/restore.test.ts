@@ -9,15 +9,16 @@ import { Backend } from '../../dev/backend/Backend';
 import { getConfiguredDatabaseUrl, replaceDatabaseName, withClient } from '../../dev/backend/databases';
 import { generateLogin } from '../../dev/backend/organisations';
 import { findFreePort, LOOPBACK_HOST } from '../../dev/backend/ports';
+import { saveFarm } from '../../src/database/repositories/farmRepository';
 import { saveMember } from '../../src/database/repositories/memberRepository';
 import { agentShortId } from '../../src/database/repositories/profileRepository';
 import { decideRejectedRecord } from '../../src/database/repositories/reviewRepository';
 import { collections } from '../../src/database/tables/collections';
 import { farmers } from '../../src/database/tables/farmers';
-import { retainedItems } from '../../src/database/tables/queueTables';
+import { retainedItems, syncItems } from '../../src/database/tables/queueTables';
 import { createBackup, restoreBackup } from '../support/backups';
 import { listLocalRows, listQueue } from '../support/devices';
-import { addFarm, addObservation } from '../support/farms';
+import { addFarm, addObservation, buildFarmFields } from '../support/farms';
 import { addCollection, addCollections, addFarmer } from '../support/records';
 import { setUpBackend } from '../support/setUpBackend';
 import { TestOrganisation } from '../support/TestOrganisation';
@@ -163,6 +164,32 @@ describe('after a restore', () => {
       await device.synchronize();
       expect(await countServerRows('collections')).toBe(1);
       expect(await organisation.listServerRows('rejected_records')).toMatchObject([{ status: 'replaced' }]);
+    });
+  });
+
+  describe("the admin's edit of an officer's new farm", () => {
+    beforeEach(async () => {
+      const farmId = await writeAndSynchronize(device, (context) => addFarm(context, referenceIds.farmer_id));
+      const fields = buildFarmFields(referenceIds.farmer_id, { name: 'Well plot' });
+      await organisation.writeAsAdmin((context) => saveFarm(context, farmId, fields));
+      await restore();
+      await organisation.adminDevice.synchronize();
+    });
+
+    it('waits for the farm, so that the officer stays its creator', async () => {
+      await device.synchronize();
+      await organisation.adminDevice.synchronize();
+      expect(await organisation.listServerRows('farms')).toMatchObject([
+        { name: 'Well plot', created_by: collector.id },
+      ]);
+    });
+
+    it('creates the farm when the officer has not synced for 7 days', async () => {
+      await organisation.writeAsAdmin(async (context) => {
+        await context.db.update(syncItems).set({ replay_until: context.now.toISOString() });
+        await addFarmer(context);
+      });
+      expect(await organisation.listServerRows('farms')).toMatchObject([{ name: 'Well plot' }]);
     });
   });
 

@@ -96,6 +96,8 @@ function assertCreatedRowsMatch(rows: ServerRows, history: History): void {
   const expectedRowIds = new Set(rows.stock_movements.filter(({ trip_id }) => trip_id).map(({ id }) => id));
   for (const item of history.itemsById.values()) {
     if (!isStored(item, rows) || item.action === changeTripStatusOperation.action) continue;
+    // After a restore, an edit may create its row again.
+    if (item.action === 'save' && history.hasEvent('restoreBackup')) expectedRowIds.add(item.row_id);
     for (const { table, row_id } of item.createdRows) {
       expectedRowIds.add(row_id);
       assert(

@@ -5,6 +5,7 @@ import { parseInput } from '../../../domain/fields';
 import { hasPermission } from '../../../domain/permissions';
 import { getOperationKey } from '../../../domain/sync/operation';
 import type { MemberContext } from '../auth/authenticateMember';
+import { getRow } from '../database/rows';
 import { translateDatabaseError } from '../database/translateDatabaseError';
 import type { HandlerOutcome, SyncHandler, SyncTable } from './syncTable';
 import { syncTables } from './syncTables';
@@ -40,11 +41,13 @@ export function parseItem(item: unknown): ParsedItem {
 export async function applyItem(
   context: MemberContext,
   { table, handler, payload }: ParsedItem,
+  needsRow = false,
 ): Promise<HandlerOutcome | DomainError> {
   const { transaction, member } = context;
   if (!hasPermission(member, handler.operation.permission)) return new DomainError('permission_denied');
   await transaction.query('SAVEPOINT sync_item');
   try {
+    if (needsRow) await getRow(transaction, table.name, payload.id);
     const outcome = await handler.apply(context, payload);
     await transaction.query('RELEASE SAVEPOINT sync_item');
     return outcome;

@@ -30,6 +30,10 @@ const itemSchema = z
       .boolean()
       .optional()
       .meta({ description: 'Was saved before a restore. A rejection is not final, and is not recorded.' }),
+    needs_row: z
+      .boolean()
+      .optional()
+      .meta({ description: 'Reject a save of a missing row, and do not create it' }),
   })
   .meta({ id: 'SyncItem', description: 'The other fields are those of one SyncOperation.' });
 type Item = z.output<typeof itemSchema>;
@@ -64,7 +68,7 @@ async function resolveItem(
   const triedItem = { itemId: item.id, operation: handler.operation, payload };
   const outcome = hasRejectedDependency
     ? new DomainError('dependency_rejected')
-    : await applyItem(context, parsedItem);
+    : await applyItem(context, parsedItem, item.needs_row);
   if (!(outcome instanceof DomainError)) return { result: { id: item.id, status: outcome }, triedItem };
   if (isKeptForReview(handler, outcome.code)) await keepRejectedRecord(context, triedItem, outcome);
   return { result: createRejection(item, outcome), triedItem };

@@ -24,6 +24,11 @@ const isReadyToPush = and(
   or(not(isHeldItem), and(isReviewable, not(isReportedAsHeld))),
 );
 
+/** A save of a missing row creates it. After a restore, that would make its editor the row's creator. */
+const isReplayedEdit = sql`(${syncItems}.replay_until IS NOT NULL AND EXISTS (
+  SELECT 1 FROM local_changes WHERE item_id = ${syncItems}.id AND row_id = ${syncItems}.row_id AND kind = 'update'
+))`;
+
 /** A full batch is then about 500,000 characters, which gzip to what a 400 kbit/s link carries in a few seconds. */
 const BATCH_CHARACTERS_PER_ITEM = 1000;
 
@@ -49,16 +54,26 @@ export async function listNextBatch(db: Db, limit: number): Promise<PushItem[]> 
   if (itemCount === 0) return [];
   const { id, table, op, action, payload, replay_until } = syncItems;
   const rows = await db
-    .select({ id, table, op, action, payload, replay_until, isHeld: sql`${isHeldItem}`.mapWith(Boolean) })
+    .select({
+      id,
+      table,
+      op,
+      action,
+      payload,
+      replay_until,
+      isHeld: sql`${isHeldItem}`.mapWith(Boolean),
+      needsRow: sql`${isReplayedEdit}`.mapWith(Boolean),
+    })
     .from(syncItems)
     .where(isReadyToPush)
     .orderBy(syncItems.position)
     .limit(itemCount);
 
-  const items = rows.map(({ isHeld, replay_until: replayUntil, ...item }): PushItem => ({
+  const items = rows.map(({ isHeld, needsRow, replay_until: replayUntil, ...item }): PushItem => ({
     ...item,
     ...(isHeld && { is_held: true }),
     ...(replayUntil !== null && { is_replay: true }),
+    ...(needsRow && { needs_row: true }),
   }));
   const itemsById = new Map(items.map((item) => [item.id, item]));
   const dependencies = await db

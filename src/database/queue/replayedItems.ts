@@ -1,6 +1,6 @@
 /** After the server is restored from a backup, each device replays its retained items. */
 import { addDays } from 'date-fns';
-import { and, eq, gt, min, notInArray, or } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, min, notInArray, or, sql } from 'drizzle-orm';
 
 import type { Db } from '../LocalDatabase';
 import { replaceRows } from '../sqlHelpers';
@@ -51,7 +51,10 @@ export async function replayRetainedItems(db: Db, now: Date): Promise<void> {
   await db.delete(retainedItems);
 }
 
-/** Queues the rejected replays again, except those that the admin dismissed. Returns their number. */
+/**
+ * Queues the rejected replays again, except those that the admin dismissed, and returns their number.
+ * One whose time is over is sent a last time as an ordinary item.
+ */
 export async function retryRejectedReplays(db: Db, now: Date): Promise<number> {
   const dismissedItemIds = db
     .select({ id: rejectedRecords.item_id })
@@ -59,11 +62,15 @@ export async function retryRejectedReplays(db: Db, now: Date): Promise<number> {
     .where(eq(rejectedRecords.status, 'dismissed'));
   const items = await db
     .update(syncItems)
-    .set({ status: 'pending', last_error: null })
+    .set({
+      status: 'pending',
+      last_error: null,
+      replay_until: sql`iif(${gt(syncItems.replay_until, now.toISOString())}, replay_until, NULL)`,
+    })
     .where(
       and(
         eq(syncItems.status, 'rejected'),
-        gt(syncItems.replay_until, now.toISOString()),
+        isNotNull(syncItems.replay_until),
         notInArray(syncItems.id, dismissedItemIds),
       ),
     )
