@@ -12,14 +12,14 @@ import { useAdapters } from '../common/hooks/useAdapters';
 import { useMemberSession, useProfile } from '../common/hooks/useSession';
 import { useToday } from '../common/hooks/useToday';
 
-export type ExportTask = { name: ExportName } & (
+export type ExportTask = { name: ExportName; range: DateRange } & (
   | { status: 'preparing' }
   | { status: 'downloading'; fraction: number }
   | { status: 'failed'; failure: Failure }
 );
 
 interface ExportSharing {
-  /** The export that is running, or that failed last. */
+  /** The export that is running, or that failed last for the same dates. */
   task: ExportTask | null;
   shareExport: (name: ExportName) => void;
 }
@@ -36,14 +36,16 @@ export function useExportSharing(range: DateRange): ExportSharing {
 
   const sharing = useAction(
     async (name: ExportName) => {
-      setTask({ name, status: 'preparing' });
+      setTask({ name, range, status: 'preparing' });
       const content = await downloadExport(api, name, {
         range,
         language: i18n.language,
         // axios throttles progress events, so the last one can arrive after the task has ended.
         onProgress: (fraction) =>
           setTask((current) =>
-            current && current.status !== 'failed' ? { name, status: 'downloading', fraction } : current,
+            current && current.status !== 'failed'
+              ? { name, range, status: 'downloading', fraction }
+              : current,
           ),
       });
       if (navigation.isFocused()) {
@@ -55,8 +57,13 @@ export function useExportSharing(range: DateRange): ExportSharing {
       }
       setTask(null);
     },
-    (failure) => setTask((current) => current && { name: current.name, status: 'failed', failure }),
+    (failure) =>
+      setTask(
+        (current) => current && { name: current.name, range: current.range, status: 'failed', failure },
+      ),
   );
 
-  return { task, shareExport: sharing.run };
+  const isOutdated =
+    task?.status === 'failed' && (task.range.from !== range.from || task.range.to !== range.to);
+  return { task: isOutdated ? null : task, shareExport: sharing.run };
 }

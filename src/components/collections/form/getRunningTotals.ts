@@ -1,11 +1,5 @@
 import { calculateCollectionAmount, calculateNetWeight } from '../../../../domain/collection';
-import {
-  calculateDeductions,
-  type DeductionInput,
-  type Deductions,
-  type DeductionTerms,
-  hasDeductionTerms,
-} from '../../../../domain/deductions';
+import { calculateDeductions, type Deductions, type DeductionTerms } from '../../../../domain/deductions';
 import {
   applyDeductionTerms,
   type CollectionFormValues,
@@ -17,8 +11,7 @@ import {
 export interface RunningTotalValues {
   netKg?: string;
   amount?: string;
-  /** Always absent for terms that deduct nothing. */
-  deductions?: DeductionInput & Deductions;
+  deductions?: Deductions;
 }
 
 export function getRunningTotals(
@@ -34,7 +27,5 @@ export function getRunningTotals(
 
   const { netKg, amount } = calculateCollectionAmount({ ...weights, ratePerKg });
   const { data: basis } = deductionBasisSchema.safeParse(values);
-  if (!basis || !hasDeductionTerms(terms)) return { netKg, amount };
-  const input = { ...terms, ...basis, amount };
-  return { netKg, amount, deductions: { ...input, ...calculateDeductions(input) } };
+  return { netKg, amount, deductions: basis && calculateDeductions({ ...terms, ...basis, amount }) };
 }

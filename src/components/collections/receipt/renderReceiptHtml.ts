@@ -4,17 +4,30 @@ import type { ReceiptContent } from './getReceiptContent';
 
 const QR_CODE_SIZE_PX = 120;
 
-function renderLine({ label, value, note }: AmountLine, className = ''): Markup {
-  return html`<tr class="${className}">
+function renderNote(note: string | undefined): Markup | undefined {
+  if (note === undefined) return undefined;
+  return html`<tr>
+    <td colspan="2"><small>${note}</small></td>
+  </tr>`;
+}
+
+function renderLine({ label, value, note }: AmountLine): Markup {
+  return html`<tr>
       <td>${label}</td>
       <td class="value">${value}</td>
     </tr>
-    ${
-      note &&
-      html`<tr>
-        <td colspan="2"><small>${note}</small></td>
-      </tr>`
-    }`;
+    ${renderNote(note)}`;
+}
+
+/** Has a row of its own for the value, which would otherwise break between digits on 58 mm paper. */
+function renderTotal({ label, value, note }: AmountLine): Markup {
+  return html`<tr class="total">
+      <td colspan="2">
+        ${label}
+        <div class="value">${value}</div>
+      </td>
+    </tr>
+    ${renderNote(note)}`;
 }
 
 export async function renderReceiptHtml(content: ReceiptContent): Promise<string> {
@@ -39,7 +52,7 @@ export async function renderReceiptHtml(content: ReceiptContent): Promise<string
       </div>
       ${content.voidNotice && html`<p class="stamp">${content.voidNotice}</p>`}
       <table>
-        ${lines.map((line) => renderLine(line))} ${renderLine(content.total, 'total')}
+        ${lines.map(renderLine)} ${renderTotal(content.total)}
       </table>
     </div>`,
   );
