@@ -96,6 +96,12 @@ describe('review flags', () => {
     expect(await listFlagReasons()).toEqual(['rate_superseded']);
   });
 
+  it('sees a rate that was added between two receipts of one request', async () => {
+    const newRate = buildRateItem(commodityId, { rate_per_kg: '26.00', valid_from: '2026-04-01' });
+    await admin.push(buildCollectionItem({}, admin), newRate, buildCollectionItem({}, admin));
+    expect(await listFlagReasons()).toEqual(['rate_superseded']);
+  });
+
   it('accepts and flags a receipt for a deleted farmer', async () => {
     await runAsOwner(admin, 'UPDATE farmers SET deleted = true WHERE id = $1', [farmerId]);
     await collector.push(buildCollectionItem());

@@ -1,4 +1,5 @@
 import { DomainError } from '../../../domain/errors';
+import { ReadCache } from '../database/ReadCache';
 import { findRow } from '../database/rows';
 import { applySettings, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
@@ -7,6 +8,7 @@ import type { DeviceIdentity } from './tokens';
 
 export interface MemberContext extends Dependencies {
   transaction: Transaction;
+  readCache: ReadCache;
   identity: DeviceIdentity;
   member: Member;
 }
@@ -31,5 +33,5 @@ export async function authenticateMember(
     actor_id: member.id,
     device_id: identity.deviceId,
   });
-  return { ...dependencies, transaction, identity, member };
+  return { ...dependencies, transaction, readCache: new ReadCache(), identity, member };
 }

@@ -12,9 +12,8 @@ import { type ReviewReason, reviewReasons } from '../../../domain/review';
 import { CLOCK_TOLERANCE_MS } from '../../../domain/sync/timestamps';
 import type { MemberContext } from '../auth/authenticateMember';
 import { findRow, getRow, insertRow } from '../database/rows';
-import type { Transaction } from '../database/transaction';
 import { type GradeRate, listCandidateRates } from '../referenceData/gradeRatesTable';
-import type { Commodity } from '../referenceData/referenceTables';
+import type { Commodity, ReferenceRow } from '../referenceData/referenceTables';
 import { flagForReview } from '../review/reviewFlagsTable';
 import { defineHandler } from '../sync/syncTable';
 
@@ -34,8 +33,13 @@ function assertDeductionsMatch(payload: RecordCollectionPayload): void {
   }
 }
 
-async function assertRateWasSet(transaction: Transaction, payload: RecordCollectionPayload): Promise<void> {
-  const rate = await findRow<GradeRate>(transaction, 'grade_rates', payload.grade_rate_id);
+async function assertRateWasSet(
+  { transaction, readCache }: MemberContext,
+  payload: RecordCollectionPayload,
+): Promise<void> {
+  const rate = await readCache.getOrRead(['grade_rates', payload.grade_rate_id], () =>
+    findRow<GradeRate>(transaction, 'grade_rates', payload.grade_rate_id),
+  );
   const isMatch =
     rate?.commodity_id === payload.commodity_id &&
     rate.grade === payload.grade &&
@@ -48,16 +52,18 @@ async function assertRateWasSet(transaction: Transaction, payload: RecordCollect
  * or of a sign-in that a restore erased.
  */
 async function assertReceiptNumberMatches(
-  { transaction, member }: MemberContext,
+  { transaction, readCache, member }: MemberContext,
   payload: RecordCollectionPayload,
 ): Promise<void> {
   const parts = parseReceiptNumber(payload.receipt_no);
   if (!parts) throw new DomainError('invalid_receipt_number');
-  const { rows } = await transaction.query<{ code: string }>(
-    `SELECT code FROM organisations
+  const { rows } = await readCache.getOrRead(['organisation code', member.id, parts.agentShortId], () =>
+    transaction.query<{ code: string }>(
+      `SELECT code FROM organisations
      WHERE EXISTS (SELECT FROM devices WHERE member_id = $1 AND agent_short_id = $2)
         OR EXISTS (SELECT FROM organisation_counters WHERE lost_device_indexes @> $3::bigint)`,
-    [member.id, parts.agentShortId, decodeAgentShortId(parts.agentShortId)],
+      [member.id, parts.agentShortId, decodeAgentShortId(parts.agentShortId)],
+    ),
   );
   const organisationCode = rows[0]?.code;
   const collectedAt = new Date(payload.collected_at);
@@ -71,20 +77,24 @@ async function assertReceiptNumberMatches(
 
 /** Lists what changed while the agent was offline. The farmer holds the receipt, so none of it rejects the item. */
 async function listReviewReasons(
-  { transaction, getCurrentTime }: MemberContext,
+  { transaction, readCache, getCurrentTime }: MemberContext,
   payload: RecordCollectionPayload,
 ): Promise<ReviewReason[]> {
   const collectedAt = new Date(payload.collected_at);
   const businessDate = getBusinessDate(collectedAt);
-  const rate = findApplicableRate(await listCandidateRates(transaction, payload, businessDate), businessDate);
-  const commodity = await getRow<Commodity>(transaction, 'commodities', payload.commodity_id);
-  const { rows } = await transaction.query<Partial<Record<ReviewReason, boolean>>>(
-    `SELECT (SELECT deleted FROM farmers WHERE id = $1) AS farmer_deleted,
-            (SELECT archived FROM collection_points WHERE id = $2) AS collection_point_archived`,
-    [payload.farmer_id, payload.collection_point_id],
+  const getCachedRow = <Row extends object>(table: string, id: string): Promise<Row> =>
+    readCache.getOrRead([table, id], () => getRow<Row>(transaction, table, id));
+  const candidateRates = await readCache.getOrRead(
+    ['candidate rates', payload.commodity_id, payload.grade, businessDate],
+    () => listCandidateRates(transaction, payload, businessDate),
   );
+  const rate = findApplicableRate(candidateRates, businessDate);
+  const commodity = await getCachedRow<Commodity>('commodities', payload.commodity_id);
+  const point = await getCachedRow<ReferenceRow>('collection_points', payload.collection_point_id);
+  const farmer = await getCachedRow<{ deleted: boolean }>('farmers', payload.farmer_id);
   const conditions: Partial<Record<ReviewReason, boolean>> = {
-    ...rows[0],
+    farmer_deleted: farmer.deleted,
+    collection_point_archived: point.archived,
     rate_superseded: rate?.rate_per_kg !== payload.rate_per_kg,
     deductions_superseded: !areReceiptTermsEqual(commodity, payload),
     commodity_archived: commodity.archived,
@@ -95,11 +105,12 @@ async function listReviewReasons(
 
 export const recordCollectionHandler = defineHandler({
   operation: recordCollectionOperation,
+  keepsReadCache: true,
   async apply(context, payload) {
     const { transaction, getCurrentTime } = context;
     assertAmountMatches(payload);
     assertDeductionsMatch(payload);
-    await assertRateWasSet(transaction, payload);
+    await assertRateWasSet(context, payload);
     await assertReceiptNumberMatches(context, payload);
     await insertRow(transaction, 'collections', { ...payload, updated_at: getCurrentTime() });
     await flagForReview(transaction, 'collections', payload.id, await listReviewReasons(context, payload));

@@ -57,5 +57,7 @@ export async function applyItem(
     if (!rejection) throw error;
     await transaction.query('ROLLBACK TO SAVEPOINT sync_item; RELEASE SAVEPOINT sync_item');
     return rejection;
+  } finally {
+    if (!handler.keepsReadCache) context.readCache.clear();
   }
 }

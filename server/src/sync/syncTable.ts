@@ -8,6 +8,8 @@ export type HandlerOutcome = 'applied' | 'superseded';
 
 export interface SyncHandler<Payload extends { id: string } = { id: string }> {
   operation: SyncOperation<Payload>;
+  /** The handler changes no row that `readCache` holds, so a run of its items reads reference data once. */
+  keepsReadCache?: boolean;
   /** Receives a validated payload from a permitted member. Throws a DomainError to reject the item. */
   apply(context: MemberContext, payload: Payload): Promise<HandlerOutcome>;
 }
