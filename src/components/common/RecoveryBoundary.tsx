@@ -19,7 +19,7 @@ function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
     <Screen>
       <EmptyState
-        art="gear"
+        art="warning"
         title={t('recovery.title')}
         message={t('recovery.message')}
         action={{ label: t('common.retry'), onPress: () => resetErrorBoundary() }}

@@ -111,6 +111,8 @@ export function useSaveForm<Values extends FieldValues, Output>(
       const error = { type: TRANSLATED_ERROR_TYPE, message: getFailureMessage(saveFailure) };
       form.setError(fieldName as FieldPath<Values>, error, { shouldFocus: true });
     } else {
+      // On a small phone, the failure's banner and the keyboard together would cover the form.
+      Keyboard.dismiss();
       setFailure(saveFailure);
     }
   }
