@@ -2,11 +2,13 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { registerNames } from '../../../domain/exports';
 import { createAdmin, createClient, createMember, runAsOwner } from '../support/members';
 import { createPopulatedOrganisation } from '../support/populatedOrganisation';
 import {
   buildSampleRequest,
   endpointsByKey,
+  EXPORT_RANGE,
   getResponseOutcome,
   sendRequest,
 } from '../support/requestSamples';
@@ -93,3 +95,15 @@ describe.each(Object.entries(actorsByEndpoint))('%s', async (endpointKey, expect
 it.each(ROW_ENDPOINT_KEYS)("%s finds no row for another organisation's admin", async (endpointKey) => {
   expect(getResponseOutcome(await sendSample(endpointKey, otherAdmin))).toBe('row_not_found');
 });
+
+it.each(registerNames)(
+  "the %s register has the organisation's rows only for its own admin",
+  async (register) => {
+    const request = { parameters: { register, ...EXPORT_RANGE } };
+    const readRegister = async (actor) =>
+      readResponseText(await sendRequest('GET /exports/registers/{register}', actor, request));
+    const privateNames = /Ramesh Patil|Shirur warehouse/;
+    expect(await readRegister(organisation.admin)).toMatch(privateNames);
+    expect(await readRegister(otherAdmin)).not.toMatch(privateNames);
+  },
+);

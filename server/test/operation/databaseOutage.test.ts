@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { buildFarmerItem } from '../support/items';
 import { createAdmin } from '../support/members';
 import { startServer } from '../support/release';
+import { pool } from '../support/server';
 import { startDatabaseProxy } from '../support/startDatabaseProxy';
 import { runAsSuperuser } from '../support/storedRows';
 import { holdVersionLock } from '../support/versionLock';
@@ -96,4 +97,9 @@ describe('with STATEMENT_TIMEOUT_MS', () => {
     await server.pushItems(admin, item).expect(503);
     expect(await server.pushItems(admin, item)).toMatchObject(APPLIED_RESPONSE);
   });
+});
+
+it('has PostgreSQL end a transaction that stays idle for 60 s', async () => {
+  const { rows } = await pool.query('SHOW idle_in_transaction_session_timeout');
+  expect(rows).toEqual([{ idle_in_transaction_session_timeout: '1min' }]);
 });

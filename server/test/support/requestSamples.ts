@@ -1,6 +1,5 @@
 import { endpoints } from '../../src/endpoints';
 import { CLEAN_ROWS, createCsv } from './farmerFiles';
-import { buildFarmerItem } from './items';
 import { createClient } from './members';
 import { JPEG_CONTENT } from './populatedOrganisation';
 import { api } from './server';
@@ -8,6 +7,8 @@ import { api } from './server';
 export const endpointsByKey = Object.fromEntries(
   endpoints.map((endpoint) => [`${endpoint.method.toUpperCase()} ${endpoint.path}`, endpoint]),
 );
+
+export const EXPORT_RANGE = { from: '2020-01-01', to: '2100-01-01' };
 
 /**
  * Each builds a valid request in a populated organisation: `parameters` for the path and query, a JSON `body`,
@@ -21,8 +22,8 @@ const requestBuilders = {
   'POST /auth/sign-out': async ({ collector }) => ({
     body: { refresh_token: (await createClient(collector)).refreshToken },
   }),
-  'POST /sync': () => ({ body: { items: [buildFarmerItem()] } }),
-  'GET /changes': ({ collection }) => ({ privateText: collection.receipt_no }),
+  'POST /sync': () => ({ body: { items: [{ id: 'item-2', depends_on: ['item-1'], is_held: false }] } }),
+  'GET /changes': () => ({ parameters: { limit: 1 } }),
   'GET /members/{memberId}/devices': ({ collector }) => ({
     parameters: { memberId: collector.id },
     privateText: collector.deviceId,
@@ -31,6 +32,7 @@ const requestBuilders = {
   'POST /devices/revoke': async ({ collector }) => ({
     body: { id: (await createClient(collector)).deviceId },
   }),
+  'GET /devices/agent-sync': ({ collector }) => ({ privateText: collector.id }),
   'GET /audit': ({ collection }) => ({
     parameters: { row_id: collection.id },
     privateText: collection.receipt_no,
@@ -45,6 +47,12 @@ const requestBuilders = {
   'GET /weather': () => ({ parameters: { lat: '-45', lng: '-120' } }),
   'POST /farmers/import/parse': () => ({ file: createCsv(CLEAN_ROWS) }),
   'GET /farmers/import/template': () => ({}),
+  'GET /exports/row-counts': () => ({ parameters: EXPORT_RANGE, privateText: '"trips":1' }),
+  'GET /exports/registers/{register}': ({ collection }) => ({
+    parameters: { register: 'collections', ...EXPORT_RANGE },
+    privateText: collection.receipt_no,
+  }),
+  'GET /exports/farms': () => ({ privateText: 'Canal plot' }),
 };
 
 export async function buildSampleRequest(endpointKey, organisation) {
