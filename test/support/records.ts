@@ -16,7 +16,7 @@ export function buildFarmerFields(overrides = {}) {
 
 export async function addFarmer(context, overrides = {}) {
   const id = context.createUuid();
-  await saveFarmer(context, id, buildFarmerFields({ member_code: id.slice(0, 8), ...overrides }));
+  await saveFarmer(context, id, buildFarmerFields({ member_code: id.slice(-8), ...overrides }));
   return id;
 }
 
