@@ -7,9 +7,17 @@ export interface RunRequest {
 }
 
 const simulator = Simulator.start();
+let currentRun: Promise<void> | undefined;
 
-process.on('message', async ({ seed, shrinks }: RunRequest) => {
+async function runAndReport({ seed, shrinks }: RunRequest): Promise<void> {
   const report = await (await simulator).runSeed(seed, shrinks);
-  process.send?.(report);
+  if (process.connected) process.send?.(report);
+}
+
+process.on('message', (request: RunRequest) => (currentRun = runAndReport(request)));
+// Ctrl-C ends the parent, which disconnects this process. It stays until it has dropped its database.
+process.on('SIGINT', () => undefined);
+process.on('disconnect', async () => {
+  await currentRun;
+  await (await simulator).stop();
 });
-process.on('disconnect', async () => (await simulator).stop());
