@@ -221,6 +221,16 @@ describe('after a restore', () => {
       expect(await device.session.photoFiles.downloadPhoto(...ids)).toMatch(/^memory:/);
     });
 
+    it('is not reported as missing by an author who can no longer read its observation', async () => {
+      await uploadPhoto();
+      await organisation.setMemberRoles(collector, ['collector']);
+      await takeBackup();
+      device.fileSystem.clearCache();
+      await restore();
+      await device.synchronize();
+      expect(await listQueue(device)).toEqual([]);
+    });
+
     it('is shown as rejected when neither the backup nor the cache has it', async () => {
       await uploadPhoto();
       device.fileSystem.clearCache();

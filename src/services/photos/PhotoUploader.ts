@@ -85,13 +85,18 @@ export class PhotoUploader {
       return database.write('sync', (db) => markItemsApplied(db, [itemId], 0));
     }
     const content = await photoFiles.readPhoto(payload.id);
-    if (!content) throw new DomainError('photo_missing');
-    const { version } = await api.uploadFile<Schemas['PhotoUpload']>(
-      { method: 'put', url: `/photos/${payload.observation_id}`, params: { photo_id: payload.id } },
-      PHOTO_MEDIA_TYPE,
-      content,
-    );
+    // Without the file, an empty body asks whether the server has the photo, which it then acknowledges.
+    const { version } = await api
+      .uploadFile<Schemas['PhotoUpload']>(
+        { method: 'put', url: `/photos/${payload.observation_id}`, params: { photo_id: payload.id } },
+        PHOTO_MEDIA_TYPE,
+        content ?? new Uint8Array(),
+      )
+      .catch((error: unknown) => {
+        const isMissing = !content && convertToFailure(error).code === 'invalid_photo';
+        throw isMissing ? new DomainError('photo_missing') : error;
+      });
     await database.write('sync', (db) => markItemsApplied(db, [itemId], version));
-    await photoFiles.moveToCache(payload.id, content);
+    if (content) await photoFiles.moveToCache(payload.id, content);
   }
 }
