@@ -98,10 +98,12 @@ export async function recordScenario(organisation, { commodities, collections, e
   };
 
   const collectionIds = [];
-  for (const collection of collections) {
-    collectionIds.push(
-      await devices[collection.author].write((context) => issueReceipt(context, ids, collection)),
-    );
+  for (const [author, device] of Object.entries(devices)) {
+    await device.write(async (context) => {
+      for (const [index, collection] of collections.entries()) {
+        if (collection.author === author) collectionIds[index] = await issueReceipt(context, ids, collection);
+      }
+    });
   }
   await devices.agent.synchronize();
   await admin.synchronize();
