@@ -5,6 +5,7 @@ import type { ArtName } from '../common/Art';
 /** The audited tables, in the order of the filter. */
 const tableArt = {
   collections: 'scale',
+  ledger_entries: 'moneyBag',
   farmers: 'farmer',
   grade_rates: 'priceTag',
   members: 'idCard',

@@ -14,6 +14,7 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { formatPercent } from '../collections/deductionText';
 import { formatHectares } from '../maps/formatArea';
 import { formatRoles } from '../members/formatRoles';
+import { formatBalanceChange } from '../payments/paymentFormat';
 
 /** Formats a column's value, which the log stores as text. */
 type FormatValue = (value: string, context: { db: Db; tableName: string }) => string | Promise<string>;
@@ -92,7 +93,15 @@ const columnFormats: Record<string, FormatValue> = {
   note: keepText,
   photo_paths: (value) => String(JSON.parse(value).length),
   capacity_kg: formatWeight,
-  kind: createTranslation('stock.kinds'),
+  kind: (value, context) =>
+    createTranslation(context.tableName === 'ledger_entries' ? 'payments.kinds' : 'stock.kinds')(
+      value,
+      context,
+    ),
+  balance_change: formatBalanceChange,
+  entry_date: formatDate,
+  mode: createTranslation('payments.modes'),
+  reference: keepText,
   qty_kg: formatWeight,
   sale_rate_per_kg: formatRatePerKg,
   reason: keepText,
