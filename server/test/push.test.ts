@@ -18,6 +18,7 @@ describe('a batch', () => {
   it.each([
     ['an unknown table', { table: 'constructor' }, 'unknown_operation'],
     ['a payload that is not an object', { payload: 7 }, 'invalid_field'],
+    ['a malformed depends_on', { depends_on: 7 }, 'invalid_field'],
     ['a NUL character', { payload: buildFarmerItem({ name: 'a\u0000b' }).payload }, 'invalid_field'],
   ])('continues after an item with %s', async (_name, overrides, expectedCode) => {
     const results = await admin.push({ ...buildFarmerItem(), ...overrides }, buildFarmerItem());

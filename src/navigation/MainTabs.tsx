@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { usePermission } from '../components/common/hooks/useSession';
+import { renderRecoverableScreen } from '../components/common/RecoveryBoundary';
 import { HomeScreen } from '../components/home/HomeScreen';
 import { ProfileScreen } from '../components/profile/ProfileScreen';
 import { ReportsScreen } from '../components/reports/ReportsScreen';
@@ -19,6 +20,7 @@ export function MainTabs(): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.white } }}
+      screenLayout={renderRecoverableScreen}
       tabBar={(props) => <TabBar {...props} hiddenTabs={canReadReports ? [] : ['Reports']} />}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />

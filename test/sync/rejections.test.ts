@@ -5,6 +5,7 @@ import { saveFarmer } from '../../src/database/repositories/farmerRepository';
 import { collections } from '../../src/database/tables/collections';
 import { farmers } from '../../src/database/tables/farmers';
 import { listLocalRows, listQueue } from '../support/devices';
+import { addAdvance } from '../support/ledgerRecords';
 import { addCollection, addFarmer, buildFarmerFields } from '../support/records';
 import { setUpBackend } from '../support/setUpBackend';
 
@@ -55,6 +56,28 @@ describe('an invalid farmer, their collection and an unrelated collection', () =
   });
 
   it('refuses to discard the farmer of an issued receipt', async () => {
+    await expect(discardFirstItem()).rejects.toThrow('Receipts depend on');
+  });
+});
+
+describe('an invalid farmer and their advance', () => {
+  beforeEach(async () => {
+    device = await organisation.createDevice();
+    await organisation.writeAsAdmin((context) => addFarmer(context, { name: 'Third', member_code: 'LATE' }));
+    const farmerId = await device.write((context) =>
+      addFarmer(context, { name: 'Invalid', member_code: 'LATE' }),
+    );
+    await device.write((context) => addAdvance(context, farmerId, '2000.00'));
+    await device.synchronize();
+  });
+
+  it('keeps the advance on the server for review', async () => {
+    expect(await organisation.listServerRows('rejected_records')).toMatchObject([
+      { table_name: 'ledger_entries' },
+    ]);
+  });
+
+  it('refuses to discard the farmer', async () => {
     await expect(discardFirstItem()).rejects.toThrow('Receipts depend on');
   });
 });

@@ -14,7 +14,6 @@ import { readSyncState } from './readChanges';
 
 const itemIdSchema = z.string().regex(/^[\w-]{1,64}$/);
 
-/** Only the fields that order the batch are validated here, so that one bad item cannot fail the others. */
 const itemSchema = z
   .looseObject({
     id: itemIdSchema,
@@ -38,6 +37,10 @@ const itemSchema = z
   .meta({ id: 'SyncItem', description: 'The other fields are those of one SyncOperation.' });
 type Item = z.output<typeof itemSchema>;
 
+/** A request needs only each item's id, so that one bad item cannot fail the others. */
+const requestItemSchema = itemSchema.or(z.looseObject({ id: itemIdSchema }));
+type RequestItem = z.output<typeof requestItemSchema>;
+
 const resultSchema = z
   .discriminatedUnion('status', [
     z.object({ id: z.string(), status: z.enum(['applied', 'superseded']) }),
@@ -46,7 +49,7 @@ const resultSchema = z
   .meta({ id: 'SyncResult' });
 type Result = z.output<typeof resultSchema>;
 
-function createRejection(item: Item, error: DomainError): Result {
+function createRejection(item: RequestItem, error: DomainError): Result {
   return { id: item.id, status: 'rejected', error: createErrorBody(error) };
 }
 
@@ -74,7 +77,10 @@ async function resolveItem(
   return { result: createRejection(item, outcome), triedItem };
 }
 
-async function loadRecordedResults(transaction: Transaction, items: Item[]): Promise<Map<string, Result>> {
+async function loadRecordedResults(
+  transaction: Transaction,
+  items: RequestItem[],
+): Promise<Map<string, Result>> {
   const { rows } = await transaction.query<{ result: Result }>(
     'SELECT result FROM sync_results WHERE item_id = ANY($1)',
     [items.map((item) => item.id)],
@@ -89,15 +95,24 @@ async function recordResults(transaction: Transaction, results: Result[]): Promi
   );
 }
 
-async function pushItems(context: MemberContext, items: Item[]): Promise<Result[]> {
+async function pushItems(context: MemberContext, items: RequestItem[]): Promise<Result[]> {
   const { transaction } = context;
   const resultsById = await loadRecordedResults(transaction, items);
   const isRejected = (itemId: string): boolean => resultsById.get(itemId)?.status === 'rejected';
   const finalResults: Result[] = [];
   const triedItems: TriedItem[] = [];
 
-  for (const item of items) {
-    if (resultsById.has(item.id)) continue;
+  for (const requestItem of items) {
+    if (resultsById.has(requestItem.id)) continue;
+    const { data: item, error } = itemSchema.safeParse(requestItem);
+    if (!item) {
+      const field = String(error.issues[0]?.path[0]);
+      resultsById.set(
+        requestItem.id,
+        createRejection(requestItem, new DomainError('invalid_field', { field, reason: 'Malformed' })),
+      );
+      continue;
+    }
     const hasRejectedDependency = item.is_held === true || (item.depends_on?.some(isRejected) ?? false);
     const { result, triedItem } = await resolveItem(context, item, hasRejectedDependency);
     resultsById.set(item.id, result);
@@ -120,7 +135,7 @@ export const pushEndpoint = defineMemberEndpoint(
     summary: 'Apply queued items in order',
     writesSyncedRows: true,
     inputSchema: z.object({
-      items: z.array(itemSchema).max(MAX_PUSH_ITEM_COUNT),
+      items: z.array(requestItemSchema).max(MAX_PUSH_ITEM_COUNT),
       sync_epoch: syncEpochSchema.optional(),
     }),
     outputSchema: z

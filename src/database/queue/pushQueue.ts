@@ -14,6 +14,7 @@ const isReviewable = inArray(syncItems.table, [
   'farmers',
   'farms',
   'crop_seasons',
+  'ledger_entries',
 ]);
 const isReportedAsHeld = sql`(${syncItems.last_error} ->> 'code' IS 'dependency_rejected')`;
 

@@ -1,5 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
+import { recordCollectionOperation } from '../../../domain/collection';
+import { recordPaymentOperation } from '../../../domain/ledger/ledgerEntry';
 import { getOperationKey, type SyncOperation } from '../../../domain/sync/operation';
 import type { TableName } from '../../services/api/apiTypes';
 import type { Db } from '../LocalDatabase';
@@ -57,15 +59,17 @@ export async function retryRejectedItem({ db, createUuid }: WriteContext, itemId
   await rebuildRows(db, await listChangedRows(db, [newItemId]));
 }
 
+const receiptOperationKeys = [recordCollectionOperation, recordPaymentOperation].map(getOperationKey);
+
 export interface DiscardImpact {
   dependentCount: number;
-  /** Dependent receipts are in farmers' hands, so they forbid the discard until the admin dismisses them. */
+  /** Dependent receipts and payments are in farmers' hands, so they forbid the discard until the admin dismisses them. */
   dependentReceiptCount: number;
 }
 
 async function getImpactOnDependents(db: Db, dependents: SyncItem[]): Promise<DiscardImpact> {
   const receiptIds = dependents
-    .filter((item) => item.table === 'collections' && item.action === 'record')
+    .filter((item) => receiptOperationKeys.includes(getOperationKey(item)))
     .map((item) => item.id);
   const dismissedCount = await db.$count(
     rejectedRecords,
