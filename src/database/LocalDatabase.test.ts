@@ -41,6 +41,15 @@ it('rolls back only the write that fails among overlapping ones', async () => {
   expect(await database.read(counter.get)).toBe(2);
 });
 
+it('skips a read that is aborted while it waits', async () => {
+  const controller = new AbortController();
+  const work = jest.fn();
+  const read = database.read(work, controller.signal);
+  controller.abort();
+  await expect(read).rejects.toThrow('The read was aborted');
+  expect(work).not.toHaveBeenCalled();
+});
+
 describe('on a full disk', () => {
   const writeLargeValue = () => database.write('user', (db) => counter.set(db, 'x'.repeat(1_000_000)));
 

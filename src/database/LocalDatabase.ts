@@ -7,8 +7,11 @@ import { runMigrations } from './migrations/runMigrations';
 /** Runs queries. It is valid only inside the `read` or `write` callback that received it. */
 export type Db = SqliteRemoteDatabase;
 
-/** `user`: a queued write or a retry. `sync`: a push result or pulled rows. `silent`: nothing that a screen shows. */
-export type WriteSource = 'user' | 'sync' | 'silent';
+/**
+ * `user`: a queued write or a retry. `sync`: a push result or pulled rows. `history`: one of the many pages of
+ * a long pull. `status`: only the time of the latest sync. `silent`: nothing that a screen shows.
+ */
+export type WriteSource = 'user' | 'sync' | 'history' | 'status' | 'silent';
 
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
@@ -40,8 +43,12 @@ export class LocalDatabase {
     return new LocalDatabase(connection);
   }
 
-  read<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
-    return this.mutex.runExclusive(() => work(this.db));
+  /** Rejects without running `work` when `signal` is aborted while it waits for the connection. */
+  read<Result>(work: (db: Db) => Promise<Result>, signal?: AbortSignal): Promise<Result> {
+    return this.mutex.runExclusive(() => {
+      if (signal?.aborted) throw new Error('The read was aborted');
+      return work(this.db);
+    });
   }
 
   /** Runs `work` in one transaction, then notifies the listeners. */

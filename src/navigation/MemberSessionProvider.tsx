@@ -8,6 +8,7 @@ import type { Profile } from '../database/repositories/profileRepository';
 import type { MemberSession } from '../services/session/MemberSession';
 import { startSyncScheduler } from '../services/sync/startSyncScheduler';
 import { connectSession } from '../store/connectSession';
+import { connectQueries } from './connectQueries';
 
 /** Queries read SQLite, so they ignore the network state, and a closed screen's result is not worth keeping. */
 function createQueryClient(): QueryClient {
@@ -31,9 +32,7 @@ export function MemberSessionProvider({ session, profile, children }: MemberSess
   useEffect(() => {
     const cleanUps = [
       connectSession(session, dispatch),
-      session.database.subscribe(
-        () => void queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isServerQuery }),
-      ),
+      connectQueries(session.database, queryClient),
       startSyncScheduler(session, network),
     ];
     return () => cleanUps.forEach((cleanUp) => cleanUp());

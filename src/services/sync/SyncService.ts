@@ -1,5 +1,5 @@
 import { MAX_PULL_ROW_COUNT, MAX_PUSH_ITEM_COUNT } from '../../../domain/sync/operation';
-import type { LocalDatabase } from '../../database/LocalDatabase';
+import type { LocalDatabase, WriteSource } from '../../database/LocalDatabase';
 import { pullCursor, storePulledPage } from '../../database/pulledRows';
 import { listNextBatch, recordFailedAttempt, storePushResults } from '../../database/queue/pushQueue';
 import { retryRejectedReplays } from '../../database/queue/replayedItems';
@@ -36,6 +36,13 @@ interface SyncServiceOptions {
   appVersion: string;
   /** Ids of the member's own row and of the organisation. */
   profileRowIds: string[];
+}
+
+function getWriteSource(page: FetchedPage): WriteSource {
+  if (Object.keys(page.tables).length === 0 && page.cursor === page.since) return 'status';
+  // Screens need a reset and the required tables at once. Farmers are the last of those.
+  const isHistory = page.has_more && !page.is_reset && !page.has_more_required && !page.tables.farmers;
+  return isHistory ? 'history' : 'sync';
 }
 
 /** Pushes the queue and pulls changes, one run at a time. `startSyncScheduler` decides when. */
@@ -154,7 +161,7 @@ export class SyncService {
   }
 
   /** Downloads the following page while SQLite stores `page`. Both have ended when this resolves or rejects. */
-  private async storePageAndPrefetch(page: PullResponse): Promise<FetchedPage | undefined> {
+  private async storePageAndPrefetch(page: FetchedPage): Promise<FetchedPage | undefined> {
     const prefetch = page.has_more ? this.fetchPage(page.cursor) : undefined;
     const storage = this.storePage(page);
     await Promise.allSettled([prefetch, storage]);
@@ -162,9 +169,9 @@ export class SyncService {
     return prefetch;
   }
 
-  private async storePage(page: PullResponse): Promise<void> {
+  private async storePage(page: FetchedPage): Promise<void> {
     const { database, clock, profileRowIds } = this.options;
-    await database.write('sync', async (db) => {
+    await database.write(getWriteSource(page), async (db) => {
       await clock.recordServerTime(db, page.server_time);
       // After a restore the page is dropped, and the pull starts again once the replayed items are pushed.
       if (await storeSyncEpoch(db, page.sync_epoch, clock.getTime())) this.isRunRequested = true;

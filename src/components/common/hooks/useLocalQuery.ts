@@ -19,7 +19,7 @@ export function useLocalQuery<Data>(
   return useQuery({
     queryKey: [...queryKey, i18n.language],
     enabled: useIsScreenFocused(),
-    queryFn: async () => (await database.read(read)) ?? null,
+    queryFn: async ({ signal }) => (await database.read(read, signal)) ?? null,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

@@ -39,8 +39,8 @@ export function usePagedQuery<Item>(
     queryKey: [...queryKey, i18n.language],
     enabled: useIsScreenFocused(),
     initialPageParam: 0,
-    queryFn: async ({ pageParam }) => ({
-      items: await database.read((db) => readPage(db, { offset: pageParam, limit: PAGE_SIZE })),
+    queryFn: async ({ pageParam, signal }) => ({
+      items: await database.read((db) => readPage(db, { offset: pageParam, limit: PAGE_SIZE }), signal),
       resultKey: hashKey(queryKey),
     }),
     getNextPageParam: (lastPage, pages) =>
