@@ -145,6 +145,19 @@ describe('after a restore', () => {
     expect(await listQueue(device)).toEqual([]);
   });
 
+  it('reports a held receipt to the admin again', async () => {
+    await organisation.writeAsAdmin((context) => addFarmer(context, { member_code: 'TAKEN' }));
+    await takeBackup();
+    await issueReceipt(device, {
+      farmer_id: await device.write((context) => addFarmer(context, { member_code: 'TAKEN' })),
+    });
+    await restore();
+    await device.synchronize();
+    expect(await organisation.listServerRows('rejected_records')).toMatchObject([
+      { table_name: 'collections', status: 'open' },
+    ]);
+  });
+
   describe("a receipt for another device's farmer", () => {
     beforeEach(async () => {
       const farmer_id = await organisation.writeAsAdmin(addFarmer);

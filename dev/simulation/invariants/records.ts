@@ -71,7 +71,7 @@ export async function assertItemsAccountedFor(
       `${description} is not on the server, and its state is ${state}`,
     );
     // The admin has the record too, unless a restore has erased it from their list.
-    if (item.action === 'record' && item.table !== 'ledger_entries' && !history.hasEvent('restoreBackup')) {
+    if (item.action === 'record' && !history.hasEvent('restoreBackup')) {
       const status = rows.rejected_records.find((record) => record.item_id === item.id)?.status;
       assert(status === 'open' || status === 'dismissed', `The review status of ${description} is ${status}`);
     }
@@ -96,8 +96,8 @@ function assertCreatedRowsMatch(rows: ServerRows, history: History): void {
   const expectedRowIds = new Set(rows.stock_movements.filter(({ trip_id }) => trip_id).map(({ id }) => id));
   for (const item of history.itemsById.values()) {
     if (!isStored(item, rows) || item.action === changeTripStatusOperation.action) continue;
-    // After a restore, an edit may create its row again.
-    if (item.action === 'save' && history.hasEvent('restoreBackup')) expectedRowIds.add(item.row_id);
+    // An edit creates its row when the admin accepts it in place of the creation, or after a restore.
+    if (item.action === 'save') expectedRowIds.add(item.row_id);
     for (const { table, row_id } of item.createdRows) {
       expectedRowIds.add(row_id);
       assert(

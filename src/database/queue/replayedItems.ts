@@ -24,6 +24,9 @@ export async function replayRetainedItems(db: Db, now: Date): Promise<void> {
     .set({ replay_until })
     .where(or(eq(syncItems.status, 'pending'), isPhotoItem));
 
+  // The restore may have erased a held receipt from the admin's list, so it is reported again.
+  await db.update(syncItems).set({ last_error: null }).where(eq(syncItems.status, 'pending'));
+
   const entries = await db.select().from(retainedItems).orderBy(retainedItems.sequence);
   const firstItem = await db
     .select({ position: min(syncItems.position) })
