@@ -9,6 +9,7 @@ import { deductionsMigration } from './0009_deductions';
 import { ledgerMigration } from './0010_ledger';
 import { reportsMigration } from './0011_reports';
 import { retentionMigration } from './0012_retention';
+import { listIndexesMigration } from './0014_list_indexes';
 
 /** A file's `user_version` is the number of these that it has received. A released migration never changes. */
 export const migrations = [
@@ -22,6 +23,7 @@ export const migrations = [
   ledgerMigration,
   reportsMigration,
   retentionMigration,
+  listIndexesMigration,
 ];
 
 export async function runMigrations(connection: SqliteConnection): Promise<void> {

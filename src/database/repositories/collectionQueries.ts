@@ -13,7 +13,7 @@ import { type Farmer, farmers } from '../tables/farmers';
 import { members } from '../tables/organisationTables';
 import { commodities } from '../tables/referenceTables';
 import { reviewFlags } from '../tables/reviewTables';
-import { matchesFarmerSearch } from './farmerRepository';
+import { buildFarmerIdCondition } from './farmerRepository';
 
 export interface CollectionFilter {
   searchText?: string;
@@ -67,9 +67,6 @@ export const isAvailableCollection = and(
   ne(collections.sync_state, 'rejected'),
 );
 
-/** With more matching farmers than this, reading the newest collections first fills a page sooner than sorting theirs. */
-const MAX_INDEXED_FARMER_COUNT = 50;
-
 /** A short prefix matches most receipts. The limit keeps its search from slowing as they accumulate. */
 const MAX_PREFIX_MATCH_COUNT = 500;
 
@@ -85,17 +82,8 @@ async function buildSearchCondition(db: Db, searchText: string): Promise<SQL | u
   const receiptText = convertToAsciiDigits(normalizeText(searchText)).toUpperCase();
   if (receiptText === '') return undefined;
 
-  const matchingFarmers = await db
-    .select({ id: farmers.id })
-    .from(farmers)
-    .where(matchesFarmerSearch(searchText));
-  const matchesFarmer = isInList(
-    collections.farmer_id,
-    matchingFarmers.map((farmer) => farmer.id),
-  );
   return or(
-    // A unary plus stops SQLite from using the column's index.
-    matchingFarmers.length > MAX_INDEXED_FARMER_COUNT ? sql`+${matchesFarmer}` : matchesFarmer,
+    await buildFarmerIdCondition(db, collections.farmer_id, searchText),
     receiptText.includes('-') ? matchesReceiptPrefix(receiptText) : undefined,
     /^\d{1,9}$/.test(receiptText) ? sql`receipt_sequence = ${Number(receiptText)}` : undefined,
   );

@@ -212,6 +212,11 @@ describe("a farmer's account", () => {
     expect((await read((db) => getStatement(db, farmerId))).lines).toEqual([]);
   });
 
+  it('finds a recent entry by the end of its reference', async () => {
+    await payFarmer('100', { reference: 'UTR4471' });
+    expect(await read((db) => listEntries(db, '471', ALL_ROWS))).toHaveLength(1);
+  });
+
   it('finds an entry by its reference', async () => {
     await payFarmer('100', { reference: 'UTR4471' });
     await payFarmer('200');

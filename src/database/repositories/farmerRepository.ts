@@ -1,4 +1,5 @@
 import { and, count, desc, eq, ne, or, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { DomainError } from '../../../domain/errors';
 import { deleteFarmerOperation, type FarmerFields, saveFarmerOperation } from '../../../domain/farmer';
@@ -16,6 +17,9 @@ const VILLAGE_SUGGESTION_COUNT = 4;
 /** Shorter numbers are member IDs, and would match a part of almost every phone number. */
 const PARTIAL_PHONE_NUMBER = /^\d{5,}$/;
 
+/** With more matching farmers than this, reading the newest rows first fills a page sooner than sorting theirs. */
+const MAX_INDEXED_FARMER_COUNT = 50;
+
 const isNotDeleted = eq(farmers.deleted, false);
 
 /** Matches `searchText` against name, village, member ID and phone number. */
@@ -26,6 +30,24 @@ export function matchesFarmerSearch(searchText: string): SQL | undefined {
     matchesSearch([farmers.name, farmers.village, farmers.member_code], searchText),
     phoneText ? containsText(farmers.phone, phoneText) : undefined,
   );
+}
+
+/** Matches the rows of a growing table whose `farmerIdColumn` names a farmer that `searchText` finds. */
+export async function buildFarmerIdCondition(
+  db: Db,
+  farmerIdColumn: SQLiteColumn,
+  searchText: string,
+): Promise<SQL> {
+  const matchingFarmers = await db
+    .select({ id: farmers.id })
+    .from(farmers)
+    .where(matchesFarmerSearch(searchText));
+  const matchesFarmer = isInList(
+    farmerIdColumn,
+    matchingFarmers.map((farmer) => farmer.id),
+  );
+  // A unary plus stops SQLite from using the column's index.
+  return matchingFarmers.length > MAX_INDEXED_FARMER_COUNT ? sql`+${matchesFarmer}` : matchesFarmer;
 }
 
 export function listFarmers(db: Db, searchText: string, { offset, limit }: Page): Promise<Farmer[]> {

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, or, type SQL, sql } from 'drizzle-orm';
 
 import type { ReviewReason } from '../../../domain/review';
 import { normalizeText } from '../../../domain/text';
@@ -10,7 +10,7 @@ import { type FarmerLedgerEntry, ledgerEntries } from '../tables/ledgerTables';
 import { members } from '../tables/organisationTables';
 import { reviewFlags } from '../tables/reviewTables';
 import { isCountedEntry, isEffectivePayment, isReversedEntry } from './farmerBalances';
-import { matchesFarmerSearch } from './farmerRepository';
+import { buildFarmerIdCondition } from './farmerRepository';
 
 export interface EntryListItem {
   entry: FarmerLedgerEntry;
@@ -29,22 +29,39 @@ export interface EntryDetails {
   reviewReasons: ReviewReason[];
 }
 
+/** These limits keep a search from slowing as entries accumulate. */
+const MAX_PREFIX_MATCH_COUNT = 500;
+const SCANNED_ENTRY_COUNT = 5000;
+
+/** Matches the start of any entry's reference, or any part of a recent entry's. */
+function matchesReference(text: string): SQL {
+  return sql`${ledgerEntries}.rowid IN (
+    SELECT * FROM (
+      SELECT rowid FROM ledger_entries WHERE reference COLLATE NOCASE BETWEEN ${text} AND ${`${text}\u{10FFFF}`}
+      ORDER BY reference COLLATE NOCASE LIMIT ${MAX_PREFIX_MATCH_COUNT}
+    )
+    UNION
+    SELECT rowid FROM (
+      SELECT rowid, reference FROM ledger_entries ORDER BY entry_date DESC LIMIT ${SCANNED_ENTRY_COUNT}
+    ) ledger_entries WHERE ${containsText(ledgerEntries.reference, text)}
+  )`;
+}
+
 /** Lists the entries of all farmers, newest first. `searchText` matches the farmer or the reference. */
-export function listEntries(db: Db, searchText: string, page: Page): Promise<EntryListItem[]> {
+export async function listEntries(db: Db, searchText: string, page: Page): Promise<EntryListItem[]> {
   const referenceText = normalizeText(searchText);
-  const matchingFarmerIds = db
-    .select({ id: farmers.id })
-    .from(farmers)
-    .where(matchesFarmerSearch(searchText));
-  const matchesSearchText = or(
-    inArray(ledgerEntries.farmer_id, matchingFarmerIds),
-    containsText(ledgerEntries.reference, referenceText),
-  );
+  const matchesSearchText =
+    referenceText === ''
+      ? undefined
+      : or(
+          await buildFarmerIdCondition(db, ledgerEntries.farmer_id, searchText),
+          matchesReference(referenceText),
+        );
   return db
     .select({ entry: ledgerEntries, farmerName: farmers.name, isReversed: isReversedEntry.mapWith(Boolean) })
     .from(ledgerEntries)
     .leftJoin(farmers, eq(farmers.id, ledgerEntries.farmer_id))
-    .where(referenceText === '' ? undefined : matchesSearchText)
+    .where(matchesSearchText)
     .orderBy(desc(ledgerEntries.entry_date), desc(ledgerEntries.created_at), desc(ledgerEntries.farmer_id))
     .limit(page.limit)
     .offset(page.offset);
