@@ -2,6 +2,7 @@ import { refreshBalanceCache } from '../../src/database/repositories/balanceCach
 import { voidCollection } from '../../src/database/repositories/collectionRepository';
 import { getFarmerTotals } from '../../src/database/repositories/farmerBalances';
 import { deleteFarmer } from '../../src/database/repositories/farmerRepository';
+import { findEntrySummary } from '../../src/database/repositories/paymentQueries';
 import { reverseEntry } from '../../src/database/repositories/paymentRepository';
 import {
   decideRejectedRecord,
@@ -11,7 +12,7 @@ import { ALL_ROWS } from '../../src/database/sqlHelpers';
 import { cachedBalances, ledgerEntries } from '../../src/database/tables/ledgerTables';
 import { reviewFlags } from '../../src/database/tables/reviewTables';
 import { listLocalRows, listQueue, synchronizeWithTimeout } from '../support/devices';
-import { addAdvance, addPayment } from '../support/ledgerRecords';
+import { addAdvance, addCorrection, addPayment } from '../support/ledgerRecords';
 import { addCollection } from '../support/records';
 import { setUpBackend } from '../support/setUpBackend';
 
@@ -125,6 +126,14 @@ describe('an admin who loses the role while offline', () => {
     await secondDevice.synchronize();
   }
 
+  function acceptAllRecords(): Promise<void> {
+    return organisation.writeAsAdmin(async (context) => {
+      for (const record of await listOpenRejectedRecords(context.db, ALL_ROWS)) {
+        await decideRejectedRecord(context, record.id, 'accepted');
+      }
+    });
+  }
+
   it('counts their rejected payment in no total', async () => {
     await payFarmer(secondDevice, '5000');
     await loseRoleAndSynchronize();
@@ -141,13 +150,35 @@ describe('an admin who loses the role while offline', () => {
   it('has their payment accepted in their name by another admin', async () => {
     await payFarmer(secondDevice, '5000');
     await loseRoleAndSynchronize();
-    await organisation.writeAsAdmin(async (context) => {
-      const [record] = await listOpenRejectedRecords(context.db, ALL_ROWS);
-      await decideRejectedRecord(context, record.id, 'accepted');
-    });
+    await acceptAllRecords();
     expect(await listLocalRows(firstDevice, ledgerEntries)).toMatchObject([
       { amount: '5000.00', created_by: secondAdmin.id },
     ]);
+  });
+
+  it('has their payment cancelled by its reversal when another admin accepts all', async () => {
+    const paymentId = await payFarmer(secondDevice, '5000');
+    await secondDevice.write((context) => reverseEntry(context, paymentId, 'Wrong farmer'));
+    await loseRoleAndSynchronize();
+    await acceptAllRecords();
+    expect((await firstDevice.read((db) => getFarmerTotals(db, farmerId))).balance).toBe('13132.50');
+  });
+
+  it('gives another admin the farmer and amount of their rejected payment, to describe its reversal', async () => {
+    const paymentId = await payFarmer(secondDevice, '5000');
+    await loseRoleAndSynchronize();
+    await firstDevice.synchronize();
+    expect(await firstDevice.read((db) => findEntrySummary(db, paymentId))).toEqual({
+      farmer_id: farmerId,
+      amount: '5000.00',
+    });
+  });
+
+  it('has their correction accepted by another admin', async () => {
+    await secondDevice.write((context) => addCorrection(context, farmerId, '100'));
+    await loseRoleAndSynchronize();
+    await acceptAllRecords();
+    expect((await firstDevice.read((db) => getFarmerTotals(db, farmerId))).balance).toBe('13232.50');
   });
 
   it('keeps no entry and no cached balance on their device', async () => {

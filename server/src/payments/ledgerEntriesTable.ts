@@ -31,7 +31,7 @@ const ledgerEntrySchema = z
   .meta({ id: 'LedgerEntry' });
 export type LedgerEntry = z.output<typeof ledgerEntrySchema>;
 
-const recordCorrectionHandler = defineHandler({
+export const recordCorrectionHandler = defineHandler({
   operation: recordCorrectionOperation,
   async apply({ transaction }, payload) {
     await insertRow(transaction, 'ledger_entries', buildCorrectionEntry(payload));
@@ -39,7 +39,7 @@ const recordCorrectionHandler = defineHandler({
   },
 });
 
-const reverseEntryHandler = defineHandler({
+export const reverseEntryHandler = defineHandler({
   operation: reverseEntryOperation,
   async apply({ transaction }, payload) {
     const original = await getRow<LedgerEntry>(transaction, 'ledger_entries', payload.reversed_entry_id);

@@ -7,9 +7,9 @@ import {
   reverseEntryOperation,
 } from '../../../domain/ledger/ledgerEntry';
 import type { Db } from '../../database/LocalDatabase';
+import { findEntrySummary } from '../../database/repositories/paymentQueries';
 import { findRow } from '../../database/rows';
 import { farmers } from '../../database/tables/farmers';
-import { ledgerEntries } from '../../database/tables/ledgerTables';
 import { formatDate, joinDetails } from '../../i18n/format';
 import { formatRupees } from '../../i18n/numberFormat';
 import { defineItemDescriber, type ItemDescriber } from '../sync/itemDescriber';
@@ -40,7 +40,7 @@ export const paymentDescribers: ItemDescriber[] = [
     details: joinDetails(payload.reason, formatDate(payload.entry_date)),
   })),
   defineItemDescriber(reverseEntryOperation, async (db, payload) => {
-    const original = await findRow(db, ledgerEntries, payload.reversed_entry_id);
+    const original = await findEntrySummary(db, payload.reversed_entry_id);
     return {
       art: 'moneyBag',
       title: t('payments.kinds.reversal'),

@@ -8,7 +8,7 @@ import { containsText, type Page, sumHundredths } from '../sqlHelpers';
 import { type Farmer, farmers } from '../tables/farmers';
 import { type FarmerLedgerEntry, ledgerEntries } from '../tables/ledgerTables';
 import { members } from '../tables/organisationTables';
-import { reviewFlags } from '../tables/reviewTables';
+import { rejectedRecords, reviewFlags } from '../tables/reviewTables';
 import { isCountedEntry, isEffectivePayment, isReversedEntry } from './farmerBalances';
 import { buildFarmerIdCondition } from './farmerRepository';
 
@@ -97,4 +97,15 @@ export async function findEntryDetails(db: Db, entryId: string): Promise<EntryDe
     original: entry.reversed_entry_id ? await findRow(db, ledgerEntries, entry.reversed_entry_id) : undefined,
     reviewReasons: flags.filter((flag) => !flag.reviewed).map((flag) => flag.reason),
   };
+}
+
+/** Finds an entry in the ledger, or else among the rejected records that await an admin's decision. */
+export async function findEntrySummary(
+  db: Db,
+  entryId: string,
+): Promise<Pick<FarmerLedgerEntry, 'farmer_id' | 'amount'> | undefined> {
+  const entry = await findRow(db, ledgerEntries, entryId);
+  if (entry) return entry;
+  const record = await db.select().from(rejectedRecords).where(eq(rejectedRecords.row_id, entryId)).get();
+  return record && { farmer_id: String(record.payload.farmer_id), amount: String(record.payload.amount) };
 }
