@@ -24,7 +24,7 @@ import type { WriteContext } from '../writeContext';
 import { loadFarmerTotals } from './farmerBalances';
 
 export type PaymentInput = Omit<PaymentPayload, 'known_balance' | 'known_paid' | 'created_at'> & {
-  /** The totals that the user saw when the form opened. The default is the current totals. */
+  /** The totals that the user saw when saving. The default is the current totals. */
   knownTotals?: FarmerTotals;
 };
 export type CorrectionInput = Omit<CorrectionPayload, 'created_at'>;

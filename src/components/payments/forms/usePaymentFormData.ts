@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useId } from 'react';
 
 import type { PaymentMode } from '../../../../domain/ledger/ledgerEntry';
 import { lastPaymentMode } from '../../../database/repositories/paymentRepository';
@@ -12,7 +13,9 @@ export interface PaymentFormData {
 
 /** The data is null when none of `farmerIds` is on this device. */
 export function usePaymentFormData(farmerIds: string[]): UseQueryResult<PaymentFormData | null> {
-  return useLocalQuery<PaymentFormData>(['paymentFormData', farmerIds], async (db) => {
+  // A closing form keeps its result in the query cache, with the balance from before its own payment.
+  const formId = useId();
+  return useLocalQuery<PaymentFormData>(['paymentFormData', formId, farmerIds], async (db) => {
     const [firstAccount, ...otherAccounts] = await listFarmerAccounts(db, farmerIds);
     if (!firstAccount) return undefined;
     return {
