@@ -44,7 +44,8 @@ async function storeUnpaidDates(db: Db, farmerIds: string[]): Promise<void> {
     not(isReversedEntry),
   );
   // `dated_at` is a timestamp or a date. Compared as text, they keep the order of their business dates.
-  const oldestUnpaidAt = sql<string>`(
+  // The result is null while a pending reversal counts and a pull has not delivered its payment again.
+  const oldestUnpaidAt = sql<string | null>`(
     SELECT max(dated_at) FROM (
       SELECT dated_at, sum(amount) OVER (ORDER BY dated_at DESC) AS cumulative_amount FROM (
         SELECT collected_at AS dated_at, net_payable AS amount FROM ${collections}
@@ -60,7 +61,7 @@ async function storeUnpaidDates(db: Db, farmerIds: string[]): Promise<void> {
     .from(cachedBalances)
     .where(and(isInList(cachedBalances.farmer_id, farmerIds), gt(cachedBalances.balance, '0')));
   const datesByFarmerId = Object.fromEntries(
-    rows.map((row) => [row.farmerId, getBusinessDate(new Date(row.oldestUnpaidAt))]),
+    rows.map((row) => [row.farmerId, row.oldestUnpaidAt && getBusinessDate(new Date(row.oldestUnpaidAt))]),
   );
   await db.run(sql`
     UPDATE cached_balances SET unpaid_since = dates.value

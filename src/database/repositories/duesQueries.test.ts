@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import { createOfflineSession } from '../../../test/support/createOfflineSession';
 import { addAdvance, addCorrection, addPayment } from '../../../test/support/ledgerRecords';
 import { addCollection, addFarmer, addReferenceData } from '../../../test/support/records';
@@ -5,6 +7,7 @@ import { storeServerRows } from '../pulledRows';
 import { storePushResults } from '../queue/pushQueue';
 import { ALL_ROWS } from '../sqlHelpers';
 import { collections } from '../tables/collections';
+import { ledgerEntries } from '../tables/ledgerTables';
 import { syncItems } from '../tables/queueTables';
 import { refreshBalanceCache } from './balanceCache';
 import { voidCollection } from './collectionRepository';
@@ -117,6 +120,13 @@ describe('the dues list', () => {
     await listRows();
     await write((context) => voidCollection(context, collectionId, 'Wrong farmer'));
     expect(await listRows({ status: 'owes' })).toEqual(['Ramesh Patil -5000.00 null']);
+  });
+
+  it('gives no date to a balance whose reversed payment is not pulled yet', async () => {
+    const paymentId = await payFarmer('5000');
+    await write((context) => reverseEntry(context, paymentId, 'Cheque failed'));
+    await write(({ db }) => db.delete(ledgerEntries).where(eq(ledgerEntries.id, paymentId)));
+    expect(await listRows()).toEqual(['Ramesh Patil 5000.00 null']);
   });
 
   it('totals what farmers owe as a positive amount', async () => {
