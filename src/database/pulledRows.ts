@@ -5,6 +5,7 @@ import type { Db } from './LocalDatabase';
 import { markAcceptedItemsApplied } from './queue/pushQueue';
 import { rebuildRows } from './queue/rebuildRows';
 import { deleteExpiredItems, retainAppliedItems } from './queue/retainedItems';
+import { agentSyncStatus } from './repositories/reports/agentSync';
 import { isInList, replaceRows } from './sqlHelpers';
 import { defineStoredValue } from './storedValues';
 import { cropSeasons, farms, observations } from './tables/farmTables';
@@ -78,7 +79,9 @@ export async function clearPulledRows(db: Db, retainedRowIds: string[]): Promise
   for (const tableName of tableNames) {
     await removeServerRows(db, tableName, not(isInList(syncedTables[tableName].id, retainedRowIds)));
   }
-  for (const value of [pullCursor, pullProgress, lastSyncedAt, initialPullPhase]) await value.remove(db);
+  for (const value of [pullCursor, pullProgress, lastSyncedAt, initialPullPhase, agentSyncStatus]) {
+    await value.remove(db);
+  }
 }
 
 /** Stores a page with its cursor. `profileRowIds` are the member's own rows, which the app needs during a reset. */

@@ -1,5 +1,6 @@
 import { getBusinessDate } from '../../domain/date';
 import { getPeriodRange } from '../../domain/reports/period';
+import { agentSyncStatus } from '../../src/database/repositories/reports/agentSync';
 import { getTransitLoss } from '../../src/database/repositories/reports/lossReports';
 import { getStockReport } from '../../src/database/repositories/reports/stockReports';
 import { setUpBackend } from '../support/setUpBackend';
@@ -32,4 +33,15 @@ it('reports the transit loss of a trip that another device delivered', async () 
     recordedKg: '500.00',
     shortageKg: '3.00',
   });
+});
+
+it("deletes the agents' sync status at sign-out", async () => {
+  const { organisation } = fixture;
+  const device = await organisation.createDevice();
+  await device.write(({ db, now }) => agentSyncStatus.set(db, { checked_at: now.toISOString(), agents: [] }));
+
+  await device.sessionManager.signOut();
+  await device.signIn(organisation.admin);
+
+  expect(await device.read(agentSyncStatus.get)).toBeUndefined();
 });
