@@ -58,9 +58,3 @@ export function buildStatement<Event extends BalanceEvent>(
     closingBalance: balance,
   };
 }
-
-/** Returns 1 April of the Indian financial year that contains `businessDate`. */
-export function getFinancialYearStart(businessDate: string): string {
-  const year = Number(businessDate.slice(0, 4));
-  return `${businessDate.slice(5) < '04-01' ? year - 1 : year}-04-01`;
-}

@@ -1,5 +1,4 @@
 import { addBusinessDays, countDaysBetween, type DateRange } from '../date';
-import { getFinancialYearStart } from '../ledger/statement';
 
 export const periods = ['today', 'week', 'month', 'year'] as const;
 export type Period = (typeof periods)[number];
@@ -21,7 +20,12 @@ function getMonthStart(date: string): string {
 
 /** Returns the calendar year in which the financial year (April to March) of `date` starts. */
 export function getFinancialYear(date: string): number {
-  return Number(getFinancialYearStart(date).slice(0, 4));
+  const year = Number(date.slice(0, 4));
+  return date.slice(5) < '04-01' ? year - 1 : year;
+}
+
+function getFinancialYearStart(date: string): string {
+  return `${getFinancialYear(date)}-04-01`;
 }
 
 /** Each period ends today. `week` is the last 7 days, and `year` the financial year. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { DateRange } from '../../../domain/date';
 import { type ExportName, exportNames, MAX_EXPORT_ROW_COUNT, registerNames } from '../../../domain/exports';
-import { formatDate } from '../../i18n/format';
+import { formatDateRange } from '../../i18n/format';
 import { formatNumber } from '../../i18n/numberFormat';
 import { convertToFailure } from '../../services/api/ApiError';
 import { fetchExportRowCounts } from '../../services/exports/exportRequests';
@@ -50,10 +50,7 @@ export function ExportList({ range, onShare }: ExportListProps): ReactNode {
         />
       )}
       <View>
-        <SectionHeader
-          title={t('exports.registers')}
-          detail={`${formatDate(range.from)} – ${formatDate(range.to)}`}
-        />
+        <SectionHeader title={t('exports.registers')} detail={formatDateRange(range)} />
         {registerNames.map((name) => (
           <ExportRow key={name} name={name} rowCount={rowCounts[name]} onShare={onShare} />
         ))}

@@ -5,7 +5,7 @@ import { type BalanceStatus, getBalanceStatus } from '../../../domain/ledger/bal
 import type { StatementPeriod } from '../../../domain/ledger/statement';
 import type { StatementLine } from '../../database/repositories/statementQueries';
 import type { FarmerLedgerEntry } from '../../database/tables/ledgerTables';
-import { formatDate, formatKg, joinDetails } from '../../i18n/format';
+import { formatDate, formatDateRange, formatKg, joinDetails } from '../../i18n/format';
 import { formatRupees } from '../../i18n/numberFormat';
 import type { ColorName } from '../../theme';
 
@@ -73,5 +73,5 @@ export function describeStatementLine(line: StatementLine): LineDescription {
 }
 
 export function formatPeriod({ from, to }: StatementPeriod): string {
-  return from && to ? `${formatDate(from)} – ${formatDate(to)}` : t('payments.statement.periods.all');
+  return from && to ? formatDateRange({ from, to }) : t('payments.statement.periods.all');
 }

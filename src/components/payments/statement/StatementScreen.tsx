@@ -3,7 +3,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getFinancialYearStart, type StatementPeriod } from '../../../../domain/ledger/statement';
+import { createDateRange, type DateRange } from '../../../../domain/date';
+import type { StatementPeriod } from '../../../../domain/ledger/statement';
+import { getPeriodRange } from '../../../../domain/reports/period';
 import { type FarmerStatement, getStatement } from '../../../database/repositories/statementQueries';
 import { findRow } from '../../../database/rows';
 import { type Farmer, farmers } from '../../../database/tables/farmers';
@@ -29,17 +31,12 @@ import { getStatementTitle, renderStatementHtml } from './renderStatementHtml';
 const periodNames = ['all', 'month', 'financialYear', 'custom'] as const;
 type PeriodName = (typeof periodNames)[number];
 
-function getMonthStart(businessDate: string): string {
-  return `${businessDate.slice(0, 7)}-01`;
-}
-
-function getPeriod(name: PeriodName, today: string, customDates: string[]): StatementPeriod {
-  const [from, to] = [...customDates].sort();
+function getPeriod(name: PeriodName, today: string, customRange: DateRange): StatementPeriod {
   return {
     all: {},
-    month: { from: getMonthStart(today), to: today },
-    financialYear: { from: getFinancialYearStart(today), to: today },
-    custom: { from, to },
+    month: getPeriodRange('month', today),
+    financialYear: getPeriodRange('year', today),
+    custom: customRange,
   }[name];
 }
 
@@ -69,8 +66,9 @@ function StatementPage({ farmer }: { farmer: Farmer }): ReactNode {
   const { organisation } = useProfile();
   const warning = useOutdatedDuesWarning();
   const [periodName, setPeriodName] = useState<PeriodName>('all');
-  const { control } = useForm({ defaultValues: { from: getMonthStart(today), to: today } });
-  const period = getPeriod(periodName, today, useWatch({ control, name: ['from', 'to'] }));
+  const { control } = useForm({ defaultValues: getPeriodRange('month', today) });
+  const [from, to] = useWatch({ control, name: ['from', 'to'] });
+  const period = getPeriod(periodName, today, createDateRange(from, to));
   const query = useLocalQuery(['statement', farmer.id, period], (db) => getStatement(db, farmer.id, period), {
     keepsPreviousData: true,
   });
