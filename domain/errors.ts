@@ -63,6 +63,9 @@ export const errorMessages = {
   entry_already_reversed: 'The ledger entry already has a reversal',
   entry_not_reversible: 'A reversal or a rejected entry cannot be reversed',
 
+  // Exports
+  export_too_large: 'The file would exceed max_row_count or max_megabytes',
+
   // Stock and trips
   ...stockErrorMessages,
 } as const;

@@ -85,6 +85,14 @@ it('offers a retry after a failed download', async () => {
   await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(1));
 });
 
+it('asks for fewer days instead of a retry when the file is too large', async () => {
+  const { server } = await openExports();
+  server.handlers[COLLECTIONS_PATH] = () => buildErrorResponse(400, 'export_too_large');
+  await pressControl(/Collections/);
+  await expectText('The file would be too large. Choose fewer days.');
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
+
 it('offers no empty register', async () => {
   await openExports();
   await expectText('Trips');

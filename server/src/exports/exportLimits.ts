@@ -7,9 +7,7 @@ import { countExportRows, type ExportQuery } from './exportQuery';
 const MAX_EXPORT_MEGABYTES = 50;
 
 function createTooLargeError(): DomainError {
-  return new DomainError('invalid_field', {
-    field: 'register',
-    reason: 'export_too_large',
+  return new DomainError('export_too_large', {
     max_row_count: MAX_EXPORT_ROW_COUNT,
     max_megabytes: MAX_EXPORT_MEGABYTES,
   });

@@ -17,7 +17,7 @@ export function ExportTaskFooter({ task, onRetry }: { task: ExportTask; onRetry:
     return (
       <>
         <FailureBanner title={t('exports.failed', { title })} failure={task.failure} />
-        <Button label={t('common.retry')} onPress={onRetry} />
+        {task.failure.code !== 'export_too_large' && <Button label={t('common.retry')} onPress={onRetry} />}
       </>
     );
   }
