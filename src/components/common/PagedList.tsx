@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { LoadErrorState } from './EmptyState';
@@ -30,7 +30,10 @@ export function PagedList<Item>({
   emptyState,
 }: PagedListProps<Item>): ReactNode {
   const refreshControl = useSyncRefreshControl();
-  const { items, status } = query;
+  const { items, status, resultKey } = query;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  // A new search or filter starts at the top. Mounting the list again would do that too, and rebuild every row's views.
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [resultKey]);
   const placeholders = {
     pending: <Skeleton shape="list" />,
     error: <LoadErrorState onRetry={query.refetch} requestFailure={query.requestFailure} />,
@@ -38,8 +41,7 @@ export function PagedList<Item>({
   };
   return (
     <FlashList
-      // A new search or filter starts at the top.
-      key={query.resultKey}
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderRow(item, items[index - 1])}

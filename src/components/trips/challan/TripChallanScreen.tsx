@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listTripSources } from '../../../database/repositories/traceQueries';
+import { ALL_ROWS } from '../../../database/sqlHelpers';
 import type { TripDetails } from '../../../database/repositories/tripQueries';
 import type { ScreenProps } from '../../../navigation/routeTypes';
 import { Banner } from '../../common/Banner';
@@ -16,7 +17,6 @@ import { TripQueryScreen } from '../TripQueryScreen';
 import { getChallanContent } from './getChallanContent';
 import { renderChallanHtml } from './renderChallanHtml';
 
-const ALL_ROWS = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
 function ChallanPage(details: TripDetails): ReactNode {
   const { t } = useTranslation();
