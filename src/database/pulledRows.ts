@@ -1,4 +1,4 @@
-import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
+import { and, eq, exists, not, type SQL } from 'drizzle-orm';
 
 import type { PullResponse, Schemas, TableName } from '../services/api/apiTypes';
 import type { Db } from './LocalDatabase';
@@ -6,7 +6,7 @@ import { markAcceptedItemsApplied } from './queue/pushQueue';
 import { rebuildRows } from './queue/rebuildRows';
 import { deleteExpiredItems, retainAppliedItems } from './queue/retainedItems';
 import { agentSyncStatus } from './repositories/reports/agentSync';
-import { isInList, replaceRows } from './sqlHelpers';
+import { deleteInBatches, isInList, replaceRows } from './sqlHelpers';
 import { defineStoredValue } from './storedValues';
 import { cropSeasons, farms, observations } from './tables/farmTables';
 import { type Row, serverCopies } from './tables/queueTables';
@@ -53,13 +53,16 @@ export async function storeServerRows(db: Db, tableName: TableName, rows: readon
 /** Treats the rows that match `condition` as absent from the server. A row that a queued item creates stays. */
 async function removeServerRows(db: Db, tableName: TableName, condition: SQL): Promise<void> {
   const table: SyncedTable = syncedTables[tableName];
-  const matchingIds = db.select({ id: table.id }).from(table).where(condition);
+  const matchingRow = db
+    .select({ id: table.id })
+    .from(table)
+    .where(and(eq(table.id, serverCopies.row_id), condition));
   const copyKeys = await db
     .update(serverCopies)
     .set({ row: null })
-    .where(and(eq(serverCopies.table, tableName), inArray(serverCopies.row_id, matchingIds)))
+    .where(and(eq(serverCopies.table, tableName), exists(matchingRow)))
     .returning({ table: serverCopies.table, row_id: serverCopies.row_id });
-  await db.delete(table).where(condition);
+  await deleteInBatches(db, table, condition);
   await rebuildRows(db, copyKeys);
 }
 

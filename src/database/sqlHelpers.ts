@@ -14,6 +14,7 @@ export interface Page {
 export const ALL_ROWS: Page = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
 const MAX_SEARCH_TERM_COUNT = 8;
+const DELETE_BATCH_ROW_COUNT = 2000;
 
 /** Like drizzle's `inArray`, but binds one parameter, so the list has no size limit. */
 export function isInList(column: SQLiteColumn, values: readonly string[]): SQL {
@@ -80,4 +81,14 @@ export async function replaceRows(
   await db.run(sql`
     WITH source AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(valueLists)}))
     INSERT OR REPLACE INTO ${table} (${columnNames}) SELECT ${columnValues} FROM source`);
+}
+
+/** A statement keeps a copy of each page that it changes in memory, which for a whole table could end the app. */
+export async function deleteInBatches(db: Db, table: SQLiteTable, condition: SQL): Promise<void> {
+  const rowCount = await db.$count(table, condition);
+  for (let deletedCount = 0; deletedCount < rowCount; deletedCount += DELETE_BATCH_ROW_COUNT) {
+    await db
+      .delete(table)
+      .where(sql`rowid IN (SELECT rowid FROM ${table} WHERE ${condition} LIMIT ${DELETE_BATCH_ROW_COUNT})`);
+  }
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listTripSources } from '../../../database/repositories/traceQueries';
-import { ALL_ROWS } from '../../../database/sqlHelpers';
 import type { TripDetails } from '../../../database/repositories/tripQueries';
+import { ALL_ROWS } from '../../../database/sqlHelpers';
 import type { ScreenProps } from '../../../navigation/routeTypes';
 import { Banner } from '../../common/Banner';
 import { Card } from '../../common/Card';
@@ -16,7 +16,6 @@ import { Text } from '../../common/Text';
 import { TripQueryScreen } from '../TripQueryScreen';
 import { getChallanContent } from './getChallanContent';
 import { renderChallanHtml } from './renderChallanHtml';
-
 
 function ChallanPage(details: TripDetails): ReactNode {
   const { t } = useTranslation();
