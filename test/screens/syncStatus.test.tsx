@@ -3,6 +3,7 @@ import { gunzipSync } from 'node:zlib';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveFarmer } from '../../src/database/repositories/farmerRepository';
+import { syncItems } from '../../src/database/tables/queueTables';
 import { buildErrorResponse, buildPullResponse } from '../support/FakeServer';
 import { addCollection, addFarmer, buildFarmerFields } from '../support/records';
 import { expectText, pressControl, renderApp } from '../support/renderApp';
@@ -44,6 +45,14 @@ it('offers a retry when the server is unreachable', async () => {
 it('explains a rejection', async () => {
   await renderRejectedFarmer();
   await expectText('Another farmer already has this member ID.');
+});
+
+it('says that a rejected replay is sent again automatically', async () => {
+  await renderRejectedFarmer(async (context) => {
+    await queueFarmer(context);
+    await context.db.update(syncItems).set({ replay_until: '2199-01-01T00:00:00.000Z' });
+  });
+  await expectText(/^The server was restored from a backup/);
 });
 
 it('opens a rejected farmer for correction', async () => {

@@ -61,6 +61,11 @@ export function RejectedItemCard({ item, description }: DescribedItem): ReactNod
       {item.last_error && (
         <Text>{isPermissionDenied ? t('sync.permissionLost') : getFailureMessage(item.last_error)}</Text>
       )}
+      {item.replay_until !== null && reviewStatus !== 'dismissed' && (
+        <Text variant="label" color="info">
+          {t('sync.replayMessage')}
+        </Text>
+      )}
       {reviewStatus && (
         <Text variant="label" color="info">
           {t(`sync.review.${reviewStatus}`)}
