@@ -1,7 +1,10 @@
 import type { Transaction } from '../database/transaction';
 
-/** Twice the time for which a device retains an applied item, to resend it after a restore. */
-const RESULT_RETENTION_DAYS = 60;
+/**
+ * A device retains an applied item for 30 days, to resend it after a restore. Those days start at its next
+ * completed pull, which can be up to 90 days (the lifetime of a refresh token) after the push.
+ */
+const RESULT_RETENTION_DAYS = 120;
 /** Keeps one call short after a large import. Later calls delete the rest. */
 const MAX_DELETED_ROW_COUNT = 2000;
 

@@ -24,15 +24,15 @@ describe('sync_results', () => {
     );
   }
 
-  it('loses a result when its device has synced over 60 days later', async () => {
-    await addResult(61);
+  it('loses a result when its device has synced over 120 days later', async () => {
+    await addResult(121);
     await admin.pull();
     await refreshToken(admin);
     expect(await listResults()).toHaveLength(0);
   });
 
-  it('keeps a result for 60 days', async () => {
-    await addResult(59);
+  it('keeps the result of an item that its device retained after 89 days offline', async () => {
+    await addResult(89 + 30);
     await admin.pull();
     await refreshToken(admin);
     expect(await listResults()).toHaveLength(1);
@@ -49,7 +49,7 @@ describe('sync_results', () => {
   });
 
   it("keeps a result when only the member's other device has synced", async () => {
-    await addResult(61);
+    await addResult(121);
     const otherDevice = await createClient(admin);
     await otherDevice.pull();
     await refreshToken(otherDevice);
