@@ -4,7 +4,7 @@ import type { Pool } from 'pg';
 
 import type { ServerConfig } from './config';
 import { DatabaseUnavailableError } from './database/DatabaseUnavailableError';
-import { listPendingMigrations } from './database/migrations';
+import { compareMigrations } from './database/migrations';
 import { assertRowSecurityActive } from './database/transaction';
 
 async function assertPhotoDirectoryWritable(directory: string): Promise<void> {
@@ -22,8 +22,11 @@ async function assertDatabaseReachable(pool: Pool): Promise<void> {
   });
 }
 
-async function assertMigrationsApplied(pool: Pool, migrationDirectory: string): Promise<void> {
-  const pendingNames = await listPendingMigrations(pool, migrationDirectory);
+async function assertMigrationsMatch(pool: Pool, migrationDirectory: string): Promise<void> {
+  const { pendingNames, unknownNames } = await compareMigrations(pool, migrationDirectory);
+  if (unknownNames.length > 0) {
+    throw new Error(`The database is newer than this server. Unknown migrations: ${unknownNames.join(', ')}`);
+  }
   if (pendingNames.length > 0) {
     throw new Error(`Pending migrations: ${pendingNames.join(', ')}. Run: npm run operator -- migrate`);
   }
@@ -37,6 +40,6 @@ export async function checkPrerequisites(
 ): Promise<void> {
   await assertPhotoDirectoryWritable(config.PHOTO_DIRECTORY);
   await assertDatabaseReachable(pool);
-  await assertMigrationsApplied(pool, migrationDirectory);
+  await assertMigrationsMatch(pool, migrationDirectory);
   await assertRowSecurityActive(pool);
 }

@@ -25,12 +25,17 @@ async function listAppliedMigrations(pool: Pool): Promise<string[]> {
   return rows.map((row) => row.name);
 }
 
-/** Lists the migrations in `directory` that the database lacks. */
-export async function listPendingMigrations(pool: Pool, directory: string): Promise<string[]> {
+/** `pendingNames` are only in `directory`. `unknownNames` are only in the database, which a later version migrated. */
+export async function compareMigrations(
+  pool: Pool,
+  directory: string,
+): Promise<{ pendingNames: string[]; unknownNames: string[] }> {
   const appliedNames = await listAppliedMigrations(pool);
-  const fileNames = await readdir(directory);
-  return fileNames
+  const knownNames = (await readdir(directory))
     .filter((fileName) => fileName.endsWith('.sql'))
-    .map((fileName) => path.basename(fileName, '.sql'))
-    .filter((name) => !appliedNames.includes(name));
+    .map((fileName) => path.basename(fileName, '.sql'));
+  return {
+    pendingNames: knownNames.filter((name) => !appliedNames.includes(name)),
+    unknownNames: appliedNames.filter((name) => !knownNames.includes(name)),
+  };
 }

@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 
-import { createDatabase } from '../support/databases';
+import { createDatabase, runStatement } from '../support/databases';
 import { runOperatorCommand, spawnServer, startServer } from '../support/release';
 import { sentMessages } from '../support/server';
 import { startDatabaseProxy } from '../support/startDatabaseProxy';
@@ -60,4 +60,12 @@ it('exits and names DATABASE_URL when PostgreSQL refuses the connection', async 
 it('exits and names the pending migrations', async () => {
   const server = spawnServer({ DATABASE_URL: await createEmptyDatabase() });
   expect(await server.exit).toEqual(buildFailedExit('Pending migrations: 0001_foundation, '));
+});
+
+it('exits and names the migration of a later version', async () => {
+  const databaseUrl = await createEmptyDatabase();
+  await runOperatorCommand(databaseUrl, ['migrate']);
+  await runStatement(databaseUrl, `INSERT INTO migrations (name, run_on) VALUES ('9999_later', now())`);
+  const server = spawnServer({ DATABASE_URL: databaseUrl });
+  expect(await server.exit).toEqual(buildFailedExit('Unknown migrations: 9999_later'));
 });
