@@ -9,13 +9,13 @@ import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTy
 import { HistoryButton } from '../../audit/HistoryButton';
 import { Button } from '../../common/Button';
 import { getCommodityArt } from '../../common/commodityArt';
-import { useAction } from '../../common/hooks/useAction';
 import { useAdapters } from '../../common/hooks/useAdapters';
 import { useLocalQuery } from '../../common/hooks/useLocalQuery';
 import { useProfile } from '../../common/hooks/useSession';
 import { LocationStamp } from '../../common/LocationStamp';
 import { QueryScreen } from '../../common/QueryScreen';
 import { Screen } from '../../common/Screen';
+import { SharePrintButtons } from '../../common/SharePrintButtons';
 import { ProduceTraceSection } from '../../stock/ProduceTraceSection';
 import { getReceiptContent } from './getReceiptContent';
 import { ReceiptCard } from './ReceiptCard';
@@ -32,10 +32,9 @@ function ReceiptPage({ receipt, isNewlyIssued }: { receipt: Receipt; isNewlyIssu
   const content = getReceiptContent(receipt, organisation);
   const canVoid = collection.sync_state !== 'rejected' && getVoidError(collection, member) === null;
 
-  const printing = useAction(async () => documents.printHtml(await renderReceiptHtml(content)));
-  const sharing = useAction(async () => {
+  async function shareImage(): Promise<void> {
     if (imageRef.current) await documents.shareViewAsImage(imageRef.current, content.receiptNumber);
-  });
+  }
 
   return (
     <Screen
@@ -54,24 +53,10 @@ function ReceiptPage({ receipt, isNewlyIssued }: { receipt: Receipt; isNewlyIssu
       <View ref={imageRef} collapsable={false} className="-m-2 bg-white p-2">
         <ReceiptCard content={content} art={getCommodityArt(receipt.commodityIcon)} />
       </View>
-      <View className="flex-row gap-3">
-        <Button
-          variant="outline"
-          className="flex-1"
-          icon="share-variant-outline"
-          label={t('common.share')}
-          onPress={sharing.run}
-          isBusy={sharing.isRunning}
-        />
-        <Button
-          variant="outline"
-          className="flex-1"
-          icon="printer-outline"
-          label={t('common.print')}
-          onPress={printing.run}
-          isBusy={printing.isRunning}
-        />
-      </View>
+      <SharePrintButtons
+        onShare={shareImage}
+        onPrint={async () => documents.printHtml(await renderReceiptHtml(content))}
+      />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <LocationStamp lat={collection.lat} lng={collection.lng} />
         {canVoid && (

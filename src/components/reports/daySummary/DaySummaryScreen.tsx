@@ -7,7 +7,6 @@ import { getDaySummary } from '../../../database/repositories/reports/daySummary
 import type { ScreenProps } from '../../../navigation/routeTypes';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
-import { useAction } from '../../common/hooks/useAction';
 import { useAdapters } from '../../common/hooks/useAdapters';
 import { useLocalQuery } from '../../common/hooks/useLocalQuery';
 import { useMemberSession, useProfile } from '../../common/hooks/useSession';
@@ -15,6 +14,7 @@ import { useSyncRefreshControl } from '../../common/hooks/useSyncRefreshControl'
 import { useToday } from '../../common/hooks/useToday';
 import { IncompleteDataBanner } from '../../common/IncompleteDataBanner';
 import { Screen } from '../../common/Screen';
+import { SharePrintButtons } from '../../common/SharePrintButtons';
 import { QueryContent } from '../QueryContent';
 import { DayStepper } from './DayStepper';
 import { DaySummaryCard } from './DaySummaryCard';
@@ -40,32 +40,15 @@ export function DaySummaryScreen({ navigation }: ScreenProps<'DaySummary'>): Rea
       ? getDaySummaryContent(query.data.summary, { ...profile, ...query.data, businessDate })
       : null;
 
-  const printing = useAction(async () => {
-    if (content) await documents.printHtml(renderDaySummaryHtml(content));
-  });
-  const sharing = useAction(async () => {
+  async function shareImage(): Promise<void> {
     if (imageRef.current) await documents.shareViewAsImage(imageRef.current, `day-summary-${businessDate}`);
-  });
+  }
 
-  const actions = (
-    <View className="flex-row gap-3">
-      <Button
-        variant="outline"
-        className="flex-1"
-        icon="printer-outline"
-        label={t('common.print')}
-        onPress={printing.run}
-        isBusy={printing.isRunning}
-      />
-      <Button
-        className="flex-1"
-        icon="share-variant-outline"
-        label={t('common.share')}
-        onPress={sharing.run}
-        isBusy={sharing.isRunning}
-      />
-    </View>
-  );
+  async function printSummary(): Promise<void> {
+    if (content) await documents.printHtml(renderDaySummaryHtml(content));
+  }
+
+  const actions = <SharePrintButtons primaryAction="share" onShare={shareImage} onPrint={printSummary} />;
 
   function renderDay(): ReactNode {
     if (!content) {
