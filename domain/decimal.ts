@@ -5,6 +5,7 @@ import { convertToAsciiDigits, normalizeText } from './text';
 const UNGROUPED_NUMBER = /^(\d+\.?\d*|\.\d+)$/;
 const INDIAN_GROUPED_NUMBER = /^[1-9]\d?(,\d{2})*,\d{3}(\.\d*)?$/;
 const WESTERN_GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+const ROUNDED_NUMBER = /^-?\d+\.\d\d$/;
 
 export const KG_PER_QUINTAL = 100;
 
@@ -33,7 +34,9 @@ export function sumDecimals(values: readonly string[]): string {
 }
 
 export function convertToIntegerHundredths(value: string): number {
-  return Number(roundToHundredths(value).replace('.', ''));
+  // A pull converts about a million values, which the server has already rounded.
+  const roundedValue = ROUNDED_NUMBER.test(value) ? value : roundToHundredths(value);
+  return Number(roundedValue.replace('.', ''));
 }
 
 export function convertFromIntegerHundredths(hundredths: number): string {

@@ -37,6 +37,13 @@ export async function storeServerRows(db: Db, tableName: TableName, rows: readon
     rows.map((row) => ({ ...row, sync_state: 'synced' })),
   );
 
+  const hasCopies = await db
+    .select({ rowId: serverCopies.row_id })
+    .from(serverCopies)
+    .where(eq(serverCopies.table, tableName))
+    .limit(1)
+    .get();
+  if (!hasCopies) return;
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   const copyKeys = await db
     .select({ table: serverCopies.table, row_id: serverCopies.row_id })

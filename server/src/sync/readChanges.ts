@@ -69,8 +69,10 @@ async function* iterateChangedRows(
     let rows: VersionedRow[];
     do {
       rows = await readRowsAfter(transaction, table, lastRow, QUERY_ROW_COUNT);
-      for (const { change_version, ...row } of rows) {
-        lastRow = { changeVersion: change_version, id: row.id };
+      for (const row of rows) {
+        lastRow = { changeVersion: row.change_version, id: row.id };
+        // JSON omits an undefined value. Copying each row without the key slows a pull.
+        Object.assign(row, { change_version: undefined });
         yield { row, position: { table: table.name, lastRow } };
       }
     } while (rows.length === QUERY_ROW_COUNT);
