@@ -41,6 +41,7 @@ export class FaultyNetwork {
   writeRequestCount = 0;
 
   private delayedRequests: Request[] = [];
+  private readonly crashes: Promise<void>[] = [];
   private pendingRestart: Promise<void> = Promise.resolve();
 
   constructor(
@@ -79,7 +80,9 @@ export class FaultyNetwork {
           headers: request.headers.concat({ Authorization: 'Bearer expired' }),
         });
       case 'serverCrash':
-        return this.deliverAndCrash(request);
+        this.crashes.push(this.deliverAndCrash(request));
+        await this.waitUntilInstancesRun();
+        throw createGatewayError(request);
     }
   }
 
@@ -88,17 +91,21 @@ export class FaultyNetwork {
     for (const request of this.delayedRequests.splice(0)) await this.deliverAndIgnore(request);
   }
 
+  /** A killed app does not wait for its prefetch request, whose crash may still be restarting an instance. */
+  async waitUntilInstancesRun(): Promise<void> {
+    await Promise.all(this.crashes);
+  }
+
   restartInstance(instanceIndex: number, signal: 'SIGTERM' | 'SIGKILL'): Promise<void> {
     this.pendingRestart = this.pendingRestart.then(() => this.instances[instanceIndex]?.restart(signal));
     return this.pendingRestart;
   }
 
-  private async deliverAndCrash(request: Request): Promise<never> {
+  private async deliverAndCrash(request: Request): Promise<void> {
     const instanceIndex = this.requestCount % this.instances.length;
     const delivery = this.deliverAndIgnore(request);
     await delay(this.requestCount % MAX_CRASH_DELAY_MS);
     await Promise.all([this.restartInstance(instanceIndex, 'SIGKILL'), delivery]);
-    throw createGatewayError(request);
   }
 
   private async deliverAndIgnore(request: Request): Promise<void> {

@@ -63,7 +63,10 @@ export class SimulationRun {
   async execute(): Promise<void> {
     try {
       await this.setUpOrganisation();
-      for (const step of this.scenario.steps) await this.executeStep(step);
+      for (const step of this.scenario.steps) {
+        await this.executeStep(step);
+        await this.network.waitUntilInstancesRun();
+      }
       for (const device of this.devices) device.isOnline = true;
       await this.network.deliverDelayedRequests();
       do await this.checkInvariants();
