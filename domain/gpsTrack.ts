@@ -11,7 +11,7 @@ export interface TrackFix extends GeoPoint {
   isAfterPause?: boolean;
 }
 
-export const MAX_ACCURACY_M = 15;
+const MAX_ACCURACY_M = 15;
 export const MAX_TRACK_FIX_COUNT = 10_000;
 /** A shorter step is the jitter of a device that stands still. */
 const MIN_STEP_M = 3;

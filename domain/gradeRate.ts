@@ -52,7 +52,7 @@ interface DatedRate {
 }
 
 /** Orders rates by precedence, highest first: the later `valid_from`, then the later `created_at`. */
-export function compareRatePrecedence(first: DatedRate, second: DatedRate): number {
+function compareRatePrecedence(first: DatedRate, second: DatedRate): number {
   const getSortKey = (rate: DatedRate): string => `${rate.valid_from} ${rate.created_at} ${rate.id}`;
   return getSortKey(first) > getSortKey(second) ? -1 : 1;
 }

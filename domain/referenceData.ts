@@ -32,7 +32,6 @@ export const commodityFieldsSchema = z.object({
   /** Name of an illustration in the app. A name that the app does not know shows the default one. */
   icon: z.string().regex(/^[a-zA-Z]{1,30}$/, 'required'),
 });
-export type CommodityFields = z.output<typeof commodityFieldsSchema>;
 
 export const saveCommodityOperation = defineOperation({
   table: 'commodities',
@@ -47,7 +46,6 @@ export const collectionPointFieldsSchema = z.object({
   name: createTextField(NAME_MAX_LENGTH),
   ...coordinateFields,
 });
-export type CollectionPointFields = z.output<typeof collectionPointFieldsSchema>;
 
 export const saveCollectionPointOperation = defineOperation({
   table: 'collection_points',

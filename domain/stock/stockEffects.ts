@@ -115,11 +115,11 @@ export function getDispatchEffects(payload: DispatchPayload): StockEffects {
   return { movements: [movement], collectionUpdates: [] };
 }
 
-/** Returns the signed change that entering `qtyKg` with `method` makes to `balanceKg`. */
 export function getWeighingDifference(weighedKg: string, expectedKg: string): string {
   return sumDecimals([weighedKg, negateQuantity(expectedKg)]);
 }
 
+/** Returns the signed change that entering `qtyKg` with `method` makes to `balanceKg`. */
 export function getAdjustmentDifference(method: AdjustmentMethod, qtyKg: string, balanceKg: string): string {
   if (method === 'count') return getWeighingDifference(qtyKg, balanceKg);
   return method === 'decrease' ? negateQuantity(qtyKg) : qtyKg;

@@ -14,7 +14,6 @@ export const warehouseFieldsSchema = z.object({
   capacity_kg: quantityField,
   ...coordinateFields,
 });
-export type WarehouseFields = z.output<typeof warehouseFieldsSchema>;
 
 export const saveWarehouseOperation = defineOperation({
   table: 'warehouses',

@@ -17,7 +17,7 @@ import { convertToAsciiDigits } from '../text';
 const VEHICLE_NUMBER_MAX_LENGTH = 30;
 
 /** Gives every spelling of a registration number one form: `mh-12ab4321` becomes `MH 12 AB 4321`. */
-export function normalizeVehicleNumber(text: string): string {
+function normalizeVehicleNumber(text: string): string {
   const groups = convertToAsciiDigits(text)
     .toUpperCase()
     .match(/\d+|[^\d\s.-]+/g);
@@ -33,7 +33,6 @@ export const vehicleFieldsSchema = z.object({
   driver_name: createOptionalField(createTextField(NAME_MAX_LENGTH)),
   capacity_kg: createOptionalField(quantityField),
 });
-export type VehicleFields = z.output<typeof vehicleFieldsSchema>;
 
 export const saveVehicleOperation = defineOperation({
   table: 'vehicles',
@@ -50,7 +49,6 @@ export const buyerFieldsSchema = z.object({
   address: createOptionalField(createTextField(REASON_MAX_LENGTH)),
   ...coordinateFields,
 });
-export type BuyerFields = z.output<typeof buyerFieldsSchema>;
 
 export const saveBuyerOperation = defineOperation({
   table: 'buyers',

@@ -51,7 +51,7 @@ const VILLAGES = [
 const IMPORT_TIMEOUT_MS = 120_000;
 
 /** Returns a farmer whose member ID, phone number and pair of name and village are unique for `index`. */
-export function buildImportedFarmer(index) {
+function buildImportedFarmer(index) {
   const [givenIndex, surnameIndex, middleIndex, villageIndex] = [1, 10, 100, 1000].map(
     (divisor) => Math.floor(index / divisor) % 10,
   );

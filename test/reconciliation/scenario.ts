@@ -11,7 +11,7 @@ export const DATES = [
   '2026-04-03',
 ];
 export const VILLAGES = ['Shirur', 'Shirur', 'Pabal', 'निघोज'];
-export const COMMODITY_COUNT = 2;
+const COMMODITY_COUNT = 2;
 export const POINT_COUNT = 2;
 
 /** Midnight in Asia/Kolkata and in UTC, each from both sides, and noon. */

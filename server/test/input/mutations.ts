@@ -43,7 +43,7 @@ export const edgeJsonValues = [
   '{"a":'.repeat(NESTING_DEPTH) + '1' + '}'.repeat(NESTING_DEPTH),
 ];
 
-export const jsonValueArbitrary = fc.oneof(
+const jsonValueArbitrary = fc.oneof(
   fc.constantFrom(...edgeJsonValues),
   fc.json({ stringUnit: 'binary' }),
   fc.double({ min: -1e12, max: 1e12, noNaN: true }).map((value) => JSON.stringify(value.toFixed(2))),

@@ -14,7 +14,6 @@ import {
 import { MapModal } from './MapModal';
 
 export { hasBoundaryDraft } from './editor/boundaryDraft';
-export type { NearbyBoundary } from './editor/useNearbyBoundaries';
 
 /** Covers the screen while it is mounted. It continues the draft stored under `draftKey`, if there is one. */
 export function BoundaryEditor(props: BoundaryEditorProps): ReactNode {

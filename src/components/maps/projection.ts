@@ -35,7 +35,7 @@ function clamp(value: number, minimum: number, maximum: number): number {
 }
 
 /** Web Mercator, from the intersection of the equator and the prime meridian. */
-export function projectToWorld({ lat, lng }: GeoPoint, zoom: number): ScreenPoint {
+function projectToWorld({ lat, lng }: GeoPoint, zoom: number): ScreenPoint {
   const worldSize = WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
   const latitude = clamp(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE) * RADIANS_PER_DEGREE;
   return { x: (lng / 360) * worldSize, y: (-Math.asinh(Math.tan(latitude)) / (2 * Math.PI)) * worldSize };

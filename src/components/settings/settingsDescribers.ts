@@ -26,7 +26,7 @@ import type { ArtName } from '../common/Art';
 import { getCommodityArt } from '../common/commodityArt';
 import { defineItemDescriber, type ItemDescriber } from '../sync/itemDescriber';
 
-export function defineArchiveDescriber(
+function defineArchiveDescriber(
   operation: ArchiveOperation,
   table: ReferenceTable,
   art: ArtName,

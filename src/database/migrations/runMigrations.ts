@@ -12,7 +12,7 @@ import { retentionMigration } from './0012_retention';
 import { listIndexesMigration } from './0014_list_indexes';
 
 /** A file's `user_version` is the number of these that it has received. A released migration never changes. */
-export const migrations = [
+const migrations = [
   foundationMigration,
   collectionsMigration,
   farmsMigration,

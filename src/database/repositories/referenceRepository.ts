@@ -44,12 +44,7 @@ export function listActiveReferenceRows<Table extends ReferenceTable>(
   return db.select().from<ReferenceTable>(table).where(eq(table.archived, false)).orderBy(table.name);
 }
 
-export async function assertUniqueName(
-  db: Db,
-  table: ReferenceTable,
-  id: string,
-  name: string,
-): Promise<void> {
+async function assertUniqueName(db: Db, table: ReferenceTable, id: string, name: string): Promise<void> {
   if (await db.$count(table, and(eq(table.name, name), ne(table.id, id), ne(table.sync_state, 'rejected')))) {
     throw new DomainError('duplicate_name', { field: 'name' });
   }

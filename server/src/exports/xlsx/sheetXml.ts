@@ -40,7 +40,7 @@ export function escapeText(text: string): string {
 }
 
 /** Returns A for 0 and AA for 26. */
-export function getColumnName(columnIndex: number): string {
+function getColumnName(columnIndex: number): string {
   const letter = String.fromCharCode('A'.charCodeAt(0) + (columnIndex % 26));
   return columnIndex < 26 ? letter : getColumnName(Math.floor(columnIndex / 26) - 1) + letter;
 }

@@ -46,7 +46,7 @@ function buildCountedCondition(db: Db, filter: ReportFilter): Promise<SQL | unde
   return buildFilterCondition(db, { ...filter, isCounted: true });
 }
 
-export function sumCollectionTotals(totals: readonly CollectionTotals[]): CollectionTotals {
+function sumCollectionTotals(totals: readonly CollectionTotals[]): CollectionTotals {
   return {
     receiptCount: totals.reduce((sum, item) => sum + item.receiptCount, 0),
     netKg: sumDecimals(totals.map((item) => item.netKg)),
