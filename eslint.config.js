@@ -66,6 +66,6 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*', 'axios', 'pg'] }] },
   },
   // Playwright requires a destructured first parameter in a fixture, even an empty one.
-  { files: ['e2e/support/**'], rules: { 'no-empty-pattern': 'off' } },
+  { files: ['e2e/**/support/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

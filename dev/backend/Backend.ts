@@ -5,6 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import {
+  copyDatabase,
   createDatabaseIfMissing,
   dropDatabase,
   getConfiguredDatabaseUrl,
@@ -61,12 +62,13 @@ export class Backend {
     return backend;
   }
 
-  /** Starts a backend on a free port and a new database, which `destroy` drops. */
-  static async startTemporary(): Promise<Backend> {
+  /** Starts a backend on a free port and a new database, which `destroy` drops. It is a copy of `templateUrl`, if given. */
+  static async startTemporary(templateUrl?: string): Promise<Backend> {
     const databaseUrl = replaceDatabaseName(
       getConfiguredDatabaseUrl(),
       `kothar_test_${randomBytes(6).toString('hex')}`,
     );
+    if (templateUrl) await copyDatabase(templateUrl, databaseUrl);
     return Backend.start({
       databaseUrl,
       host: LOOPBACK_HOST,

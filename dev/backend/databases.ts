@@ -40,6 +40,14 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   });
 }
 
+/** The database at `sourceUrl` must have no open connection. */
+export async function copyDatabase(sourceUrl: string, targetUrl: string): Promise<void> {
+  const [source, target] = [sourceUrl, targetUrl].map((url) => pg.escapeIdentifier(getDatabaseName(url)));
+  await withClient(replaceDatabaseName(targetUrl, MAINTENANCE_DATABASE), (client) =>
+    client.query(`CREATE DATABASE ${target} TEMPLATE ${source}`),
+  );
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   await withClient(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE), (client) =>
     client.query(`DROP DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`),

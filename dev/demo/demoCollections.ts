@@ -104,7 +104,11 @@ export async function addDemoCollections(
   context: WriteContext,
   random: SeededRandom,
   ids: DemoReferenceIds,
-  { dayCount, averageDailyCount }: { dayCount: number; averageDailyCount: number },
+  {
+    dayCount,
+    averageDailyCount,
+    loadFactor,
+  }: { dayCount: number; averageDailyCount: number; loadFactor: number },
 ): Promise<void> {
   for (let daysAgo = dayCount - 1; daysAgo >= 0; daysAgo -= 1) {
     const dailyCount = random.nextInteger(
@@ -115,7 +119,7 @@ export async function addDemoCollections(
       const minutesAgo = daysAgo * 24 * 60 + (remainingCount * 150) / dailyCount;
       const pastContext = { ...context, now: new Date(context.now.getTime() - minutesAgo * MINUTE_MS) };
       const id = context.createUuid();
-      const bags = random.nextInteger(4, 36);
+      const bags = random.nextInteger(4, 36) * loadFactor;
       await recordCollection(pastContext, {
         id,
         farmer_id: random.pickItem(ids.farmerIds),

@@ -100,9 +100,13 @@ export async function takeFromLargestBalance(db: Db, warehouseId: string, share:
 }
 
 /** Adds warehouses, vehicles and buyers. Needs an admin. */
-export async function addDemoStockReferenceData(context: WriteContext): Promise<void> {
-  for (const fields of WAREHOUSES) await saveWarehouse(context, context.createUuid(), fields);
-  for (const fields of VEHICLES) await saveVehicle(context, context.createUuid(), fields);
+export async function addDemoStockReferenceData(context: WriteContext, loadFactor: number): Promise<void> {
+  const scaleCapacity = <Fields extends { capacity_kg: string }>(fields: Fields): Fields => ({
+    ...fields,
+    capacity_kg: new Big(fields.capacity_kg).times(loadFactor).toFixed(2),
+  });
+  for (const fields of WAREHOUSES) await saveWarehouse(context, context.createUuid(), scaleCapacity(fields));
+  for (const fields of VEHICLES) await saveVehicle(context, context.createUuid(), scaleCapacity(fields));
   for (const fields of BUYERS) await saveBuyer(context, context.createUuid(), fields);
 }
 

@@ -48,8 +48,11 @@ async function writeAsRole<Result>(
   }
 }
 
-/** Creates the demo organisation through the app's own repositories and sync, unless it exists. */
-export async function seedDemoOrganisation(backend: Backend): Promise<void> {
+/**
+ * Creates the demo organisation through the app's own repositories and sync, unless it exists.
+ * `loadFactor`, at most 10, multiplies weights and capacities.
+ */
+export async function seedDemoOrganisation(backend: Backend, loadFactor = 1): Promise<void> {
   if (await isDemoSeeded(backend)) return;
   const orgId = await createOrganisation(
     backend,
@@ -66,9 +69,13 @@ export async function seedDemoOrganisation(backend: Backend): Promise<void> {
   await writeAsRole(backend, 'field', (context) =>
     addDemoFarms(context, random, ids.farmerIds.slice(0, MAPPED_FARMER_COUNT)),
   );
-  await writeAsRole(backend, 'admin', addDemoStockReferenceData);
+  await writeAsRole(backend, 'admin', (context) => addDemoStockReferenceData(context, loadFactor));
   await writeAsRole(backend, 'collector', (context) =>
-    addDemoCollections(context, random, ids, { dayCount: HISTORY_DAY_COUNT, averageDailyCount: 12 }),
+    addDemoCollections(context, random, ids, {
+      dayCount: HISTORY_DAY_COUNT,
+      averageDailyCount: 12,
+      loadFactor,
+    }),
   );
   await writeAsRole(backend, 'warehouse', (context) => addDemoStockHistory(context, HISTORY_DAY_COUNT));
   await writeAsRole(backend, 'logistics', addDemoTrips);

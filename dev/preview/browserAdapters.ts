@@ -1,7 +1,6 @@
 import { version } from '../../package.json';
 import type { DeviceAdapters } from '../../src/device/deviceAdapters';
 import { createUuid } from '../../src/device/native/createUuid';
-import { openDatabase } from '../../src/device/native/openDatabase';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDocuments } from './browserDocuments';
 import { browserFileAdapters } from './browserFileAdapters';
@@ -10,6 +9,7 @@ import { browserMapAdapters } from './browserMapAdapters';
 import { browserNetwork, httpDefaults } from './browserNetwork';
 import { browserPhotoSource } from './browserPhotoSource';
 import { browserQrScanner } from './browserQrScanner';
+import { openBrowserDatabase } from './openBrowserDatabase';
 import { openBrowserFileStore } from './openBrowserFileStore';
 
 export const browserAdapters: DeviceAdapters = {
@@ -17,7 +17,7 @@ export const browserAdapters: DeviceAdapters = {
   ...browserMapAdapters,
   httpDefaults,
   appVersion: version,
-  openDatabase,
+  openDatabase: openBrowserDatabase,
   openFileStore: openBrowserFileStore,
   secureStorage: {
     getItem: async (key) => localStorage.getItem(key),

@@ -3,6 +3,7 @@ import { Image } from 'react-native';
 
 import { resizeImage } from '../../src/device/native/resizeImage';
 import type { PhotoSource, ViewfinderProps } from '../../src/device/photoSource';
+import { getCameraPermission, requestCameraPermission } from './browserCameraPermission';
 
 const sampleImage = require('../../assets/hero.png');
 
@@ -27,8 +28,8 @@ function pickImages(): Promise<string[]> {
 }
 
 export const browserPhotoSource: PhotoSource = {
-  getCameraPermission: async () => 'granted',
-  requestCameraPermission: async () => 'granted',
+  getCameraPermission,
+  requestCameraPermission,
   Viewfinder: SampleViewfinder,
   pickImages,
   takeInterruptedSelection: async () => [],

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { QrPreviewProps, QrScanner } from '../../src/device/qrScanner';
+import { getCameraPermission, requestCameraPermission } from './browserCameraPermission';
 
 /** Takes the text of a code from the keyboard, in place of a camera. */
 function Preview({ onScan }: QrPreviewProps): ReactNode {
@@ -15,10 +16,7 @@ function Preview({ onScan }: QrPreviewProps): ReactNode {
 }
 
 export const browserQrScanner: QrScanner = {
-  getPermission: async () => (localStorage.getItem('cameraPermission') ? 'granted' : 'requestable'),
-  async requestPermission() {
-    localStorage.setItem('cameraPermission', 'granted');
-    return 'granted';
-  },
+  getPermission: getCameraPermission,
+  requestPermission: requestCameraPermission,
   Preview,
 };

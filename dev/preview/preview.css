@@ -12,3 +12,9 @@ textarea:focus {
 img {
   display: inline-block;
 }
+
+/* Tailwind's reset gives an empty input a pale colour, which a contrast check would take for its placeholder's. */
+input:placeholder-shown,
+textarea:placeholder-shown {
+  color: var(--placeholderTextColor);
+}

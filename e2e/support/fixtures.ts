@@ -8,17 +8,7 @@ import { AppPage } from './AppPage';
 
 export { expect };
 
-/** Each worker has a server, a database and an SMTP inbox. Each test has an empty organisation. */
-export const test = baseTest.extend({
-  backend: [
-    async ({}, provide) => {
-      const backend = await Backend.startTemporary();
-      await provide(backend);
-      await backend.destroy();
-    },
-    { scope: 'worker' },
-  ],
-
+export const sharedFixtures = {
   baseURL: async ({ backend }, provide) => {
     const server = createPreviewServer(backend);
     await provide(`http://${LOOPBACK_HOST}:${await listenOnLoopback(server, 0)}`);
@@ -30,6 +20,20 @@ export const test = baseTest.extend({
     await provide(organisation);
     await organisation.destroy();
   },
+};
+
+/** Each worker has a server, a database and an SMTP inbox. Each test has an empty organisation. */
+export const test = baseTest.extend({
+  ...sharedFixtures,
+
+  backend: [
+    async ({}, provide) => {
+      const backend = await Backend.startTemporary();
+      await provide(backend);
+      await backend.destroy();
+    },
+    { scope: 'worker' },
+  ],
 
   app: async ({ page, backend }, provide) => {
     const pageErrors = [];
