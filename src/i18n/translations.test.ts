@@ -30,6 +30,10 @@ it.each([
     'Check this value',
   ],
   [
+    { code: 'invalid_field', params: { field: 'to', reason: 'export_range_reversed' } },
+    'The last date cannot be before the first',
+  ],
+  [
     { code: 'collection_not_voidable', params: { status: 'in_warehouse' } },
     'This receipt cannot be voided, because it is already marked “In warehouse”.',
   ],
