@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { useModalDismissal } from './hooks/useModalDismissal';
 import { useRequiredContext } from './hooks/useRequiredContext';
 import { Text } from './Text';
 
@@ -31,14 +32,18 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
     null,
   );
 
+  const { dismissalProps, dismissModal } = useModalDismissal();
+
   const requestConfirmation = useCallback<RequestConfirmation>((confirmation) => {
     Keyboard.dismiss();
     return new Promise((resolve) => setRequest({ ...confirmation, resolve }));
   }, []);
 
   function closeDialog(isConfirmed: boolean): void {
-    request?.resolve(isConfirmed);
-    setRequest(null);
+    dismissModal(() => {
+      request?.resolve(isConfirmed);
+      setRequest(null);
+    });
   }
 
   return (
@@ -46,6 +51,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
       {children}
       {request && (
         <Dialog
+          {...dismissalProps}
           title={request.title}
           onClose={() => closeDialog(false)}
           actions={

@@ -3,9 +3,10 @@ import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { DismissalProps } from './hooks/useModalDismissal';
 import { Text } from './Text';
 
-interface DialogProps {
+interface DialogProps extends DismissalProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
@@ -14,7 +15,7 @@ interface DialogProps {
 }
 
 /** Open while it is mounted. The Android back button calls `onClose`. */
-export function Dialog({ title, onClose, children, actions }: DialogProps): ReactNode {
+export function Dialog({ title, onClose, children, actions, ...dismissalProps }: DialogProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -23,6 +24,7 @@ export function Dialog({ title, onClose, children, actions }: DialogProps): Reac
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
+      {...dismissalProps}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View

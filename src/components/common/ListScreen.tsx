@@ -24,7 +24,7 @@ export function ListScreen({
 }: ListScreenProps): ReactNode {
   const bottomInset = useBottomInset();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={{ flex: 1 }}>
       <ScreenFrame {...frameProps}>
         {toolbar ? <View className="gap-1 px-5 pb-1 pt-1">{toolbar}</View> : null}
         <View className="flex-1" style={{ marginBottom: bottomInset }}>

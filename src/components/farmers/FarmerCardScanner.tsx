@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findFarmerByCode } from '../../database/repositories/farmerRepository';
 import { FullScreenModal } from '../common/FullScreenModal';
+import { useModalDismissal } from '../common/hooks/useModalDismissal';
 import { useMemberSession } from '../common/hooks/useSession';
 import { QrScannerPage, type ScanResult } from '../common/QrScannerPage';
 
@@ -16,17 +17,18 @@ export function FarmerCardScanner({
 }): ReactNode {
   const { t } = useTranslation();
   const { database } = useMemberSession();
+  const { dismissalProps, dismissModal } = useModalDismissal();
 
   async function selectFarmer(code: string): Promise<ScanResult | undefined> {
     const farmer = await database.read((db) => findFarmerByCode(db, code));
     if (!farmer) return { tone: 'danger', message: t('farmers.scan.notFound') };
     if (farmer.deleted) return { tone: 'danger', message: t('farmers.deleted') };
-    onSelect(farmer.id);
+    dismissModal(() => onSelect(farmer.id));
     return undefined;
   }
 
   return (
-    <FullScreenModal onClose={onClose}>
+    <FullScreenModal onClose={onClose} {...dismissalProps}>
       <QrScannerPage
         title={t('farmers.scan.title')}
         explanation={t('farmers.scan.explanation')}

@@ -21,6 +21,11 @@ interface FarmerPickerProps {
 export function FarmerPicker(props: FarmerPickerProps): ReactNode {
   const { t } = useTranslation();
   const [isScanning, setIsScanning] = useState(false);
+  const closeScanner = (): void => setIsScanning(false);
+  function selectScannedFarmer(farmerId: string): void {
+    closeScanner();
+    props.onSelect(farmerId);
+  }
   return (
     <>
       <FarmerSearchPage
@@ -29,7 +34,7 @@ export function FarmerPicker(props: FarmerPickerProps): ReactNode {
         action={{ icon: 'qrcode-scan', label: t('farmers.scan.title'), onPress: () => setIsScanning(true) }}
         autoFocus
       />
-      {isScanning && <FarmerCardScanner onSelect={props.onSelect} onClose={() => setIsScanning(false)} />}
+      {isScanning && <FarmerCardScanner onSelect={selectScannedFarmer} onClose={closeScanner} />}
     </>
   );
 }

@@ -3,20 +3,14 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { shadows } from '../../theme';
-import { ConfirmationProvider } from '../common/ConfirmationProvider';
 import { FullScreenModal } from '../common/FullScreenModal';
 import { useBottomInset } from '../common/ScreenFrame';
 
-/**
- * A full-screen page with a map. A modal is a separate native window: on Android it needs its own gesture
- * root, and on iOS a dialog opens over it only when rendered inside it.
- */
+/** A full-screen page with a map. On Android, a modal is a separate window that needs its own gesture root. */
 export function MapModal({ onClose, children }: { onClose: () => void; children: ReactNode }): ReactNode {
   return (
     <FullScreenModal onClose={onClose}>
-      <GestureHandlerRootView style={{ flex: 1 }}>
-        <ConfirmationProvider>{children}</ConfirmationProvider>
-      </GestureHandlerRootView>
+      <GestureHandlerRootView style={{ flex: 1 }}>{children}</GestureHandlerRootView>
     </FullScreenModal>
   );
 }

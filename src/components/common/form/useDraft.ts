@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { AppState } from 'react-native';
 
 import type { StoredValue } from '../../../database/storedValues';
 import { useMemberSession } from '../hooks/useSession';
@@ -35,8 +36,13 @@ export function useDraft<Values extends FieldValues, Output>(
         timer = setTimeout(storeDraft, DRAFT_DELAY_MS);
       },
     });
+    // Timers stop in the background, where the system may end the process.
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') storeDraft();
+    });
     return () => {
       clearTimeout(timer);
+      appStateSubscription.remove();
       unsubscribe();
     };
   }, [database, draft, isActive, subscribe, getValues]);
