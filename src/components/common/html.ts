@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import i18next from 'i18next';
 import { toString as renderQrCodeSvg } from 'qrcode';
 
 /** Markup that `html` inserts without escaping. */
@@ -35,9 +36,10 @@ const PRINT_STYLES = new Markup(`
   .stamp { margin: 10px 0; padding: 6px; border: 3px solid #000; text-align: center; font-size: 17px; font-weight: 700 }
 `);
 
+/** `lang` lets the print engine choose Hindi or Marathi letter forms. */
 export function renderHtmlDocument(title: string, body: Markup): string {
   // prettier-ignore
-  return html`<!DOCTYPE html><html><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${title}</title><style>${PRINT_STYLES}</style></head><body>${body}</body></html>`.text;
+  return html`<!DOCTYPE html><html lang="${i18next.language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${title}</title><style>${PRINT_STYLES}</style></head><body>${body}</body></html>`.text;
 }
 
 export async function renderQrCode(text: string, sizePx: number): Promise<Markup> {
