@@ -33,6 +33,10 @@ export function sumDecimals(values: readonly string[]): string {
   return roundToHundredths(values.reduce((total, value) => total.plus(value), new Big(0)));
 }
 
+export function negateDecimal(value: string): string {
+  return roundToHundredths(new Big(value).neg());
+}
+
 export function convertToIntegerHundredths(value: string): number {
   // A pull converts about a million values, which the server has already rounded.
   const roundedValue = ROUNDED_NUMBER.test(value) ? value : roundToHundredths(value);

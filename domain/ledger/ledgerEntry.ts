@@ -1,6 +1,6 @@
-import Big from 'big.js';
 import { z } from 'zod';
 
+import { negateDecimal } from '../decimal';
 import { DomainError } from '../errors';
 import {
   createDecimalField,
@@ -121,16 +121,12 @@ export function getReversalId(entryId: string): string {
   return deriveId(entryId, 'reversal');
 }
 
-function negateAmount(amount: string): string {
-  return new Big(amount).neg().toFixed(2);
-}
-
 export function getCorrectionChange(direction: CorrectionDirection, amount: string): string {
-  return direction === 'increase' ? amount : negateAmount(amount);
+  return direction === 'increase' ? amount : negateDecimal(amount);
 }
 
 export function getPaymentChange(amount: string): string {
-  return negateAmount(amount);
+  return negateDecimal(amount);
 }
 
 export function buildPaymentEntry(payload: PaymentPayload): LedgerEntryFields {
@@ -162,7 +158,7 @@ export function buildReversalEntry(payload: ReversalPayload, original: LedgerEnt
     farmer_id: original.farmer_id,
     kind: 'reversal',
     amount: original.amount,
-    balance_change: negateAmount(original.balance_change),
+    balance_change: negateDecimal(original.balance_change),
     // A slow clock must not put the reversal before the original on a statement.
     entry_date: payload.entry_date < original.entry_date ? original.entry_date : payload.entry_date,
     mode: null,

@@ -1,9 +1,8 @@
 import Big from 'big.js';
 
-import { sumDecimals } from '../decimal';
-import { negateQuantity } from '../stock/movement';
-import { getWeighingDifference } from '../stock/stockEffects';
-import { findByStockKey, type StockLine } from '../stock/stockLine';
+import { negateDecimal, sumDecimals } from '../decimal';
+import { listWeighingDifferences } from '../stock/stockEffects';
+import type { StockLine } from '../stock/stockLine';
 
 /** Shortages and excesses are kept apart, so that one does not hide the other. */
 export interface WeighingLoss {
@@ -17,19 +16,14 @@ export interface WeighingLoss {
 export function summarizeWeighings(recordedKg: string, differencesKg: readonly string[]): WeighingLoss {
   return {
     recordedKg,
-    shortageKg: sumDecimals(differencesKg.filter((value) => new Big(value).lt(0)).map(negateQuantity)),
+    shortageKg: sumDecimals(differencesKg.filter((value) => new Big(value).lt(0)).map(negateDecimal)),
     excessKg: sumDecimals(differencesKg.filter((value) => new Big(value).gt(0))),
   };
 }
 
 /** Lists the lines of a delivered trip that were weighed at another quantity, with the difference as `qty_kg`. */
 export function listTransitDifferences(trip: { load: StockLine[]; weighed_load: StockLine[] }): StockLine[] {
-  return trip.load.flatMap((line) => {
-    const weighedKg = findByStockKey(trip.weighed_load, line)?.qty_kg ?? line.qty_kg;
-    return new Big(weighedKg).eq(line.qty_kg)
-      ? []
-      : { ...line, qty_kg: getWeighingDifference(weighedKg, line.qty_kg) };
-  });
+  return listWeighingDifferences(trip.load, trip.weighed_load);
 }
 
 /** Returns the shortage as a percentage of the recorded weight, with 2 decimals. */

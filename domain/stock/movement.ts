@@ -46,10 +46,6 @@ export function isOutgoing(movement: { qty_kg: string }): boolean {
   return new Big(movement.qty_kg).lt(0);
 }
 
-export function negateQuantity(qtyKg: string): string {
-  return new Big(qtyKg).neg().toFixed(2);
-}
-
 export function calculateSaleValue(qtyKg: string, saleRatePerKg: string): string {
   return roundToHundredths(new Big(qtyKg).abs().times(saleRatePerKg));
 }

@@ -2,15 +2,9 @@
 import Big from 'big.js';
 
 import type { CollectionStatus } from '../collection';
-import { sumDecimals } from '../decimal';
+import { negateDecimal, sumDecimals } from '../decimal';
 import { DomainError } from '../errors';
-import {
-  buildMovement,
-  deriveId,
-  negateQuantity,
-  type NewMovement,
-  WEIGHING_DIFFERENCE_REASON,
-} from './movement';
+import { buildMovement, deriveId, type NewMovement, WEIGHING_DIFFERENCE_REASON } from './movement';
 import {
   findByStockKey,
   formatStockKey,
@@ -74,24 +68,37 @@ export function buildIntakeMovements(
     );
 }
 
+export function getWeighingDifference(weighedKg: string, expectedKg: string): string {
+  return sumDecimals([weighedKg, negateDecimal(expectedKg)]);
+}
+
+/** Lists the lines of `load` that were weighed at another quantity, with the signed difference as `qty_kg`. */
+export function listWeighingDifferences(
+  load: readonly StockLine[],
+  weighedLoad: readonly StockLine[],
+): StockLine[] {
+  return load.flatMap((line) => {
+    const weighedKg = findByStockKey(weighedLoad, line)?.qty_kg;
+    if (weighedKg === undefined || new Big(weighedKg).eq(line.qty_kg)) return [];
+    return { ...line, qty_kg: getWeighingDifference(weighedKg, line.qty_kg) };
+  });
+}
+
 /** Builds an adjustment for each line of `load` that was weighed at another quantity. */
 export function buildWeighingAdjustments(
   parentId: string,
   { load, weighedLoad }: { load: readonly StockLine[]; weighedLoad: readonly StockLine[] },
   fields: SharedMovementFields,
 ): NewMovement[] {
-  return load.flatMap((line) => {
-    const weighedKg = findByStockKey(weighedLoad, line)?.qty_kg;
-    if (weighedKg === undefined || new Big(weighedKg).eq(line.qty_kg)) return [];
-    return buildMovement({
+  return listWeighingDifferences(load, weighedLoad).map((difference) =>
+    buildMovement({
       ...fields,
-      ...line,
-      id: deriveId(parentId, `weighing ${formatStockKey(line)}`),
+      ...difference,
+      id: deriveId(parentId, `weighing ${formatStockKey(difference)}`),
       kind: 'adjustment',
-      qty_kg: getWeighingDifference(weighedKg, line.qty_kg),
       reason: WEIGHING_DIFFERENCE_REASON,
-    });
-  });
+    }),
+  );
 }
 
 export function getReceiveEffects(
@@ -111,18 +118,14 @@ export function getReceiveEffects(
 }
 
 export function getDispatchEffects(payload: DispatchPayload): StockEffects {
-  const movement = buildMovement({ ...payload, kind: 'dispatch', qty_kg: negateQuantity(payload.qty_kg) });
+  const movement = buildMovement({ ...payload, kind: 'dispatch', qty_kg: negateDecimal(payload.qty_kg) });
   return { movements: [movement], collectionUpdates: [] };
-}
-
-export function getWeighingDifference(weighedKg: string, expectedKg: string): string {
-  return sumDecimals([weighedKg, negateQuantity(expectedKg)]);
 }
 
 /** Returns the signed change that entering `qtyKg` with `method` makes to `balanceKg`. */
 export function getAdjustmentDifference(method: AdjustmentMethod, qtyKg: string, balanceKg: string): string {
   if (method === 'count') return getWeighingDifference(qtyKg, balanceKg);
-  return method === 'decrease' ? negateQuantity(qtyKg) : qtyKg;
+  return method === 'decrease' ? negateDecimal(qtyKg) : qtyKg;
 }
 
 export function getAdjustmentEffects(

@@ -1,6 +1,7 @@
 /** What each status change of a trip does. The device shows these effects at once, and the server stores them. */
+import { negateDecimal } from '../decimal';
 import { DomainError } from '../errors';
-import { buildMovement, deriveId, negateQuantity, type NewMovement } from '../stock/movement';
+import { buildMovement, deriveId, type NewMovement } from '../stock/movement';
 import {
   assertCollectionsAvailable,
   buildIntakeMovements,
@@ -47,7 +48,7 @@ function buildTransfers(
       id: deriveId(trip.id, `${payload.status} ${formatStockKey(line)}`),
       warehouse_id: warehouseId,
       kind,
-      qty_kg: kind === 'transfer_out' ? negateQuantity(line.qty_kg) : line.qty_kg,
+      qty_kg: kind === 'transfer_out' ? negateDecimal(line.qty_kg) : line.qty_kg,
       trip_id: trip.id,
       created_at: payload.changed_at,
     }),

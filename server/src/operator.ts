@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { program } from 'commander';
+import type { Pool } from 'pg';
 
 import { FORECAST_HOUR_COUNT } from '../../domain/weather';
 import { loadDatabaseUrl } from './config';
@@ -15,6 +16,15 @@ import { importForecastFile } from './weather/importForecastFile';
 import { listForecastPoints } from './weather/listForecastPoints';
 
 const MIGRATION_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+
+async function runWithPool<Result>(work: (pool: Pool) => Promise<Result>): Promise<Result> {
+  const pool = createPool(loadDatabaseUrl(process.env));
+  try {
+    return await work(pool);
+  } finally {
+    await pool.end();
+  }
+}
 
 program.name('operator').description('Administer a Kothar server. DATABASE_URL selects the database.');
 
@@ -37,8 +47,7 @@ program
   .requiredOption('--admin-phone <number>', 'mobile number with which the admin signs in')
   .requiredOption('--admin-email <address>', 'address that receives the sign-in codes')
   .action(async (options: unknown) => {
-    const pool = createPool(loadDatabaseUrl(process.env));
-    const { orgId } = await createOrganisation(pool, options).finally(() => pool.end());
+    const { orgId } = await runWithPool((pool) => createOrganisation(pool, options));
     console.log(`Created organisation ${orgId}. Its admin can sign in now.`);
   });
 
@@ -46,8 +55,7 @@ program
   .command('finish-restore')
   .description('make devices resend what a restored backup lacks; run it before the server starts')
   .action(async () => {
-    const pool = createPool(loadDatabaseUrl(process.env));
-    const organisationCount = await finishRestore(pool, new Date()).finally(() => pool.end());
+    const organisationCount = await runWithPool((pool) => finishRestore(pool, new Date()));
     console.log(`Organisations with a new sync epoch: ${organisationCount}. Start the server now.`);
   });
 
@@ -55,8 +63,7 @@ program
   .command('list-weather-points')
   .description('print, as CSV, the grid points at which the farms need a forecast')
   .action(async () => {
-    const pool = createPool(loadDatabaseUrl(process.env));
-    const points = await listForecastPoints(pool).finally(() => pool.end());
+    const points = await runWithPool(listForecastPoints);
     console.log(['lat,lng', ...points.map(({ lat, lng }) => `${lat},${lng}`)].join('\n'));
   });
 
@@ -66,12 +73,10 @@ program
   .argument('<file>', 'CSV with the columns lat,lng,t,temp_c,rain_mm, or JSON; - reads standard input')
   .option('--utc-offset <offset>', 'offset of timestamps that state none, such as +05:30')
   .action(async (file: string, { utcOffset }: { utcOffset?: string }) => {
-    const pool = createPool(loadDatabaseUrl(process.env));
     const input = file === '-' ? process.stdin : createReadStream(file);
-    const { pointCount, incompletePointCount } = await importForecastFile(pool, input, {
-      now: new Date(),
-      utcOffset,
-    }).finally(() => pool.end());
+    const { pointCount, incompletePointCount } = await runWithPool((pool) =>
+      importForecastFile(pool, input, { now: new Date(), utcOffset }),
+    );
     console.log(`Imported forecast points: ${pointCount}`);
     if (incompletePointCount > 0) {
       console.warn(`Points with fewer than ${FORECAST_HOUR_COUNT} coming hours: ${incompletePointCount}`);

@@ -1,11 +1,7 @@
 /** Stores the effects of a warehouse action or a trip. The organisation's version lock settles every race. */
+import { negateDecimal } from '../../../domain/decimal';
 import { DomainError } from '../../../domain/errors';
-import {
-  calculateBalanceAfter,
-  isOutgoing,
-  negateQuantity,
-  type NewMovement,
-} from '../../../domain/stock/movement';
+import { calculateBalanceAfter, isOutgoing, type NewMovement } from '../../../domain/stock/movement';
 import type { CollectionState, StockEffects } from '../../../domain/stock/stockEffects';
 import { formatStockKey, type StockKey } from '../../../domain/stock/stockLine';
 import { capTimestamp } from '../../../domain/sync/timestamps';
@@ -54,7 +50,7 @@ async function getBalanceAfter(
   } catch (error) {
     if (!(error instanceof DomainError) || !latest || !isOutgoing(latest)) throw error;
     const author = await getRow<Member>(transaction, 'members', latest.created_by);
-    const outflow = { last_outflow_kg: negateQuantity(latest.qty_kg), last_outflow_by: author.name };
+    const outflow = { last_outflow_kg: negateDecimal(latest.qty_kg), last_outflow_by: author.name };
     throw new DomainError(error.code, { ...error.params, ...outflow });
   }
 }

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isOutgoing, negateQuantity } from '../../../domain/stock/movement';
+import { negateDecimal } from '../../../domain/decimal';
+import { isOutgoing } from '../../../domain/stock/movement';
 import { getCapacityUsage } from '../../../domain/stock/warehouse';
 import type { WarehouseStock } from '../../database/repositories/stockBalances';
 import { formatKg } from '../../i18n/format';
@@ -16,7 +17,7 @@ export function CapacityStatus({ stockKg, capacityKg }: { stockKg: string; capac
   const { percent, freeKg, isNearlyFull } = getCapacityUsage(stockKg, capacityKg);
   const usage = t('stock.capacity.full', { percent });
   const space = isOutgoing({ qty_kg: freeKg })
-    ? t('stock.capacity.over', { quantity: formatKg(negateQuantity(freeKg)) })
+    ? t('stock.capacity.over', { quantity: formatKg(negateDecimal(freeKg)) })
     : t('stock.capacity.left', { quantity: formatKg(freeKg) });
 
   if (!isNearlyFull) return <Text variant="secondary">{`${usage} ${space}`}</Text>;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MovementKind } from '../../../domain/stock/movement';
-import type { LedgerEntry } from '../../database/repositories/ledgerQueries';
+import type { StockLedgerEntry } from '../../database/repositories/ledgerQueries';
 import { formatShortDateTime, formatTime, joinDetails } from '../../i18n/format';
 import { formatNumber } from '../../i18n/numberFormat';
 import { useMainNavigation } from '../../navigation/routeTypes';
@@ -33,7 +33,13 @@ export function MovementIcon({ kind }: { kind: MovementKind }): ReactNode {
 }
 
 /** Under a date heading, the row shows only the time. */
-export function MovementRow({ entry, showsDate }: { entry: LedgerEntry; showsDate?: boolean }): ReactNode {
+export function MovementRow({
+  entry,
+  showsDate,
+}: {
+  entry: StockLedgerEntry;
+  showsDate?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const today = useToday();

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { addBusinessDays, createDateRange, getBusinessDate } from '../../../domain/date';
 import { type MovementKind, movementKinds } from '../../../domain/stock/movement';
-import { type LedgerEntry, listLedgerEntries } from '../../database/repositories/ledgerQueries';
+import { type StockLedgerEntry, listLedgerEntries } from '../../database/repositories/ledgerQueries';
 import { commodities } from '../../database/tables/referenceTables';
 import { formatRelativeDate } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTypes';
@@ -23,7 +23,7 @@ import { MovementRow } from './MovementRow';
 
 const DEFAULT_RANGE_DAY_COUNT = 7;
 
-function getEntryDate({ movement }: LedgerEntry): string {
+function getEntryDate({ movement }: StockLedgerEntry): string {
   return getBusinessDate(new Date(movement.created_at));
 }
 

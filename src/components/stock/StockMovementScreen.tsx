@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { calculateSaleValue, isOutgoing } from '../../../domain/stock/movement';
-import { findLedgerEntry, type LedgerEntry } from '../../database/repositories/ledgerQueries';
+import { findLedgerEntry, type StockLedgerEntry } from '../../database/repositories/ledgerQueries';
 import { listMovementSources } from '../../database/repositories/traceQueries';
 import { formatDateTime, formatKg, formatRatePerKg } from '../../i18n/format';
 import { formatRupees } from '../../i18n/numberFormat';
@@ -26,7 +26,7 @@ import { MovementIcon } from './MovementRow';
 import { getSourceKey, SourceRow } from './SourceRow';
 import { formatReason, formatSignedKg, formatStockName } from './stockFormat';
 
-function MovementCard({ movement, warehouseName, authorName, buyerName }: LedgerEntry): ReactNode {
+function MovementCard({ movement, warehouseName, authorName, buyerName }: StockLedgerEntry): ReactNode {
   const { t } = useTranslation();
   const saleRate = movement.sale_rate_per_kg;
   const details = [
@@ -59,7 +59,7 @@ function MovementCard({ movement, warehouseName, authorName, buyerName }: Ledger
   );
 }
 
-function MovementPage({ entry }: { entry: LedgerEntry }): ReactNode {
+function MovementPage({ entry }: { entry: StockLedgerEntry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const { movement, trip, receiptNumber } = entry;

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { Db } from '../../database/LocalDatabase';
 import {
   countAvailableCollections,
-  type LedgerEntry,
+  type StockLedgerEntry,
   listLedgerEntries,
 } from '../../database/repositories/ledgerQueries';
 import { findWarehouseStock, type WarehouseStock } from '../../database/repositories/stockBalances';
@@ -34,7 +34,7 @@ const RECENT_ENTRIES = { offset: 0, limit: 5 };
 const MAX_SHOWN_COUNT = 99;
 
 interface WarehouseOverview extends WarehouseStock {
-  recentEntries: LedgerEntry[];
+  recentEntries: StockLedgerEntry[];
   availableCount: number;
 }
 

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { isOutgoing, WEIGHING_DIFFERENCE_REASON } from '../../../domain/stock/movement';
 import type { StockLine } from '../../../domain/stock/stockLine';
-import type { LedgerEntry } from '../../database/repositories/ledgerQueries';
+import type { StockLedgerEntry } from '../../database/repositories/ledgerQueries';
 import { formatKg, joinDetails } from '../../i18n/format';
 
 export function formatStockName({ commodity, grade }: Pick<StockLine, 'commodity' | 'grade'>): string {
@@ -22,7 +22,7 @@ export function formatReason(reason: string): string {
 }
 
 /** Says where a movement's produce came from or went to, or why it was adjusted. */
-export function describeMovement({ movement, trip, receiptNumber, buyerName }: LedgerEntry): string {
+export function describeMovement({ movement, trip, receiptNumber, buyerName }: StockLedgerEntry): string {
   if (movement.reason) return formatReason(movement.reason);
   if (!trip) return receiptNumber ?? buyerName ?? '';
   if (movement.kind === 'transfer_out') return t('stock.tripTo', { name: trip.destination });

@@ -12,8 +12,8 @@ import { type Collection, collections } from '../tables/collections';
 import { type Farmer, farmers } from '../tables/farmers';
 import { members } from '../tables/organisationTables';
 import { commodities } from '../tables/referenceTables';
-import { reviewFlags } from '../tables/reviewTables';
 import { buildFarmerIdCondition } from './farmerRepository';
+import { listOpenReviewReasons } from './reviewRepository';
 
 export interface CollectionFilter {
   searchText?: string;
@@ -156,13 +156,12 @@ export async function getCollectionTotals(db: Db, filter: CollectionFilter): Pro
 export async function findReceipt(db: Db, collectionId: string): Promise<Receipt | undefined> {
   const collection = await findRow(db, collections, collectionId);
   if (!collection) return undefined;
-  const flags = await db.select().from(reviewFlags).where(eq(reviewFlags.row_id, collectionId));
   return {
     collection,
     farmer: await findRow(db, farmers, collection.farmer_id),
     agentName: (await findRow(db, members, collection.agent_id))?.name,
     commodityIcon: (await findRow(db, commodities, collection.commodity_id))?.icon,
     isHeld: await hasHeldItem(db, collectionId),
-    reviewReasons: flags.filter((flag) => !flag.reviewed).map((flag) => flag.reason),
+    reviewReasons: await listOpenReviewReasons(db, collectionId),
   };
 }

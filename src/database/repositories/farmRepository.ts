@@ -9,6 +9,7 @@ import {
   getInitialAssigneeId,
   saveFarmOperation,
 } from '../../../domain/farm';
+import { getBoxCenter } from '../../../domain/geometry';
 import { type Actor, hasPermission } from '../../../domain/permissions';
 import type { Db } from '../LocalDatabase';
 import { buildUpdateChange, enqueueItem, enqueueItems } from '../queue/enqueueItem';
@@ -115,7 +116,8 @@ export function listNearbyBoundaries(
   box: BoundingBox,
   excludedFarmId: string,
 ): Promise<{ id: string; name: string; points: GeoPoint[] }[]> {
-  const distance = sql`abs(${farms.centroid_lat} - ${(box.minLat + box.maxLat) / 2}) + abs(${farms.centroid_lng} - ${(box.minLng + box.maxLng) / 2})`;
+  const center = getBoxCenter(box);
+  const distance = sql`abs(${farms.centroid_lat} - ${center.lat}) + abs(${farms.centroid_lng} - ${center.lng})`;
   return db
     .select({ id: farms.id, name: farms.name, points: farms.boundary })
     .from(farms)

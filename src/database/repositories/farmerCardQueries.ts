@@ -1,11 +1,9 @@
-import { and, count, eq, ne } from 'drizzle-orm';
+import { and, count, eq } from 'drizzle-orm';
 
 import type { Db } from '../LocalDatabase';
 import { matchesSearch, type Page } from '../sqlHelpers';
 import { type Farmer, farmers } from '../tables/farmers';
-
-/** The server does not know the id of a rejected farmer, so no other device could scan that card. */
-export const isRegisteredFarmer = and(eq(farmers.deleted, false), ne(farmers.sync_state, 'rejected'));
+import { isRegisteredFarmer } from './farmerRepository';
 
 export interface VillageSummary {
   village: string;

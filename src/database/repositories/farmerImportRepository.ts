@@ -3,8 +3,7 @@ import type { Db } from '../LocalDatabase';
 import { listRowsByIds } from '../rows';
 import { farmers } from '../tables/farmers';
 import type { WriteContext } from '../writeContext';
-import { isRegisteredFarmer } from './farmerCardQueries';
-import { type FarmerSave, saveFarmers } from './farmerRepository';
+import { type FarmerSave, isRegisteredFarmer, saveFarmers } from './farmerRepository';
 
 /** `skipped`: another device took the member ID or removed the farmer after the preview. */
 export type RowOutcome = 'added' | 'updated' | 'skipped';

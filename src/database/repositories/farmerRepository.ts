@@ -21,6 +21,8 @@ const PARTIAL_PHONE_NUMBER = /^\d{5,}$/;
 const MAX_INDEXED_FARMER_COUNT = 50;
 
 const isNotDeleted = eq(farmers.deleted, false);
+/** Excludes a rejected farmer, whom neither the server nor any other device has. */
+export const isRegisteredFarmer = and(isNotDeleted, ne(farmers.sync_state, 'rejected'));
 
 /** Matches `searchText` against name, village, member ID and phone number. */
 export function matchesFarmerSearch(searchText: string): SQL | undefined {
@@ -61,7 +63,7 @@ export function listFarmers(db: Db, searchText: string, { offset, limit }: Page)
 }
 
 export function countFarmers(db: Db): Promise<number> {
-  return db.$count(farmers, and(isNotDeleted, ne(farmers.sync_state, 'rejected')));
+  return db.$count(farmers, isRegisteredFarmer);
 }
 
 /** Lists the most common villages that contain `typedText`, so that one village keeps one spelling. */

@@ -21,7 +21,7 @@ export interface LedgerFilter {
 }
 
 /** A related value is null when the movement has none, or while a pull has not delivered it. */
-export interface LedgerEntry {
+export interface StockLedgerEntry {
   movement: StockMovement;
   warehouseName: string | null;
   authorName: string | null;
@@ -34,7 +34,11 @@ export interface LedgerEntry {
 }
 
 /** Reads entries as they are stored, without the running balance of provisional movements. */
-export function selectLedgerEntries(db: Db, condition: SQL | undefined, order: SQL): Promise<LedgerEntry[]> {
+export function selectLedgerEntries(
+  db: Db,
+  condition: SQL | undefined,
+  order: SQL,
+): Promise<StockLedgerEntry[]> {
   const { id, origin, destination, origin_warehouse_id, dest_warehouse_id, status } = trips;
   return db
     .select({
@@ -59,8 +63,8 @@ export function selectLedgerEntries(db: Db, condition: SQL | undefined, order: S
 export async function applyCurrentBalances(
   db: Db,
   warehouseId: string,
-  entries: LedgerEntry[],
-): Promise<LedgerEntry[]> {
+  entries: StockLedgerEntry[],
+): Promise<StockLedgerEntry[]> {
   const { balancesByMovementId } = await getBalanceState(db, warehouseId);
   return entries.map(({ movement, ...entry }) => ({
     ...entry,
@@ -69,7 +73,11 @@ export async function applyCurrentBalances(
 }
 
 /** Lists a warehouse's movements, the last posted first. */
-export async function listLedgerEntries(db: Db, filter: LedgerFilter, page: Page): Promise<LedgerEntry[]> {
+export async function listLedgerEntries(
+  db: Db,
+  filter: LedgerFilter,
+  page: Page,
+): Promise<StockLedgerEntry[]> {
   const { warehouseId, commodityId, kind, dateRange } = filter;
   // A unary plus stops SQLite from using the column's index. A date range is the narrowest filter, so its index leads.
   const getOperand = (column: SQLiteColumn): SQL => (dateRange ? sql`+${column}` : sql`${column}`);
@@ -95,7 +103,7 @@ export async function listLedgerEntries(db: Db, filter: LedgerFilter, page: Page
   return applyCurrentBalances(db, warehouseId, entries);
 }
 
-export async function findLedgerEntry(db: Db, movementId: string): Promise<LedgerEntry | undefined> {
+export async function findLedgerEntry(db: Db, movementId: string): Promise<StockLedgerEntry | undefined> {
   const movement = await findRow(db, stockMovements, movementId);
   if (!movement) return undefined;
   const entries = await selectLedgerEntries(

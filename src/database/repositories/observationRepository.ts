@@ -1,6 +1,6 @@
 import { and, desc, eq, gte, ne } from 'drizzle-orm';
 
-import { addBusinessDays, getBusinessDayStart } from '../../../domain/date';
+import { addBusinessDays } from '../../../domain/date';
 import {
   MIN_SEVERE_SEVERITY,
   type ObservationType,
@@ -11,7 +11,7 @@ import {
 import type { Db } from '../LocalDatabase';
 import { buildCreateChange, enqueueItem } from '../queue/enqueueItem';
 import { findRow } from '../rows';
-import type { Page } from '../sqlHelpers';
+import { isSinceBusinessDate, type Page } from '../sqlHelpers';
 import { farms, type Observation, observations } from '../tables/farmTables';
 import type { WriteContext } from '../writeContext';
 
@@ -54,7 +54,7 @@ export function countRecentSevereObservations(db: Db, today: string): Promise<nu
   return db.$count(
     observations,
     and(
-      gte(observations.observed_at, getBusinessDayStart(addBusinessDays(today, -6)).toISOString()),
+      isSinceBusinessDate(observations.observed_at, addBusinessDays(today, -6)),
       gte(observations.severity, MIN_SEVERE_SEVERITY),
       ne(observations.sync_state, 'rejected'),
     ),

@@ -8,9 +8,10 @@ import { containsText, type Page, sumHundredths } from '../sqlHelpers';
 import { type Farmer, farmers } from '../tables/farmers';
 import { type FarmerLedgerEntry, ledgerEntries } from '../tables/ledgerTables';
 import { members } from '../tables/organisationTables';
-import { rejectedRecords, reviewFlags } from '../tables/reviewTables';
+import { rejectedRecords } from '../tables/reviewTables';
 import { isCountedEntry, isEffectivePayment, isReversedEntry } from './farmerBalances';
 import { buildFarmerIdCondition } from './farmerRepository';
+import { listOpenReviewReasons } from './reviewRepository';
 
 export interface EntryListItem {
   entry: FarmerLedgerEntry;
@@ -88,14 +89,13 @@ export async function getPaidOnDate(db: Db, businessDate: string): Promise<strin
 export async function findEntryDetails(db: Db, entryId: string): Promise<EntryDetails | undefined> {
   const entry = await findRow(db, ledgerEntries, entryId);
   if (!entry) return undefined;
-  const flags = await db.select().from(reviewFlags).where(eq(reviewFlags.row_id, entryId));
   return {
     entry,
     farmer: await findRow(db, farmers, entry.farmer_id),
     authorName: (await findRow(db, members, entry.created_by))?.name,
     reversal: await db.select().from(ledgerEntries).where(eq(ledgerEntries.reversed_entry_id, entryId)).get(),
     original: entry.reversed_entry_id ? await findRow(db, ledgerEntries, entry.reversed_entry_id) : undefined,
-    reviewReasons: flags.filter((flag) => !flag.reviewed).map((flag) => flag.reason),
+    reviewReasons: await listOpenReviewReasons(db, entryId),
   };
 }
 

@@ -1,6 +1,10 @@
 import { and, desc, eq } from 'drizzle-orm';
 
-import { decideRejectedRecordOperation, markReviewedOperation } from '../../../domain/review';
+import {
+  decideRejectedRecordOperation,
+  markReviewedOperation,
+  type ReviewReason,
+} from '../../../domain/review';
 import type { Db } from '../LocalDatabase';
 import { buildUpdateChange, enqueueItem } from '../queue/enqueueItem';
 import { findRejectedItem } from '../queue/rejectedItems';
@@ -33,6 +37,11 @@ export function listOpenFlags(db: Db, { offset, limit }: Page): Promise<ReviewFl
     .orderBy(desc(reviewFlags.created_at), reviewFlags.id)
     .limit(limit)
     .offset(offset);
+}
+
+export async function listOpenReviewReasons(db: Db, rowId: string): Promise<ReviewReason[]> {
+  const flags = await db.select().from(reviewFlags).where(eq(reviewFlags.row_id, rowId));
+  return flags.filter((flag) => !flag.reviewed).map((flag) => flag.reason);
 }
 
 /** Lists records in the order in which they were sent, so a farmer comes before their receipts. */

@@ -1,7 +1,7 @@
 /** Follows produce from a receipt to its buyer and back, through the allocations that the server makes. */
 import { and, asc, eq, isNull, or, type SQL } from 'drizzle-orm';
 
-import { negateQuantity } from '../../../domain/stock/movement';
+import { negateDecimal } from '../../../domain/decimal';
 import { sumQuantities } from '../../../domain/stock/stockLine';
 import type { Db } from '../LocalDatabase';
 import { findRow } from '../rows';
@@ -10,7 +10,7 @@ import { type Collection, collections } from '../tables/collections';
 import { farmers } from '../tables/farmers';
 import { stockAllocations, stockMovements } from '../tables/stockTables';
 import { type Trip, trips } from '../tables/tripTables';
-import { type LedgerEntry, selectLedgerEntries } from './ledgerQueries';
+import { type StockLedgerEntry, selectLedgerEntries } from './ledgerQueries';
 
 /** `collection` is null for stock that an adjustment added. */
 export interface ProduceSource {
@@ -24,7 +24,7 @@ export interface ProduceTrace {
   /** The trip that took the collection from its collection point. */
   pickupTrip: Trip | undefined;
   /** The intake and each outflow, oldest first, with the collection's signed share of the movement. */
-  steps: (LedgerEntry & { qtyKg: string })[];
+  steps: (StockLedgerEntry & { qtyKg: string })[];
   /** What is still in any warehouse. */
   remainingKg: string;
 }
@@ -79,7 +79,7 @@ export function listTripSources(db: Db, trip: Trip, page: Page): Promise<Produce
     .offset(page.offset);
 }
 
-function isDeliveredToWarehouse({ movement, trip }: LedgerEntry): boolean {
+function isDeliveredToWarehouse({ movement, trip }: StockLedgerEntry): boolean {
   return movement.kind === 'transfer_out' && trip?.status === 'delivered' && trip.dest_warehouse_id !== null;
 }
 
@@ -89,9 +89,7 @@ export async function getProduceTrace(db: Db, collection: Collection): Promise<P
     .from(stockAllocations)
     .where(and(eq(stockAllocations.collection_id, collection.id), eq(stockAllocations.released, false)))
     .groupBy(stockAllocations.movement_id);
-  const outflowsByMovementId = new Map(
-    shares.map((share) => [share.movementId, negateQuantity(share.qtyKg)]),
-  );
+  const outflowsByMovementId = new Map(shares.map((share) => [share.movementId, negateDecimal(share.qtyKg)]));
   const entries = await selectLedgerEntries(
     db,
     or(

@@ -3,7 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { calculateSaleValue, negateQuantity } from '../../../../domain/stock/movement';
+import { negateDecimal } from '../../../../domain/decimal';
+import { calculateSaleValue } from '../../../../domain/stock/movement';
 import { formatStockKey, quantityField } from '../../../../domain/stock/stockLine';
 import {
   type DispatchPayload,
@@ -74,7 +75,7 @@ function DispatchForm({
         <>
           <BalancePreview
             balanceKg={findBalance(balances, stockKey)?.qty_kg}
-            differenceKg={qtyKg && negateQuantity(qtyKg)}
+            differenceKg={qtyKg && negateDecimal(qtyKg)}
           />
           <SaveFooter saveForm={saveForm} label={t('stock.dispatch.save')} />
         </>

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { and, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
 import { addBusinessDays, type DateRange } from '../../../../domain/date';
-import { sumDecimals } from '../../../../domain/decimal';
+import { negateDecimal, sumDecimals } from '../../../../domain/decimal';
 import type { Grade } from '../../../../domain/gradeRate';
 import {
   movementKindsByTerm,
@@ -10,11 +10,7 @@ import {
   type StockFlowTerm,
   sumStockFlows,
 } from '../../../../domain/reports/stockFlow';
-import {
-  type MovementKind,
-  negateQuantity,
-  WEIGHING_DIFFERENCE_REASON,
-} from '../../../../domain/stock/movement';
+import { type MovementKind, WEIGHING_DIFFERENCE_REASON } from '../../../../domain/stock/movement';
 import { findByStockKey, sumQuantities } from '../../../../domain/stock/stockLine';
 import type { Db } from '../../LocalDatabase';
 import {
@@ -25,7 +21,7 @@ import {
   sumHundredths,
 } from '../../sqlHelpers';
 import { stockMovements, warehouses } from '../../tables/stockTables';
-import { applyCurrentBalances, type LedgerEntry, selectLedgerEntries } from '../ledgerQueries';
+import { applyCurrentBalances, type StockLedgerEntry, selectLedgerEntries } from '../ledgerQueries';
 import { getBalanceState, type StockBalance } from '../stockBalances';
 
 export interface StockReportFilter {
@@ -119,7 +115,7 @@ export async function getStockReport(db: Db, filter: StockReportFilter): Promise
         outbound = '0.00',
         adjustments = '0.00',
       } = findByStockKey(movementTotals, line) ?? {};
-      const opening = sumDecimals([balanceKg, negateQuantity(changeSinceOpening)]);
+      const opening = sumDecimals([balanceKg, negateDecimal(changeSinceOpening)]);
       const closing = sumDecimals([opening, inbound, outbound, adjustments]);
       return { ...line, flow: { opening, inbound, outbound, adjustments, closing } };
     })
@@ -142,7 +138,7 @@ export async function listReportMovements(
   filter: StockReportFilter,
   category: MovementCategory,
   page: Page,
-): Promise<LedgerEntry[]> {
+): Promise<StockLedgerEntry[]> {
   const order = sql`${desc(createdAt)}, ${desc(stockMovements.sequence)}`;
   const pageRowIds = db
     .select({ rowid: sql`rowid` })
