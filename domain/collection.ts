@@ -31,12 +31,14 @@ export const bagCountField = z
   .max(MAX_BAG_COUNT, 'bags_out_of_range');
 
 export const weightField = createDecimalField({
+  unit: 'kg',
   minimum: '0.01',
   maximum: MAX_GROSS_KG,
   rangeMessage: 'weight_out_of_range',
 });
 
 export const tareField = createDecimalField({
+  unit: 'kg',
   minimum: '0',
   maximum: MAX_GROSS_KG,
   rangeMessage: 'tare_not_below_gross',
@@ -65,6 +67,7 @@ export function calculateCollectionAmount(input: { grossKg: string; tareKg: stri
 }
 
 const amountField = createDecimalField({
+  unit: 'rupees',
   minimum: '0',
   maximum: '9999999999.99',
   rangeMessage: 'invalid_number',

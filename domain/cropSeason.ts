@@ -38,6 +38,7 @@ export const seasonFieldsSchema = z
     sowing_date: dateField,
     expected_harvest: dateField,
     expected_yield_kg: createDecimalField({
+      unit: 'kg',
       minimum: '1',
       maximum: '99999999',
       rangeMessage: 'yield_out_of_range',

@@ -9,15 +9,31 @@ const ROUNDED_NUMBER = /^-?\d+\.\d\d$/;
 
 export const KG_PER_QUINTAL = 100;
 
+/** A digit must follow, because `₹.50` is written for both 50 rupees and 50 paise. */
+const RUPEE_PREFIX = /^(₹\. |₹|(rs|inr|रु|रू)\.?) ?(?=\d)/i;
+const RUPEE_SUFFIX = / ?(\/-|₹|rs\.?|rupees|रु\.?|रुपये|रुपए)$/i;
+
+/** What may be written around a number of each unit, in the order in which it is removed. */
+const affixesByUnit = {
+  rupees: [RUPEE_PREFIX, RUPEE_SUFFIX],
+  rupeesPerKg: [/ ?(\/ ?|per |प्रति )(kg|किलो)$/i, RUPEE_PREFIX, RUPEE_SUFFIX],
+  rupeesPerQuintal: [/ ?(\/ ?|per |प्रति )(q|qtl|quintal|क्विंटल)$/i, RUPEE_PREFIX, RUPEE_SUFFIX],
+  kg: [/ ?(kgs?\.?|किलो|किग्रा)$/i],
+  percent: [/ ?(%|प्रतिशत|टक्के)$/],
+  count: [],
+} satisfies Record<string, RegExp[]>;
+export type NumberUnit = keyof typeof affixesByUnit;
+
 /**
- * Parses a typed non-negative number into a decimal string.
- * Returns null when `text` is invalid or ambiguous: a comma is accepted only as a group separator.
+ * Parses a typed non-negative number, which may be written with its `unit`, into a decimal string.
+ * Returns null when `text` is invalid, ambiguous or in another unit: a comma is accepted only as a group separator.
  */
-export function parseDecimalInput(text: string): string | null {
-  const asciiText = convertToAsciiDigits(normalizeText(text)).replace(/^₹ ?/, '');
+export function parseDecimalInput(text: string, unit: NumberUnit = 'rupees'): string | null {
+  let numberText = convertToAsciiDigits(normalizeText(text));
+  for (const affix of affixesByUnit[unit]) numberText = numberText.replace(affix, '');
   const patterns = [UNGROUPED_NUMBER, INDIAN_GROUPED_NUMBER, WESTERN_GROUPED_NUMBER];
-  if (!patterns.some((pattern) => pattern.test(asciiText))) return null;
-  return new Big(asciiText.replace(/,/g, '')).toFixed();
+  if (!patterns.some((pattern) => pattern.test(numberText))) return null;
+  return new Big(numberText.replace(/,/g, '')).toFixed();
 }
 
 /** Rounds half up to the 2 decimal places in which money and weight are stored. */

@@ -6,6 +6,7 @@ import { createDecimalField, createOptionalField, idField, timestampField } from
 import { defineOperation } from './sync/operation';
 
 export const moisturePercentField = createDecimalField({
+  unit: 'percent',
   minimum: '0',
   maximum: '100',
   rangeMessage: 'moisture_out_of_range',
@@ -14,12 +15,22 @@ export const moisturePercentField = createDecimalField({
 /** The terms that a receipt copies from its commodity. A term that is off is null. */
 export const receiptTermsShape = {
   handling_per_bag: createOptionalField(
-    createDecimalField({ minimum: '0.01', maximum: '1000', rangeMessage: 'handling_out_of_range' }),
+    createDecimalField({
+      unit: 'rupees',
+      minimum: '0.01',
+      maximum: '1000',
+      rangeMessage: 'handling_out_of_range',
+    }),
   ),
   moisture_limit_percent: createOptionalField(moisturePercentField),
   /** The percentage of the amount that each point of moisture above the limit deducts. */
   deduction_percent_per_point: createOptionalField(
-    createDecimalField({ minimum: '0.01', maximum: '10', rangeMessage: 'deduction_out_of_range' }),
+    createDecimalField({
+      unit: 'percent',
+      minimum: '0.01',
+      maximum: '10',
+      rangeMessage: 'deduction_out_of_range',
+    }),
   ),
 };
 export type ReceiptTerms = Record<keyof typeof receiptTermsShape, string | null>;
@@ -35,7 +46,12 @@ export function checkMoistureTerms(terms: ReceiptTerms, context: z.RefinementCtx
 export const deductionTermsSchema = z
   .object({
     tare_per_bag_kg: createOptionalField(
-      createDecimalField({ minimum: '0.01', maximum: '20', rangeMessage: 'tare_per_bag_out_of_range' }),
+      createDecimalField({
+        unit: 'kg',
+        minimum: '0.01',
+        maximum: '20',
+        rangeMessage: 'tare_per_bag_out_of_range',
+      }),
     ),
     ...receiptTermsShape,
   })

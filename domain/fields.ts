@@ -5,7 +5,7 @@
 import Big from 'big.js';
 import { z } from 'zod';
 
-import { hasAtMostTwoDecimals, parseDecimalInput, roundToHundredths } from './decimal';
+import { hasAtMostTwoDecimals, type NumberUnit, parseDecimalInput, roundToHundredths } from './decimal';
 import { DomainError } from './errors';
 import { normalizePhoneNumber } from './phone';
 import { normalizeText } from './text';
@@ -64,21 +64,25 @@ function createParsedField(
 
 export const phoneNumberField = createParsedField(normalizePhoneNumber, 'invalid_phone');
 
-export const numberField = createParsedField(parseDecimalInput, 'invalid_number');
+export function createNumberField(unit: NumberUnit): z.ZodType<string, string> {
+  return createParsedField((text) => parseDecimalInput(text, unit), 'invalid_number');
+}
 
-interface DecimalRange {
+interface DecimalFieldOptions {
+  unit: NumberUnit;
   minimum: string;
   maximum: string;
   rangeMessage: string;
 }
 
-/** A weight or an amount of money: a decimal string with 2 decimal places, within an inclusive range. */
+/** A decimal string with 2 decimal places, within an inclusive range. */
 export function createDecimalField({
+  unit,
   minimum,
   maximum,
   rangeMessage,
-}: DecimalRange): z.ZodType<string, string> {
-  return numberField.pipe(
+}: DecimalFieldOptions): z.ZodType<string, string> {
+  return createNumberField(unit).pipe(
     z
       .string()
       .refine(hasAtMostTwoDecimals, 'too_many_decimals')

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 
 import { hasAtMostTwoDecimals, KG_PER_QUINTAL, roundToHundredths } from './decimal';
-import { createDecimalField, dateField, idField, numberField, timestampField } from './fields';
+import { createDecimalField, createNumberField, dateField, idField, timestampField } from './fields';
 import { defineOperation } from './sync/operation';
 
 export const grades = ['A', 'B', 'C'] as const;
@@ -14,12 +14,13 @@ export type RateUnit = (typeof rateUnits)[number];
 
 /** At this maximum, the amount of the heaviest collection still fits numeric(12,2). */
 export const ratePerKgField = createDecimalField({
+  unit: 'rupeesPerKg',
   minimum: '0.01',
   maximum: '400000',
   rangeMessage: 'rate_out_of_range',
 });
 
-const ratePerQuintalField = numberField
+const ratePerQuintalField = createNumberField('rupeesPerQuintal')
   .transform((ratePerQuintal) => new Big(ratePerQuintal).div(KG_PER_QUINTAL).toFixed())
   .refine(hasAtMostTwoDecimals, 'whole_rupees_per_quintal')
   .pipe(ratePerKgField);

@@ -47,6 +47,7 @@ export interface LedgerEntryFields {
 }
 
 export const entryAmountField = createDecimalField({
+  unit: 'rupees',
   minimum: '0.01',
   maximum: '9999999999.99',
   rangeMessage: 'amount_out_of_range',

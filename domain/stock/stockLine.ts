@@ -10,12 +10,14 @@ const MAX_STOCK_LINE_COUNT = 100;
 const UNUSUAL_WEIGHING_DIFFERENCE_RATIO = 0.05;
 
 export const quantityField = createDecimalField({
+  unit: 'kg',
   minimum: '0.01',
   maximum: MAX_QUANTITY_KG,
   rangeMessage: 'quantity_out_of_range',
 });
 
 export const balanceField = createDecimalField({
+  unit: 'kg',
   minimum: '0',
   maximum: MAX_QUANTITY_KG,
   rangeMessage: 'quantity_out_of_range',

@@ -8,11 +8,11 @@ import {
   moisturePercentField,
   NO_DEDUCTION_TERMS,
 } from '../../../../domain/deductions';
-import { createOptionalField, idField, numberField } from '../../../../domain/fields';
+import { createNumberField, createOptionalField, idField } from '../../../../domain/fields';
 import { gradeField } from '../../../../domain/gradeRate';
 import { defineStoredValue } from '../../../database/storedValues';
 
-const typedBagCountField = numberField.transform(Number).pipe(bagCountField);
+const typedBagCountField = createNumberField('count').transform(Number).pipe(bagCountField);
 
 const weightsShape = {
   gross_kg: weightField,
