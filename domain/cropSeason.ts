@@ -31,6 +31,19 @@ export function assertSeasonTransition(currentStatus: SeasonStatus, newStatus: S
   }
 }
 
+/** Throws when `status` says that the crop was sown although `sowingDate` is after `today`. */
+export function assertSowingDateReached(status: SeasonStatus, sowingDate: string, today: string): void {
+  if (status !== 'planned' && status !== 'abandoned' && sowingDate > today) {
+    throw new DomainError('sowing_date_in_future', { field: 'sowing_date' });
+  }
+}
+
+const DAYS_PER_YEAR = 366;
+/** These limits catch a wrong year. The longest field crop, sugarcane, stands for 18 months. */
+const MAX_SEASON_DAY_COUNT = 3 * DAYS_PER_YEAR;
+const MAX_DAYS_SINCE_SOWING = 10 * DAYS_PER_YEAR;
+const MAX_DAYS_UNTIL_SOWING = 2 * DAYS_PER_YEAR;
+
 export const seasonFieldsSchema = z
   .object({
     crop: createTextField(NAME_MAX_LENGTH),
@@ -47,6 +60,10 @@ export const seasonFieldsSchema = z
   .refine((season) => season.expected_harvest > season.sowing_date, {
     path: ['expected_harvest'],
     error: 'harvest_not_after_sowing',
+  })
+  .refine((season) => countDaysBetween(season.sowing_date, season.expected_harvest) <= MAX_SEASON_DAY_COUNT, {
+    path: ['expected_harvest'],
+    error: 'season_too_long',
   });
 export type SeasonFields = z.output<typeof seasonFieldsSchema>;
 
@@ -61,12 +78,20 @@ export function getSeasonProgress(
   };
 }
 
+/** Measures from the time of the save, so that the result does not depend on when the item syncs. */
+function hasPlausibleSowingDate(season: { sowing_date: string; updated_at: string }): boolean {
+  const daysUntilSowing = countDaysBetween(season.updated_at.slice(0, 10), season.sowing_date);
+  return daysUntilSowing >= -MAX_DAYS_SINCE_SOWING && daysUntilSowing <= MAX_DAYS_UNTIL_SOWING;
+}
+
 export const saveSeasonOperation = defineOperation({
   table: 'crop_seasons',
   op: 'upsert',
   action: 'save',
   permission: 'manageFarms',
-  payloadSchema: seasonFieldsSchema.safeExtend({ id: idField, farm_id: idField, updated_at: timestampField }),
+  payloadSchema: seasonFieldsSchema
+    .safeExtend({ id: idField, farm_id: idField, updated_at: timestampField })
+    .refine(hasPlausibleSowingDate, { path: ['sowing_date'], error: 'sowing_date_out_of_range' }),
 });
 
 export const setSeasonStatusOperation = defineOperation({

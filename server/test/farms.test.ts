@@ -95,6 +95,12 @@ describe('a season', () => {
     expect([seasonInKolkata.sowing_date, seasonInUtc.sowing_date]).toEqual(['2026-04-01', '2026-04-01']);
   });
 
+  it('is rejected with a sowing date in another century', async () => {
+    const dates = { sowing_date: '2126-04-01', expected_harvest: '2126-08-01' };
+    const results = await officer.push(buildSeasonItem(farmId, dates));
+    expect(results[0].error.params).toEqual({ field: 'sowing_date', reason: 'sowing_date_out_of_range' });
+  });
+
   it('needs a harvest date after sowing', async () => {
     const results = await officer.push(buildSeasonItem(farmId, { expected_harvest: '2026-04-01' }));
     expect(results[0].error.params.field).toBe('expected_harvest');

@@ -1,3 +1,4 @@
+import { addBusinessDays } from '../../domain/date';
 import { saveFarm } from '../../src/database/repositories/farmRepository';
 import { recordObservation } from '../../src/database/repositories/observationRepository';
 import { saveSeason } from '../../src/database/repositories/seasonRepository';
@@ -27,7 +28,7 @@ export async function addSeason(context, farmId, overrides = {}) {
     crop: 'Wheat',
     variety: 'Lokwan',
     sowing_date: today,
-    expected_harvest: '2099-01-01',
+    expected_harvest: addBusinessDays(today, 120),
     expected_yield_kg: '2060.00',
     ...overrides,
   });

@@ -2,17 +2,17 @@ import { and, desc, eq, getTableColumns, gte, lte, ne } from 'drizzle-orm';
 
 import {
   assertSeasonTransition,
+  assertSowingDateReached,
   saveSeasonOperation,
   type SeasonFields,
   type SeasonStatus,
   setSeasonStatusOperation,
 } from '../../../domain/cropSeason';
 import { addBusinessDays, getBusinessDate } from '../../../domain/date';
-import { DomainError } from '../../../domain/errors';
 import type { Db } from '../LocalDatabase';
 import { buildUpdateChange, enqueueItem } from '../queue/enqueueItem';
 import { enqueueSave } from '../queue/enqueueSave';
-import { getRow } from '../rows';
+import { findRow, getRow } from '../rows';
 import { type CropSeason, cropSeasons, farms } from '../tables/farmTables';
 import type { WriteContext } from '../writeContext';
 
@@ -52,13 +52,15 @@ export function listCollectableSeasons(
     .orderBy(desc(cropSeasons.sowing_date));
 }
 
-export function saveSeason(
+export async function saveSeason(
   context: WriteContext,
   id: string,
   farmId: string,
   fields: SeasonFields,
 ): Promise<void> {
-  return enqueueSave(context, {
+  const season = await findRow(context.db, cropSeasons, id);
+  if (season) assertSowingDateReached(season.status, fields.sowing_date, getBusinessDate(context.now));
+  await enqueueSave(context, {
     table: 'crop_seasons',
     operation: saveSeasonOperation,
     fields: { ...fields, id, farm_id: farmId },
@@ -74,9 +76,7 @@ export async function setSeasonStatus(
 ): Promise<void> {
   const season = await getRow(context.db, cropSeasons, id);
   assertSeasonTransition(season.status, status);
-  if (status !== 'abandoned' && season.sowing_date > getBusinessDate(context.now)) {
-    throw new DomainError('sowing_date_in_future', { field: 'sowing_date' });
-  }
+  assertSowingDateReached(status, season.sowing_date, getBusinessDate(context.now));
   const payload = { id, status };
   await enqueueItem(context, {
     operation: setSeasonStatusOperation,
