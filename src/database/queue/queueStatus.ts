@@ -1,8 +1,8 @@
 import { and, count, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 
 import type { Db } from '../LocalDatabase';
-import type { Page } from '../sqlHelpers';
-import { type SyncItem, syncItems } from '../tables/queueTables';
+import { isInList, type Page } from '../sqlHelpers';
+import { localChanges, type SyncItem, syncItems } from '../tables/queueTables';
 import { isHeldItem } from './dependencies';
 
 const FAILED_ATTEMPT_COUNT = 5;
@@ -19,6 +19,22 @@ const itemState = sql<QueueItemState>`CASE
 
 export async function hasHeldItem(db: Db, rowId: string): Promise<boolean> {
   return (await db.$count(syncItems, and(eq(syncItems.row_id, rowId), isHeldItem))) > 0;
+}
+
+/** Lists those of `rowIds` that a queued item creates, and that the server has not accepted yet. */
+export async function listUnsyncedCreationIds(db: Db, rowIds: readonly string[]): Promise<string[]> {
+  const creations = await db
+    .select({ rowId: localChanges.row_id })
+    .from(localChanges)
+    .innerJoin(syncItems, eq(syncItems.id, localChanges.item_id))
+    .where(
+      and(
+        isInList(localChanges.row_id, rowIds),
+        eq(localChanges.kind, 'create'),
+        ne(syncItems.status, 'applied'),
+      ),
+    );
+  return creations.map((creation) => creation.rowId);
 }
 
 export interface QueueCounts {

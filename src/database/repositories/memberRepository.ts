@@ -12,6 +12,7 @@ import type { Role } from '../../../domain/permissions';
 import type { Db } from '../LocalDatabase';
 import { buildUpdateChange, enqueueItem } from '../queue/enqueueItem';
 import { enqueueSave } from '../queue/enqueueSave';
+import { listUnsyncedCreationIds } from '../queue/queueStatus';
 import { findRow } from '../rows';
 import { matchesSearch, type Page } from '../sqlHelpers';
 import { type Member, members } from '../tables/organisationTables';
@@ -42,9 +43,13 @@ export async function listActiveMembers(db: Db, role?: Role): Promise<Member[]> 
   );
 }
 
+/** An admin whose invitation has not synced does not count, because the server may still reject it. */
 async function assertAnotherAdminRemains(db: Db, memberId: string): Promise<void> {
-  const admins = await listActiveMembers(db, 'admin');
-  if (admins.every((admin) => admin.id === memberId)) throw new DomainError('last_admin');
+  const otherAdminIds = (await listActiveMembers(db, 'admin'))
+    .map(({ id }) => id)
+    .filter((id) => id !== memberId);
+  const invitedIds = await listUnsyncedCreationIds(db, otherAdminIds);
+  if (otherAdminIds.every((id) => invitedIds.includes(id))) throw new DomainError('last_admin');
 }
 
 async function setMemberRoles(context: WriteContext, id: string, roles: Role[]): Promise<void> {
