@@ -33,6 +33,14 @@ describe('a trip from a warehouse', () => {
     ]);
   });
 
+  it('audits only the changed fields of an edit that lost to a later one', async () => {
+    const { id } = trip.payload;
+    const overrides = { id, driver_name: 'Sunil More', updated_at: '2026-01-01T00:00:00.000Z' };
+    await coordinator.push(trip, stock.buildTripItem('10000.00', overrides));
+    const { body } = await stock.admin.get('/audit').query({ row_id: id });
+    expect(body.entries[0].new_values).toEqual({ driver_name: 'Sunil More' });
+  });
+
   it('rejects loading more than the stock balance', async () => {
     expect(await getLastOutcome(...buildJourneyItems(stock.buildTripItem('10000.01'), ['loaded']))).toBe(
       'insufficient_stock',

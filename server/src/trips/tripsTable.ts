@@ -9,7 +9,7 @@ import {
   tripStatuses,
 } from '../../../domain/trips/trip';
 import { getTripEffects, isRepeatedChange } from '../../../domain/trips/tripEffects';
-import { findRow, getRow, updateRow } from '../database/rows';
+import { findRow, getRow, updateRow, wrapJson } from '../database/rows';
 import { coordinateColumns } from '../referenceData/referenceTables';
 import { postEffects } from '../stock/postEffects';
 import { getCollections } from '../stock/stockCollections';
@@ -53,8 +53,7 @@ const saveTripHandler = defineHandler({
     const { transaction } = context;
     const storedTrip = await findRow<Trip>(transaction, 'trips', payload.id);
     assertPlanSavable(payload, storedTrip, await getCollections(transaction, payload.collection_ids));
-    // pg sends a JavaScript array as a PostgreSQL array, so a jsonb column needs the text.
-    return saveWithLastWriteWins(context, 'trips', { ...payload, load: JSON.stringify(payload.load) });
+    return saveWithLastWriteWins(context, 'trips', { ...payload, load: wrapJson(payload.load) });
   },
 });
 
@@ -73,8 +72,8 @@ const changeStatusHandler = defineHandler({
     const { tripUpdate, ...effects } = getTripEffects(change, member.id);
     await updateRow(transaction, 'trips', {
       ...tripUpdate,
-      status_events: JSON.stringify(tripUpdate.status_events),
-      weighed_load: JSON.stringify(tripUpdate.weighed_load),
+      status_events: wrapJson(tripUpdate.status_events),
+      weighed_load: wrapJson(tripUpdate.weighed_load),
     });
     await postEffects(context, effects);
     return 'applied';
