@@ -36,6 +36,14 @@ interface ActiveSession {
   stored: StoredSession;
 }
 
+async function deletePulledData({ database, clock, photoFiles }: MemberSession): Promise<void> {
+  await database.write('silent', async (db) => {
+    await retainAppliedItems(db, clock.getTime());
+    await clearPulledRows(db, []);
+  });
+  await photoFiles.clearCache();
+}
+
 /** Starts, restores and ends the one session of this device. */
 export class SessionManager {
   readonly authApi: AuthApi;
@@ -182,11 +190,10 @@ export class SessionManager {
     await session.stop();
     // An expired token does not mean that access was withdrawn, so the rows stay.
     if (endCode !== 'token_invalid') {
-      await session.database.write('silent', async (db) => {
-        await retainAppliedItems(db, session.clock.getTime());
-        await clearPulledRows(db, []);
-      });
-      await session.photoFiles.clearCache();
+      // The session has stopped syncing, so it must end even when a full disk prevents the deletion.
+      await deletePulledData(session).catch((error: unknown) =>
+        console.error('Deleting the pulled data failed', error),
+      );
     }
     await deleteStoredSession(this.adapters.secureStorage);
     this.active = null;
