@@ -29,11 +29,12 @@ it('stores one record when the response is lost and the item is resent', async (
   expect(await listQueue(device)).toEqual([]);
 });
 
+// Recording 1,200 receipts one by one takes most of the time, and 40 s on a loaded machine.
 it('delivers 1,200 items before the sync resolves', async () => {
   await device.write((context) => addCollections(context, ids, 1200));
   await device.synchronize();
   expect(await organisation.listServerRows('collections')).toHaveLength(1200);
-});
+}, 240_000);
 
 it('gives one agent distinct receipt numbers on two devices', async () => {
   const devices = [device, await organisation.createDevice(collector)];

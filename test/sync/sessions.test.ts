@@ -86,6 +86,14 @@ describe('sign-out with 40 unsynced receipts', () => {
   });
 });
 
+it('signs out although the pulled rows cannot be deleted', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.spyOn(device.session.database, 'write').mockRejectedValue(new Error('database or disk is full'));
+  await device.sessionManager.signOut();
+  logError.mockRestore();
+  expect(device.state).toEqual({ status: 'signedOut' });
+});
+
 describe('deactivation', () => {
   beforeEach(() => organisation.setMemberActive(collector, false));
 
