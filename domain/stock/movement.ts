@@ -37,9 +37,12 @@ export function buildMovement(fields: Omit<NewMovement, OptionalField> & Partial
   };
 }
 
-/** Derives the id of a side effect from the row that causes it, so that a device and the server agree on it. */
+/**
+ * Derives the id of a side effect from the row that causes it, so that a device and the server agree on it.
+ * It is a version 8 UUID: the timestamp of `parentId`, which keeps index writes together, and then a hash.
+ */
 export function deriveId(parentId: string, name: string): string {
-  return createNameBasedUuid(name, parentId);
+  return `${parentId.slice(0, 14)}8${createNameBasedUuid(name, parentId).slice(15)}`;
 }
 
 export function isOutgoing(movement: { qty_kg: string }): boolean {

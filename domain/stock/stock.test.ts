@@ -41,8 +41,8 @@ it.each([
   expect(isUnusualWeighing('10000', weighedKg)).toBe(expected);
 });
 
-it('derives the name-based id of RFC 9562', () => {
+it('derives an id from the start of its parent and the name-based id of RFC 9562', () => {
   expect(deriveId('6ba7b810-9dad-11d1-80b4-00c04fd430c8', 'www.example.com')).toBe(
-    '2ed6657d-e927-568b-95e1-2665a8aea6a2',
+    '6ba7b810-9dad-868b-95e1-2665a8aea6a2',
   );
 });

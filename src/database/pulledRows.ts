@@ -31,11 +31,7 @@ export async function getInitialPullPhase(db: Db): Promise<InitialPullPhase> {
 /** Stores rows of the server. A row with local changes takes them as its new server copy. */
 export async function storeServerRows(db: Db, tableName: TableName, rows: readonly Row[]): Promise<void> {
   if (rows.length === 0) return;
-  await replaceRows(
-    db,
-    syncedTables[tableName],
-    rows.map((row) => ({ ...row, sync_state: 'synced' })),
-  );
+  await replaceRows(db, syncedTables[tableName], rows, { sync_state: 'synced' });
 
   const hasCopies = await db
     .select({ rowId: serverCopies.row_id })

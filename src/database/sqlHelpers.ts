@@ -61,17 +61,21 @@ export function matchesSearch(columns: SQLiteColumn[], searchText: string): SQL 
   );
 }
 
-/** Inserts or replaces `rows` in one statement, because each statement is a round trip to native code. */
+/**
+ * Inserts or replaces `rows` in one statement, because each statement is a round trip to native code.
+ * `sharedValues` apply to every row, which spares a copy of each.
+ */
 export async function replaceRows(
   db: Db,
   table: SQLiteTable,
   rows: readonly Record<string, unknown>[],
+  sharedValues: Record<string, unknown> = {},
 ): Promise<void> {
   if (rows.length === 0) return;
   const columns = Object.values(getTableColumns(table));
   const valueLists = rows.map((row) =>
     columns.map((column) => {
-      const value = row[column.name] ?? null;
+      const value = sharedValues[column.name] ?? row[column.name] ?? null;
       return value === null ? null : column.mapToDriverValue(value);
     }),
   );

@@ -4,16 +4,26 @@ import type { ServerConfig } from '../config';
 
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+/** How PostgreSQL writes a timestamp in a session whose zone is UTC. */
+const UTC_TIMESTAMP = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)(?:\.(\d+))?\+00$/;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** Releases the locks of an instance whose host failed inside a transaction, and so never closed its socket. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
+/** A pull converts hundreds of thousands of timestamps, so the usual form skips the slower `Date`. */
+export function convertToIsoTimestamp(text: string): string {
+  const [, date, time, fraction = ''] = UTC_TIMESTAMP.exec(text) ?? [];
+  return date
+    ? `${date}T${time}.${fraction.padEnd(3, '0').slice(0, 3)}Z`
+    : parseTimestamp(text).toISOString();
+}
+
 /** Creates a pool that returns values in their API form: dates and timestamps as ISO strings. */
 export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(DATE, (text) => text);
-  types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  types.setTypeParser(TIMESTAMPTZ, convertToIsoTimestamp);
   types.setTypeParser(INT8, Number);
   return new pg.Pool({
     connectionString: databaseUrl,

@@ -67,8 +67,10 @@ export async function allocateLots(
          SELECT id, collection_id, least(remaining_kg, $6 - (sum(remaining_kg) OVER (ORDER BY id) - remaining_kg)) AS qty_kg
          FROM oldest_lots
        )
-       INSERT INTO stock_allocations (movement_id, lot_id, collection_id, qty_kg)
-       SELECT $1, id, collection_id, qty_kg FROM shares WHERE qty_kg > 0
+       INSERT INTO stock_allocations (id, movement_id, lot_id, collection_id, qty_kg)
+       -- The id starts with the movement's timestamp, which keeps index writes together.
+       SELECT (left($1::uuid::text, 14) || substr(gen_random_uuid()::text, 15))::uuid, $1, id, collection_id, qty_kg
+       FROM shares WHERE qty_kg > 0
        RETURNING lot_id, qty_kg`,
       [
         movement.id,

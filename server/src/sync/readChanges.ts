@@ -12,10 +12,12 @@ const PAGE_BYTES_PER_ROW = 500;
 const MIN_PAGE_BYTE_COUNT = 20_000;
 /** Bounds the rows that are read and then left out of a page that is full by size. */
 const QUERY_ROW_COUNT = 300;
+/** The quotes, colon and comma of `"key":"value",`. */
+const FIELD_PUNCTUATION_LENGTH = 6;
 
 type RowKey = TablePosition['lastRow'];
 
-interface VersionedRow {
+interface VersionedRow extends Record<string, unknown> {
   id: string;
   change_version: number;
 }
@@ -58,7 +60,7 @@ async function* iterateChangedRows(
   transaction: Transaction,
   sinceVersion: number,
   position: TablePosition | undefined,
-): AsyncGenerator<{ row: object; position: TablePosition }> {
+): AsyncGenerator<{ row: VersionedRow; position: TablePosition }> {
   const startIndex = Math.max(
     0,
     syncTables.findIndex((table) => table.name === position?.table),
@@ -79,6 +81,17 @@ async function* iterateChangedRows(
   }
 }
 
+/** Serialising each row only to measure it would take a fifth of the server's time in a pull. */
+function estimateJsonLength(row: Record<string, unknown>): number {
+  let length = 0;
+  for (const key in row) {
+    const value = row[key];
+    const valueText = typeof value === 'object' && value !== null ? JSON.stringify(value) : String(value);
+    length += key.length + valueText.length + FIELD_PUNCTUATION_LENGTH;
+  }
+  return length;
+}
+
 /**
  * Reads one page, which ends at `limit` rows, or earlier when they are large, such as walked boundaries.
  * There is no upper bound on change_version: with one, a row that changes during a cycle would be
@@ -93,7 +106,7 @@ export async function readChangePage(
   for await (const change of iterateChangedRows(transaction, sinceVersion, position)) {
     (page.rowsByTable[change.position.table] ??= []).push(change.row);
     page.rowCount += 1;
-    byteCount += Buffer.byteLength(JSON.stringify(change.row));
+    byteCount += estimateJsonLength(change.row);
     if (page.rowCount === limit || byteCount >= Math.max(MIN_PAGE_BYTE_COUNT, limit * PAGE_BYTES_PER_ROW))
       return { ...page, nextPosition: change.position };
   }
