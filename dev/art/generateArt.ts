@@ -14,6 +14,7 @@ import { notoIconNames } from './artSources';
 const ASSET_DIRECTORY = path.resolve(__dirname, '../../assets');
 const ART_DIRECTORY = path.join(ASSET_DIRECTORY, 'art');
 const DRAWING_DIRECTORY = path.join(__dirname, 'drawings');
+const LOGO_FILE = path.join(__dirname, 'logo.svg');
 const INDEX_FILE = path.resolve(__dirname, '../../src/components/common/artImages.generated.ts');
 const ART_SIZE = 288;
 const ICON_SIZE = 1024;
@@ -79,20 +80,24 @@ async function writeHero(): Promise<void> {
     .toFile(path.join(ASSET_DIRECTORY, 'hero.png'));
 }
 
-async function writeLogo(fileName: string, logoSize: number, background: string): Promise<void> {
-  const logo = await renderSvg(loadDrawingSvg('warehouse'), logoSize).png().toBuffer();
-  await sharp({ create: { width: ICON_SIZE, height: ICON_SIZE, channels: 4, background } })
-    .composite([{ input: logo }])
-    .png()
-    .toFile(path.join(ASSET_DIRECTORY, fileName));
+async function renderLogo(logoSize: number, background: string): Promise<Sharp> {
+  const logo = await renderSvg(readFileSync(LOGO_FILE, 'utf8'), logoSize).png().toBuffer();
+  const canvas = sharp({ create: { width: ICON_SIZE, height: ICON_SIZE, channels: 4, background } });
+  return sharp(await canvas.composite([{ input: logo }]).png().toBuffer());
+}
+
+async function writeIcons(): Promise<void> {
+  // The App Store refuses an icon with an alpha channel.
+  await (await renderLogo(760, colors.accent)).removeAlpha().toFile(path.join(ASSET_DIRECTORY, 'icon.png'));
+  // Android masks an adaptive icon to a circle of 66/108 of the image, and the splash icon to one of 2/3.
+  // A themed icon uses only the alpha channel, so the ear of grain is a cut-out.
+  await (await renderLogo(520, colors.transparent)).toFile(path.join(ASSET_DIRECTORY, 'logo.png'));
 }
 
 async function generateArt(): Promise<void> {
   await writeArt();
   await writeHero();
-  await writeLogo('icon.png', 680, colors.accent);
-  // Android masks an adaptive icon and a splash icon to a circle of about two thirds of the image.
-  await writeLogo('logo.png', 480, colors.transparent);
+  await writeIcons();
 }
 
 void generateArt();
