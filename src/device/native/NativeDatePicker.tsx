@@ -29,9 +29,10 @@ function IosDatePicker({ value, confirmLabel, onSelect, onCancel }: DatePickerPr
   const [selectedDate, setSelectedDate] = useState(() => parseISO(value));
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <View className="flex-1 justify-center p-5" onAccessibilityEscape={onCancel}>
+      {/* The calendar needs 320 points, which these paddings leave on an iPhone that is 375 wide. */}
+      <View className="flex-1 justify-center p-3" onAccessibilityEscape={onCancel}>
         <Pressable accessible={false} className="absolute inset-0 bg-scrim" onPress={onCancel} />
-        <View className="items-center gap-2 rounded-3xl bg-white p-4">
+        <View className="items-center gap-2 rounded-3xl bg-white p-3">
           <DateTimePicker
             mode="date"
             display="inline"

@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import type { FileAdapters, FilePickOptions, FilePickResult, NamedFile } from '../fileAdapters';
+import type { FileAdapters, FilePickOptions, FilePickResult } from '../fileAdapters';
+import { shareFile } from './shareFile';
 
 async function pickFile({ mediaTypes, maxByteCount }: FilePickOptions): Promise<FilePickResult> {
   // iOS always hands over a copy, and a second one would leave the first behind. On Android the URI would
@@ -20,16 +20,6 @@ async function pickFile({ mediaTypes, maxByteCount }: FilePickOptions): Promise<
   } finally {
     cachedCopy.delete();
   }
-}
-
-async function shareFile({ name, content }: NamedFile, mediaType: string): Promise<void> {
-  // The receiving app may read the file after shareAsync resolves, so it stays until the next share.
-  const directory = new Directory(Paths.cache, 'shared-files');
-  if (directory.exists) directory.delete();
-  directory.create();
-  const file = new File(directory, name.replace(/[\\/:*?"<>|%#]/g, '-'));
-  file.write(content);
-  await shareAsync(file.uri, { dialogTitle: name, mimeType: mediaType });
 }
 
 export function createFileAdapters(): FileAdapters {

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { GpsFix, LocationProvider, PermissionStatus } from '../deviceAdapters';
 import { getPermissionStatus } from './getPermissionStatus';
@@ -11,14 +12,33 @@ const watchOptions: Location.LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
+const SERVICES_CHECK_INTERVAL_MS = 3000;
+const MAX_FIX_AGE_MS = 15_000;
+
+/**
+ * iOS starts a watch with its cached position, however old, and gives an invalid one a negative accuracy.
+ * Android stamps a fix with satellite time, which cannot be compared with a device clock that may be wrong.
+ */
+function isUsable({ coords, timestamp }: Location.LocationObject): boolean {
+  if (Platform.OS !== 'ios') return true;
+  return (coords.accuracy ?? 0) >= 0 && Date.now() - timestamp <= MAX_FIX_AGE_MS;
+}
+
+async function assertServicesEnabled(): Promise<void> {
+  if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are disabled');
+}
+
 async function startWatching(
   onFix: (fix: GpsFix) => void,
   onUnavailable: () => void,
 ): Promise<Location.LocationSubscription> {
-  if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are disabled');
+  await assertServicesEnabled();
   return Location.watchPositionAsync(
     watchOptions,
-    ({ coords }) => onFix({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy }),
+    (position) => {
+      const { latitude, longitude, accuracy } = position.coords;
+      if (isUsable(position)) onFix({ lat: latitude, lng: longitude, accuracyM: accuracy });
+    },
     onUnavailable,
   );
 }
@@ -36,6 +56,14 @@ export const locationProvider: LocationProvider = {
     getPreciseStatus(await Location.requestForegroundPermissionsAsync()),
   watchPosition(onFix, onUnavailable) {
     const pendingSubscription = startWatching(onFix, onUnavailable).catch(onUnavailable);
-    return () => void pendingSubscription.then((subscription) => subscription?.remove());
+    // When location is switched off during a watch, Android stops the fixes and reports no error.
+    const timer = setInterval(
+      () => void assertServicesEnabled().catch(onUnavailable),
+      SERVICES_CHECK_INTERVAL_MS,
+    );
+    return () => {
+      clearInterval(timer);
+      void pendingSubscription.then((subscription) => subscription?.remove());
+    };
   },
 };

@@ -1,11 +1,16 @@
-import { Camera } from 'expo-camera';
+import { render } from '@testing-library/react-native';
+import { Camera, CameraView } from 'expo-camera';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { createRef, useImperativeHandle } from 'react';
 
 import { photoSource } from './photoSource';
 import { resizeImage } from './resizeImage';
 
-jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
+jest.mock('expo-camera', () => ({
+  Camera: { requestCameraPermissionsAsync: jest.fn() },
+  CameraView: jest.fn(),
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -35,6 +40,20 @@ it.each([
 it('reports a permanent denial of the camera', async () => {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
   expect(await photoSource.requestCameraPermission()).toBe('blocked');
+});
+
+it('fails a capture that the camera never answers', async () => {
+  jest.useFakeTimers();
+  CameraView.mockImplementation(function UnresponsiveCamera({ ref }) {
+    useImperativeHandle(ref, () => ({ takePictureAsync: () => new Promise(() => undefined) }));
+    return null;
+  });
+  const viewfinderRef = createRef();
+  render(<photoSource.Viewfinder ref={viewfinderRef} onReady={jest.fn()} onError={jest.fn()} />);
+  const outcome = viewfinderRef.current.takePicture().catch((error) => error.message);
+  await jest.advanceTimersByTimeAsync(20_000);
+  jest.useRealTimers();
+  expect(await outcome).toBe('takePictureAsync timed out after 20000 ms');
 });
 
 it('returns no images when the picker is cancelled', async () => {

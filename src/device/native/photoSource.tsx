@@ -6,14 +6,18 @@ import { type ReactNode, useImperativeHandle, useRef } from 'react';
 import type { PhotoSource, ViewfinderProps } from '../photoSource';
 import { getPermissionStatus } from './getPermissionStatus';
 import { resizeImage } from './resizeImage';
+import { withTimeout } from './withTimeout';
+
+/** The form cannot be saved during a capture, and the promise stays pending if the camera has been released. */
+const CAPTURE_TIMEOUT_MS = 20_000;
 
 function NativeViewfinder({ ref, onReady, onError }: ViewfinderProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     async takePicture() {
-      const picture = await cameraRef.current?.takePictureAsync({ quality: 0.9 });
-      if (!picture) throw new Error('The camera returned no picture');
-      return picture.uri;
+      if (!cameraRef.current) throw new Error('The camera is not mounted');
+      const capture = cameraRef.current.takePictureAsync({ quality: 0.9 });
+      return (await withTimeout(capture, CAPTURE_TIMEOUT_MS, 'takePictureAsync')).uri;
     },
   }));
   return (
