@@ -83,7 +83,12 @@ async function writeHero(): Promise<void> {
 async function renderLogo(logoSize: number, background: string): Promise<Sharp> {
   const logo = await renderSvg(readFileSync(LOGO_FILE, 'utf8'), logoSize).png().toBuffer();
   const canvas = sharp({ create: { width: ICON_SIZE, height: ICON_SIZE, channels: 4, background } });
-  return sharp(await canvas.composite([{ input: logo }]).png().toBuffer());
+  return sharp(
+    await canvas
+      .composite([{ input: logo }])
+      .png()
+      .toBuffer(),
+  );
 }
 
 async function writeIcons(): Promise<void> {
