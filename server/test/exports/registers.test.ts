@@ -233,6 +233,13 @@ describe('stock movements', () => {
       { Kind: 'Dispatch', 'Quantity (kg)': -500, 'Balance after (kg)': 315, Buyer: 'Godavari Mills' },
     ]);
   });
+
+  it('translates the reason of a weighing difference', async () => {
+    const weighed_load = [stock.buildLine('810')];
+    await stock.manager.push(stock.buildReceiveItem([await stock.addCollection(815)], { weighed_load }));
+    const rows = await readRegister(admin, 'stock', { language: 'mr' });
+    expect(rows[1]).toMatchObject({ कारण: 'वजनातील फरक' });
+  });
 });
 
 describe('trips', () => {

@@ -23,7 +23,7 @@ function getUnlessVoid(columnName: string): RegisterColumn['source'] {
 
 /** One row for each receipt, void ones included. */
 export const collectionsRegister: Register = {
-  sheetName: { en: 'Collections', hi: 'संग्रह', mr: 'संकलन' },
+  sheetName: { en: 'Collections', hi: 'कलेक्शन', mr: 'संकलन' },
   query: `
     SELECT receipt_no, collected_at, status, member_code, farmers.name AS farmer_name, village, commodity, grade,
       bags, gross_kg, tare_kg, net_kg, rate_per_kg, amount, moisture_percent, moisture_deduction, handling_charge,

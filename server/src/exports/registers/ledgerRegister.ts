@@ -4,9 +4,9 @@ import { type Label, type Register, WIDE_COLUMN_WIDTH } from './register';
 
 const kindLabels: Record<LedgerEntryKind, Label> = {
   payment: { en: 'Payment', hi: 'भुगतान', mr: 'पेमेंट' },
-  advance: { en: 'Advance', hi: 'अग्रिम', mr: 'उचल' },
+  advance: { en: 'Advance', hi: 'एडवांस', mr: 'उचल' },
   correction: { en: 'Correction', hi: 'सुधार', mr: 'दुरुस्ती' },
-  reversal: { en: 'Reversal', hi: 'उलट प्रविष्टि', mr: 'उलट नोंद' },
+  reversal: { en: 'Reversal', hi: 'उलटी एंट्री', mr: 'उलट नोंद' },
 };
 
 const modeLabels: Record<PaymentMode, Label> = {

@@ -1,4 +1,4 @@
-import type { MovementKind } from '../../../../domain/stock/movement';
+import { type MovementKind, WEIGHING_DIFFERENCE_REASON } from '../../../../domain/stock/movement';
 import { headers } from './headers';
 import { type Label, RANGE_END, RANGE_START, type Register, WIDE_COLUMN_WIDTH } from './register';
 
@@ -8,6 +8,11 @@ const kindLabels: Record<MovementKind, Label> = {
   adjustment: { en: 'Adjustment', hi: 'सुधार', mr: 'दुरुस्ती' },
   transfer_in: { en: 'Transfer in', hi: 'फेरे से आवक', mr: 'फेरीने आवक' },
   transfer_out: { en: 'Transfer out', hi: 'फेरे से जावक', mr: 'फेरीने जावक' },
+};
+
+/** Every other reason is a member's own text. */
+const reasonLabels: Record<string, Label> = {
+  [WEIGHING_DIFFERENCE_REASON]: { en: 'Weighing difference', hi: 'तौल का अंतर', mr: 'वजनातील फरक' },
 };
 
 /** One row for each movement, by warehouse and in the order of posting, which the balances follow. */
@@ -37,7 +42,13 @@ export const stockRegister: Register = {
     { header: headers.vehicleNumber, type: 'text', source: 'vehicle_no' },
     { header: headers.buyer, type: 'text', source: 'buyer_name', width: WIDE_COLUMN_WIDTH },
     { header: headers.saleRate, type: 'decimal', source: 'sale_rate_per_kg' },
-    { header: headers.reason, type: 'text', source: 'reason', width: WIDE_COLUMN_WIDTH },
+    {
+      header: headers.reason,
+      type: 'text',
+      source: 'reason',
+      valueLabels: reasonLabels,
+      width: WIDE_COLUMN_WIDTH,
+    },
     { header: headers.recordedBy, type: 'text', source: 'author_name' },
   ],
 };

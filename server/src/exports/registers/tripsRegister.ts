@@ -4,7 +4,7 @@ import { type Label, type Register, type RegisterRow, WIDE_COLUMN_WIDTH } from '
 
 const statusLabels: Record<TripStatus, Label> = {
   planned: { en: 'Planned', hi: 'तय', mr: 'नियोजित' },
-  loaded: { en: 'Loaded', hi: 'लदा', mr: 'माल भरला' },
+  loaded: { en: 'Loaded', hi: 'माल लदा', mr: 'माल भरला' },
   in_transit: { en: 'In transit', hi: 'रास्ते में', mr: 'वाटेत' },
   delivered: { en: 'Delivered', hi: 'पहुँचा', mr: 'पोहोचली' },
   cancelled: { en: 'Cancelled', hi: 'रद्द', mr: 'रद्द' },
