@@ -20,6 +20,47 @@ const importZones = [
   },
 ];
 
+const HERMES_MESSAGE = 'Hermes lacks this built-in, although Node and Chromium have it.';
+const restrictProperties = (object, properties) =>
+  properties.map((property) => ({ object, property, message: HERMES_MESSAGE }));
+
+/** Tests and the preview run on V8, so only these rules show what would fail on a phone. */
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...[
+      'Atomics',
+      'Buffer',
+      'crypto',
+      'FinalizationRegistry',
+      'Float16Array',
+      'Iterator',
+      'SharedArrayBuffer',
+      'Temporal',
+      'WebAssembly',
+    ].map((name) => ({ name, message: HERMES_MESSAGE })),
+    { name: 'Intl', message: 'Hermes has part of Intl, and its results vary by phone. Use src/i18n.' },
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...restrictProperties('Array', ['fromAsync']),
+    ...restrictProperties('Map', ['groupBy']),
+    ...restrictProperties('Object', ['groupBy']),
+    ...restrictProperties('RegExp', ['escape']),
+    ...restrictProperties('Uint8Array', ['fromBase64', 'fromHex']),
+    ...restrictProperties(undefined, ['getOrInsert', 'getOrInsertComputed', 'toBase64', 'toHex', 'toSorted']),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    { selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the v flag of regular expressions.' },
+    {
+      selector:
+        'MemberExpression[object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!="Object"][property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]',
+      message: 'Hermes lacks iterator helpers. Spread the iterator into an array first.',
+    },
+  ],
+};
+
 module.exports = defineConfig([
   globalIgnores([
     '**/dist/',
@@ -60,6 +101,7 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones: importZones }],
     },
   },
+  { files: ['index.ts', '{domain,src}/**'], ignores: TEST_FILES, rules: hermesRules },
   {
     files: ['domain/**'],
     ignores: TEST_FILES,
