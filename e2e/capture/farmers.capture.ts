@@ -1,20 +1,45 @@
+import { registerFarmer } from './steps/farmers';
 import { demoLogins, test } from './support/fixtures';
 
-test('farmer list', async ({ app, page, t }) => {
+test('farmer list and detail', async ({ app, page, t }) => {
   await app.signIn(demoLogins.admin);
-  await app.capture('home-admin');
   await app.captureQueryStates('farmers', '/farmers');
   await app.openPath('/farmers');
   await app.capture('farmers-filled');
   await page.getByRole('searchbox').fill('zzz');
+  await app.getText(t('common.noResults.title')).waitFor();
   await app.capture('farmers-no-results');
-  await app.openPath('/farmers/form');
-  await app.pressButton(t('farmers.save'));
-  await app.capture('farmer-form-validation-error');
+
+  await page.getByRole('searchbox').fill('SFP-0002');
+  await app.pressButton('SFP-0002');
+  await app.capture('farmer-filled');
+  const farmerPath = new URL(page.url()).pathname;
+  await app.pressButton(t('farmers.edit'));
+  await app.capture('farmer-form-filled');
+  await app.openPath(farmerPath);
+  await app.pressButton(t('farmers.delete'));
+  await app.capture('farmer-delete-dialog');
+  await app.pressButton(t('farmers.delete'));
+  await app.openPath(farmerPath);
+  await app.capture('farmer-deleted');
 });
 
-test('farmer list of a new organisation', async ({ app, organisation }) => {
-  await app.signIn(organisation.admin);
-  await app.openPath('/farmers');
-  await app.capture('farmers-empty');
+test('farmer form', async ({ app, context, t }) => {
+  await app.signIn(demoLogins.field);
+  await context.setOffline(true);
+  await app.openPath('/farmers/form');
+  await app.capture('farmer-form-empty');
+  await app.fillFields({ [t('fields.phone')]: '98220', [t('fields.bank_last4')]: '12' });
+  await app.pressButton(t('farmers.save'));
+  await app.capture('farmer-form-validation-error');
+  await app.fillFields({ [t('fields.phone')]: '9000100001' });
+  await app.capture('farmer-form-duplicate');
+  await app.pressButton(t('common.back'));
+  await app.capture('farmer-form-discard-dialog');
+  await app.pressButton(t('common.discard'));
+
+  await registerFarmer(app, 'SFP-0500');
+  await app.capture('farmer-pending');
+  await app.pressButton(t('farmers.card'));
+  await app.capture('farmer-card-filled');
 });
