@@ -5,6 +5,7 @@ import { demoLogins, test } from './support/fixtures';
 /** Runs in the page. Only a receipt's coordinates are formatted to 5 decimals, so only that screen throws. */
 function breakCoordinateFormatting() {
   const { toFixed } = Number.prototype;
+  // eslint-disable-next-line no-extend-native -- the page is discarded after the scenario
   Number.prototype.toFixed = function (decimalPlaces) {
     if (decimalPlaces === 5) throw new Error('Simulated render error');
     return toFixed.call(this, decimalPlaces);

@@ -43,7 +43,10 @@ test('records to review', async ({ app, page, demo, t }) => {
   await app.capture('review-dismiss-dialog');
   await app.pressButton(t('common.cancel'));
 
-  await page.getByRole('button', { name: t('review.accept'), exact: true }).first().click();
+  await page
+    .getByRole('button', { name: t('review.accept'), exact: true })
+    .first()
+    .click();
   await app.getButton(t('review.changeMemberCode')).waitFor();
   await app.capture('review-duplicate-farmer');
   await app.pressButton(t('review.changeMemberCode'));

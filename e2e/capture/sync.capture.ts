@@ -82,7 +82,13 @@ test('the first pull', async ({ app, page, backend, t }) => {
   let pageCount = 0;
   await page.route('**/api/changes*', async (route) => {
     pageCount += 1;
-    if (pageCount <= 2) await route.continue({ url: route.request().url().replace(/limit=\d+/, 'limit=20') });
+    if (pageCount <= 2)
+      await route.continue({
+        url: route
+          .request()
+          .url()
+          .replace(/limit=\d+/, 'limit=20'),
+      });
   });
   await page.goto('/');
   await app.fillFields({ [t('auth.phoneLabel')]: demoLogins.collector.phoneNumber });

@@ -14,9 +14,9 @@ interface BadgeProps {
 export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
   const { color, backgroundClass } = tones[tone];
   return (
-    <View className={`flex-row items-center gap-1 rounded-full px-2.5 py-px ${backgroundClass}`}>
+    <View className={`max-w-full flex-row items-center gap-1 rounded-2xl px-2.5 py-px ${backgroundClass}`}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="caption" color={color}>
+      <Text variant="caption" color={color} className="shrink">
         {label}
       </Text>
     </View>

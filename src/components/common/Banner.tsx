@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { type Tone, tones } from './tones';
+import { TrailingLayout } from './TrailingLayout';
 
 const defaultIcons: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -28,7 +29,7 @@ export function Banner({ tone, icon, title, message, trailing, onPress }: Banner
   const content = (
     <>
       <Icon name={icon ?? defaultIcons[tone]} color={color} />
-      <View className="flex-1">
+      <TrailingLayout trailing={trailing}>
         {title ? (
           <Text variant="strong" color={color}>
             {title}
@@ -39,8 +40,7 @@ export function Banner({ tone, icon, title, message, trailing, onPress }: Banner
             {message}
           </Text>
         ) : null}
-      </View>
-      {trailing}
+      </TrailingLayout>
     </>
   );
 

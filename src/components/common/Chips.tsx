@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
 
 import { Text } from './Text';
 
@@ -10,23 +11,26 @@ export interface Option<Value> {
 
 interface ChipProps {
   label: string;
+  icon?: IconName;
   /** Absent for a chip that is an action and not a choice. */
   isSelected?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactNode {
+  const color = isSelected ? 'white' : 'text';
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
-      className="min-h-touch min-w-touch justify-center active:opacity-70"
+      className="min-h-touch min-w-touch shrink justify-center active:opacity-70"
     >
       <View
-        className={`items-center rounded-full px-4 py-2 ${isSelected ? 'bg-button-background' : 'bg-input-background'}`}
+        className={`flex-row items-center justify-center gap-1.5 rounded-full px-4 py-2 ${isSelected ? 'bg-button-background' : 'bg-input-background'}`}
       >
-        <Text variant="label" color={isSelected ? 'white' : 'text'}>
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <Text variant="label" color={color} className="shrink">
           {label}
         </Text>
       </View>
@@ -55,17 +59,26 @@ export function ChipGroup<Value>({ options, value, onChange }: ChipGroupProps<Va
   );
 }
 
-/** A list's filter: one row that scrolls to the edges of the page. */
-export function FilterChips<Value>(props: ChipGroupProps<Value>): ReactNode {
+/** One row of chips that scrolls to the edges of the page. */
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-5 grow-0"
-      contentContainerClassName="px-5"
+      contentContainerClassName="gap-2 px-5"
     >
-      <ChipGroup {...props} />
+      {children}
     </ScrollView>
+  );
+}
+
+/** A list's filter. */
+export function FilterChips<Value>(props: ChipGroupProps<Value>): ReactNode {
+  return (
+    <ChipRow>
+      <ChipGroup {...props} />
+    </ChipRow>
   );
 }

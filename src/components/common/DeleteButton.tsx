@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
 import type { WriteContext } from '../../database/writeContext';
+import { ActionTile } from './ActionTile';
 import { Button } from './Button';
 import { useConfirmation } from './ConfirmationProvider';
 import { useAction } from './hooks/useAction';
+import { useSaveFeedback } from './hooks/useSaveFeedback';
 import { useMemberSession } from './hooks/useSession';
 
 interface DeleteButtonProps {
@@ -12,6 +14,8 @@ interface DeleteButtonProps {
   consequence: string;
   deleteRow: (context: WriteContext) => Promise<void>;
   onDeleted: () => void;
+  /** For a row of `ActionTile`s. */
+  isTile?: boolean;
 }
 
 export function DeleteButton({
@@ -20,9 +24,12 @@ export function DeleteButton({
   consequence,
   deleteRow,
   onDeleted,
+  isTile = false,
 }: DeleteButtonProps): ReactNode {
   const session = useMemberSession();
   const requestConfirmation = useConfirmation();
+  const showSaveFeedback = useSaveFeedback();
+
   const deletion = useAction(async () => {
     if (
       !(await requestConfirmation({
@@ -34,7 +41,9 @@ export function DeleteButton({
     )
       return;
     await session.write(deleteRow);
+    showSaveFeedback();
     onDeleted();
   });
-  return <Button variant="dangerLink" icon="trash-can-outline" label={label} onPress={deletion.run} />;
+  const props = { icon: 'trash-can-outline', label, onPress: deletion.run } as const;
+  return isTile ? <ActionTile variant="danger" {...props} /> : <Button variant="dangerLink" {...props} />;
 }

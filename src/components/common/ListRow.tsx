@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { TrailingLayout } from './TrailingLayout';
 
 const ROW_CLASSES = 'min-h-[72px] flex-row items-center gap-3 border-b border-border py-2.5';
 
@@ -16,6 +17,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** Makes the row a checkbox. */
   isChecked?: boolean;
+  /** Tells a screen reader which row of a picker is chosen. */
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
@@ -26,6 +29,7 @@ export function ListRow({
   subtitle,
   trailing,
   isChecked,
+  isSelected,
   onPress,
 }: ListRowProps): ReactNode {
   const isCheckbox = isChecked !== undefined;
@@ -39,8 +43,8 @@ export function ListRow({
         />
       )}
       {leading}
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
+      <TrailingLayout trailing={trailing}>
+        <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
         {excerpt ? (
@@ -49,12 +53,8 @@ export function ListRow({
           </Text>
         ) : null}
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-      </View>
-      {trailing ? (
-        <View className="items-end gap-0.5">{trailing}</View>
-      ) : (
-        onPress && !isCheckbox && <Icon name="chevron-right" color="text-muted" />
-      )}
+      </TrailingLayout>
+      {onPress && !trailing && !isCheckbox && <Icon name="chevron-right" color="text-muted" />}
     </>
   );
   if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
@@ -62,6 +62,7 @@ export function ListRow({
     <Pressable
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={isChecked}
+      aria-selected={isSelected}
       onPress={onPress}
       className={`${ROW_CLASSES} active:opacity-60`}
     >

@@ -35,7 +35,10 @@ export function ListScreen({
             </View>
           ) : null}
           {floatingAction && (
-            <View className="absolute bottom-5 right-5 rounded-full bg-white" style={shadows.floating}>
+            <View
+              className="absolute bottom-5 right-5 max-w-[88%] rounded-full bg-white"
+              style={shadows.floating}
+            >
               <Button icon="plus" {...floatingAction} />
             </View>
           )}

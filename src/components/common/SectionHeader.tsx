@@ -13,7 +13,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
   return (
     <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-x-3">
-      <Text role="heading" variant="strong">
+      <Text role="heading" variant="strong" className="shrink">
         {title}
       </Text>
       {detail ? <Text variant="secondary">{detail}</Text> : null}

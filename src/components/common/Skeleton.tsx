@@ -8,19 +8,19 @@ function renderRepeated(count: number, item: ReactNode): ReactNode {
 
 const row = (
   <View className="h-[72px] flex-row items-center gap-3">
-    <View className="h-12 w-12 rounded-full bg-input-background" />
+    <View className="h-12 w-12 rounded-full bg-border-strong" />
     <View className="flex-1 gap-2">
-      <View className="h-4 w-3/5 rounded-full bg-input-background" />
-      <View className="h-3 w-2/5 rounded-full bg-input-background" />
+      <View className="h-4 w-3/5 rounded-full bg-border-strong" />
+      <View className="h-3 w-2/5 rounded-full bg-border-strong" />
     </View>
-    <View className="h-4 w-16 rounded-full bg-input-background" />
+    <View className="h-4 w-16 rounded-full bg-border-strong" />
   </View>
 );
 
 const field = (
   <View className="mb-4 gap-2">
-    <View className="h-3 w-1/4 rounded-full bg-input-background" />
-    <View className="h-field rounded-full bg-input-background" />
+    <View className="h-3 w-1/4 rounded-full bg-border-strong" />
+    <View className="h-field rounded-full bg-border-strong" />
   </View>
 );
 
@@ -28,10 +28,10 @@ const shapes = {
   row,
   list: renderRepeated(7, row),
   form: renderRepeated(4, field),
-  chart: <View className="h-56 rounded-2xl bg-input-background" />,
+  chart: <View className="h-56 rounded-2xl bg-border-strong" />,
   detail: (
     <>
-      <View className="mb-3 h-56 rounded-2xl bg-input-background" />
+      <View className="mb-3 h-56 rounded-2xl bg-border-strong" />
       {renderRepeated(3, row)}
     </>
   ),
@@ -43,7 +43,7 @@ export type SkeletonShape = keyof typeof shapes;
 export function Skeleton({ shape }: { shape: SkeletonShape }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} className="opacity-50">
       {shapes[shape]}
     </View>
   );

@@ -39,7 +39,7 @@ export function ChoicePill({
       className={`${getPillClasses({ hasError })} active:opacity-70`}
     >
       {art && <Art name={art} size={24} />}
-      <Text color={valueLabel ? 'text' : 'text-muted'} numberOfLines={2} className="flex-1">
+      <Text color={valueLabel ? 'text' : 'text-muted'} numberOfLines={3} className="flex-1 py-1">
         {text}
       </Text>
       <Icon name={icon} size={20} />

@@ -64,6 +64,7 @@ export function OptionList({ title, options, selectedValue, onSelect, onClose }:
                 <Icon name="circle-outline" color="text-muted" />
               )
             }
+            isSelected={item.value === selectedValue}
             onPress={() => onSelect(item.value)}
           />
         )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '../Chips';
+import { Chip, ChipRow } from '../Chips';
 
 interface SuggestionChipsProps {
   suggestions: string[] | null | undefined;
@@ -13,10 +13,12 @@ interface SuggestionChipsProps {
 export function SuggestionChips({ suggestions, typedText, onSelect }: SuggestionChipsProps): ReactNode {
   if (!suggestions?.length || suggestions.includes(typedText)) return null;
   return (
-    <View className="-mt-2 flex-row flex-wrap gap-x-2">
-      {suggestions.map((suggestion) => (
-        <Chip key={suggestion} label={suggestion} onPress={() => onSelect(suggestion)} />
-      ))}
+    <View className="-my-2">
+      <ChipRow>
+        {suggestions.map((suggestion) => (
+          <Chip key={suggestion} label={suggestion} onPress={() => onSelect(suggestion)} />
+        ))}
+      </ChipRow>
     </View>
   );
 }
