@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 
+import { runOwnerTransaction } from '../database/runOwnerTransaction';
 import { applySettings } from '../database/transaction';
-import { runOwnerTransaction } from '../weather/runOwnerTransaction';
 
 const DEVICE_INDEX_ORIGIN_MS = Date.parse('2026-01-01T00:00:00Z');
 const MIN_SKIPPED_DEVICE_COUNT = 1000;

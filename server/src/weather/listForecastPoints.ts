@@ -1,8 +1,8 @@
 import type { Pool } from 'pg';
 
+import { runOwnerTransaction } from '../database/runOwnerTransaction';
 import { runTransaction } from '../database/transaction';
 import type { Point } from './forecast';
-import { runOwnerTransaction } from './runOwnerTransaction';
 
 async function listOrganisationPoints(pool: Pool, orgId: string): Promise<Point[]> {
   const { rows } = await runTransaction(pool, { org_id: orgId, roles: 'admin' }, (transaction) =>

@@ -1,8 +1,8 @@
 import type { Pool } from 'pg';
 
 import { HOUR_MS } from '../../../domain/weather';
+import { runOwnerTransaction } from '../database/runOwnerTransaction';
 import type { Forecast } from './forecast';
-import { runOwnerTransaction } from './runOwnerTransaction';
 
 /** Replaces the forecast of each given point and deletes the forecasts that have ended, in one transaction. */
 export async function storeForecasts(pool: Pool, forecasts: Forecast[], now: Date): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 
-import { runTransaction, type Transaction } from '../database/transaction';
+import { runTransaction, type Transaction } from './transaction';
 
 /** Runs `work` as the role of DATABASE_URL instead of the application role. Only operator commands use it. */
 export function runOwnerTransaction<Result>(
