@@ -5,6 +5,8 @@ import './preview/preview.css';
 import { registerRootComponent } from 'expo';
 
 import { App } from '../src/App';
+import { applyFontScale } from './preview/applyFontScale';
 import { browserAdapters } from './preview/browserAdapters';
 
+applyFontScale();
 registerRootComponent(() => <App adapters={browserAdapters} />);

@@ -5,22 +5,11 @@ import { Backend } from '../../../dev/backend/Backend';
 import { withClient } from '../../../dev/backend/databases';
 import { demoLogins } from '../../../dev/demo/demoLogins';
 import { translations } from '../../../src/i18n/translations';
-import { fontSizes } from '../../../src/theme';
 import { TestOrganisation } from '../../../test/support/TestOrganisation';
 import { expect, sharedFixtures } from '../../support/fixtures';
 import { CapturePage } from './CapturePage';
 
 export { demoLogins, expect };
-
-/** Scales font sizes and line heights, and nothing else, as the system's font scale does. */
-function buildFontScaleCss(fontScale) {
-  return Object.entries(fontSizes)
-    .map(
-      ([name, [size, lineHeight]]) =>
-        `.text-${name} { font-size: calc(${size} * ${fontScale}) !important; line-height: calc(${lineHeight} * ${fontScale}) !important; }`,
-    )
-    .join('\n');
-}
 
 /** Each scenario has its own copy of the demo organisation as `demo`, and an empty one as `organisation`. */
 export const test = baseTest.extend({
@@ -58,11 +47,7 @@ export const test = baseTest.extend({
   },
 
   app: async ({ page, backend, variant, t }, provide) => {
-    await page.addInitScript((css) => {
-      const sheet = new CSSStyleSheet();
-      sheet.replaceSync(css);
-      document.adoptedStyleSheets.push(sheet);
-    }, buildFontScaleCss(variant.fontScale));
+    await page.addInitScript((scale) => localStorage.setItem('preview.fontScale', scale), variant.fontScale);
     await provide(new CapturePage(page, backend, variant, t));
   },
 });
