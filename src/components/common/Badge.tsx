@@ -11,10 +11,13 @@ interface BadgeProps {
   icon?: IconName;
 }
 
+/** The white border sets it apart from a banner of the same tone. */
 export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
   const { color, backgroundClass } = tones[tone];
   return (
-    <View className={`max-w-full flex-row items-center gap-1 rounded-2xl px-2.5 py-px ${backgroundClass}`}>
+    <View
+      className={`max-w-full flex-row items-center gap-1 rounded-2xl border border-white px-2.5 ${backgroundClass}`}
+    >
       {icon && <Icon name={icon} size={14} color={color} />}
       <Text variant="caption" color={color} className="shrink">
         {label}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { WriteContext } from '../../database/writeContext';
 import { ActionTile } from './ActionTile';
@@ -26,6 +27,7 @@ export function DeleteButton({
   onDeleted,
   isTile = false,
 }: DeleteButtonProps): ReactNode {
+  const { t } = useTranslation();
   const session = useMemberSession();
   const requestConfirmation = useConfirmation();
   const showSaveFeedback = useSaveFeedback();
@@ -41,7 +43,7 @@ export function DeleteButton({
     )
       return;
     await session.write(deleteRow);
-    showSaveFeedback();
+    showSaveFeedback(t('common.deleted'));
     onDeleted();
   });
   const props = { icon: 'trash-can-outline', label, onPress: deletion.run } as const;

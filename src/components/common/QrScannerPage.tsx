@@ -57,7 +57,7 @@ function Viewfinder({
     );
   }
   return (
-    <View className="grow items-center justify-center gap-2 rounded-2xl bg-input-background p-5">
+    <View className="grow items-center justify-center gap-2 rounded-2xl border border-border-strong p-5">
       <ArtDisc name="camera" size={88} variant="state" />
       <Text role="heading" variant="title" className="text-center">
         {t(`scanner.${status}`)}
@@ -65,9 +65,16 @@ function Viewfinder({
       <Text color="text-muted" className="text-center">
         {status === 'requestable' ? explanation : t('scanner.typeInstead')}
       </Text>
-      {status === 'requestable' && <Button label={t('scanner.allow')} onPress={permission.request} />}
+      {status === 'requestable' && (
+        <Button className="mt-2 self-stretch" label={t('scanner.allow')} onPress={permission.request} />
+      )}
       {status === 'blocked' && (
-        <Button variant="outline" label={t('common.openSettings')} onPress={openSystemSettings} />
+        <Button
+          variant="outline"
+          className="mt-2 self-stretch"
+          label={t('common.openSettings')}
+          onPress={openSystemSettings}
+        />
       )}
     </View>
   );

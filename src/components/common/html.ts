@@ -30,7 +30,11 @@ const PRINT_STYLES = new Markup(`
   tr { break-inside: avoid }
   .narrow { max-width: 80mm; margin: auto }
   .center { text-align: center }
-  .value { text-align: right; font-weight: 600 }
+  .value { text-align: right; font-weight: 600; overflow-wrap: break-word }
+  .line { display: flex; flex-wrap: wrap; column-gap: 8px; padding: 1px 0; break-inside: avoid }
+  .line .value { flex-grow: 1 }
+  .section { margin-top: 6px; padding-top: 6px; border-top: 1px dashed #000 }
+  .large { font-size: 19px; font-weight: 700 }
   .ruled th, .ruled td { padding: 6px 4px; border-bottom: 1px solid #999 }
   .total td { padding-top: 8px; border-top: 1px dashed #000; font-size: 19px; font-weight: 700 }
   .stamp { margin: 10px 0; padding: 6px; border: 3px solid #000; text-align: center; font-size: 17px; font-weight: 700 }

@@ -16,6 +16,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { useAction } from '../common/hooks/useAction';
 import { usePagedQuery } from '../common/hooks/usePagedQuery';
+import { useSaveFeedback } from '../common/hooks/useSaveFeedback';
 import { useMemberSession } from '../common/hooks/useSession';
 import { PagedList } from '../common/PagedList';
 import { Text } from '../common/Text';
@@ -54,7 +55,11 @@ async function listFlaggedRecords(db: Db, page: Page): Promise<FlaggedRecord[]> 
 function FlagCard({ flag, receipt, entryDetails, newerRatePerKg }: FlaggedRecord): ReactNode {
   const { t } = useTranslation();
   const session = useMemberSession();
-  const review = useAction(() => session.write((context) => markReviewed(context, flag.id)));
+  const showSaveFeedback = useSaveFeedback();
+  const review = useAction(async () => {
+    await session.write((context) => markReviewed(context, flag.id));
+    showSaveFeedback();
+  });
   return (
     <Card className="mb-3 gap-2">
       <Banner tone="warning" icon="flag-outline" message={t(`reviewReasons.${flag.reason}`)} />
@@ -78,7 +83,13 @@ function FlagCard({ flag, receipt, entryDetails, newerRatePerKg }: FlaggedRecord
           )}
         </>
       )}
-      <Button variant="outline" icon="check" label={t('review.markReviewed')} onPress={review.run} />
+      <Button
+        variant="outline"
+        className="mt-1"
+        icon="check"
+        label={t('review.markReviewed')}
+        onPress={review.run}
+      />
     </Card>
   );
 }

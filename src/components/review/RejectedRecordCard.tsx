@@ -3,43 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { decideRejectedRecord } from '../../database/repositories/reviewRepository';
-import type { RejectedRecord } from '../../database/tables/reviewTables';
 import { getFailureMessage } from '../../i18n/errorMessages';
 import { formatDateTime, joinDetails } from '../../i18n/format';
-import type { Failure } from '../../services/api/apiTypes';
 import { ArtDisc } from '../common/Art';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { useConfirmation } from '../common/ConfirmationProvider';
-import { FailureBanner } from '../common/FailureBanner';
-import { FullScreenModal } from '../common/FullScreenModal';
 import { useAction } from '../common/hooks/useAction';
+import { useSaveFeedback } from '../common/hooks/useSaveFeedback';
 import { useMemberSession } from '../common/hooks/useSession';
 import { Text } from '../common/Text';
-import type { ItemDescription } from '../sync/itemDescriber';
+import { DecisionAdvice } from './DecisionAdvice';
+import type { DescribedRecord } from './listDescribedRecords';
 import { MemberCodeForm } from './MemberCodeForm';
 
-export interface DescribedRecord {
-  record: RejectedRecord;
-  description: ItemDescription;
-  authorName: string | undefined;
-  /** Why the server rejected the admin's last decision. */
-  decisionFailure: Failure | null | undefined;
-  /** The record's farmer, while that farmer is still to be accepted. */
-  undecidedFarmerName: string | undefined;
-}
-
-export function RejectedRecordCard({
-  record,
-  description,
-  authorName,
-  decisionFailure,
-  undecidedFarmerName,
-}: DescribedRecord): ReactNode {
+export function RejectedRecordCard(describedRecord: DescribedRecord): ReactNode {
+  const { record, description, authorName, decisionFailure, undecidedFarmerName, reversalPair } =
+    describedRecord;
   const { t } = useTranslation();
   const session = useMemberSession();
   const requestConfirmation = useConfirmation();
+  const showSaveFeedback = useSaveFeedback();
   const [isFormOpen, setIsFormOpen] = useState(false);
   const closeForm = (): void => setIsFormOpen(false);
 
@@ -52,7 +38,12 @@ export function RejectedRecordCard({
         confirmLabel: t('review.dismiss'),
         isDestructive: true,
       }));
-    if (isConfirmed) await session.write((context) => decideRejectedRecord(context, record.id, status));
+    if (!isConfirmed) return;
+    const decidedRecords = reversalPair ? [reversalPair.entry, reversalPair.reversal] : [record];
+    await session.write(async (context) => {
+      for (const { id } of decidedRecords) await decideRejectedRecord(context, id, status);
+    });
+    showSaveFeedback();
   });
 
   return (
@@ -60,51 +51,47 @@ export function RejectedRecordCard({
       <View className="flex-row items-center gap-3">
         <ArtDisc name={description.art} />
         <View className="flex-1">
-          <Text variant="strong">{joinDetails(description.title, description.summary)}</Text>
+          <Text variant="strong">{description.title}</Text>
           <Text variant="secondary">{joinDetails(authorName, formatDateTime(record.created_at))}</Text>
         </View>
       </View>
-      {description.details ? (
-        <Text variant="secondary" color="text">
-          {description.details}
-        </Text>
-      ) : null}
+      <View>
+        {description.summary ? <Text variant="strong">{description.summary}</Text> : null}
+        {description.details ? <Text variant="secondary">{description.details}</Text> : null}
+      </View>
       <Text variant="label" color="danger">
         {record.error.code === 'permission_denied'
           ? t('review.permissionLost')
           : getFailureMessage(record.error)}
       </Text>
-      {undecidedFarmerName === undefined ? (
-        <FailureBanner title={t('review.acceptFailed')} failure={decisionFailure} />
-      ) : (
-        <Banner tone="warning" message={t('review.acceptFarmerFirst', { name: undecidedFarmerName })} />
+      {reversalPair && (
+        <Banner
+          tone="info"
+          icon="undo"
+          message={t(`review.reversalPair.${reversalPair.entry.id === record.id ? 'entry' : 'reversal'}`)}
+        />
       )}
-      <View className="flex-row gap-2">
+      <DecisionAdvice {...describedRecord} />
+      <ButtonRow>
         <Button
           variant="outline"
-          className="shrink grow"
+          className="grow"
           label={t('review.dismiss')}
           onPress={() => decision.run('dismissed')}
         />
         {decisionFailure?.code === 'duplicate_member_code' ? (
-          <Button
-            className="shrink grow"
-            label={t('review.changeMemberCode')}
-            onPress={() => setIsFormOpen(true)}
-          />
+          <Button className="grow" label={t('review.changeMemberCode')} onPress={() => setIsFormOpen(true)} />
         ) : (
           <Button
-            className="shrink grow"
+            className="grow"
             label={t('review.accept')}
             isDisabled={undecidedFarmerName !== undefined}
             onPress={() => decision.run('accepted')}
           />
         )}
-      </View>
+      </ButtonRow>
       {isFormOpen && (
-        <FullScreenModal onClose={closeForm}>
-          <MemberCodeForm recordId={record.id} farmerSummary={description.summary} onClose={closeForm} />
-        </FullScreenModal>
+        <MemberCodeForm recordId={record.id} farmerSummary={description.summary} onClose={closeForm} />
       )}
     </Card>
   );

@@ -1,39 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { decideRejectedRecordOperation } from '../../../domain/review';
-import type { Db } from '../../database/LocalDatabase';
-import { findRejectedItem } from '../../database/queue/rejectedItems';
-import {
-  decideRejectedRecord,
-  findUndecidedFarmerName,
-  listOpenRejectedRecords,
-} from '../../database/repositories/reviewRepository';
-import { findRow } from '../../database/rows';
-import { ALL_ROWS, type Page } from '../../database/sqlHelpers';
-import { members } from '../../database/tables/organisationTables';
+import { decideRejectedRecord, listOpenRejectedRecords } from '../../database/repositories/reviewRepository';
+import { ALL_ROWS } from '../../database/sqlHelpers';
 import { Button } from '../common/Button';
 import { useConfirmation } from '../common/ConfirmationProvider';
 import { useAction } from '../common/hooks/useAction';
 import { usePagedQuery } from '../common/hooks/usePagedQuery';
+import { useSaveFeedback } from '../common/hooks/useSaveFeedback';
 import { useMemberSession } from '../common/hooks/useSession';
 import { PagedList } from '../common/PagedList';
-import { describeItem } from '../sync/listDescribedItems';
-import { type DescribedRecord, RejectedRecordCard } from './RejectedRecordCard';
-
-async function listDescribedRecords(db: Db, page: Page): Promise<DescribedRecord[]> {
-  const items: DescribedRecord[] = [];
-  for (const record of await listOpenRejectedRecords(db, page)) {
-    items.push({
-      record,
-      description: await describeItem(db, { ...record, table: record.table_name }),
-      authorName: (await findRow(db, members, record.member_id))?.name,
-      decisionFailure: (await findRejectedItem(db, decideRejectedRecordOperation, record.id))?.last_error,
-      undecidedFarmerName: await findUndecidedFarmerName(db, record),
-    });
-  }
-  return items;
-}
+import { listDescribedRecords } from './listDescribedRecords';
+import { RejectedRecordCard } from './RejectedRecordCard';
 
 /** Records that the server rejected and kept, for the admin to accept or dismiss. */
 export function RejectedRecordList({
@@ -46,23 +24,25 @@ export function RejectedRecordList({
   const { t } = useTranslation();
   const session = useMemberSession();
   const requestConfirmation = useConfirmation();
+  const showSaveFeedback = useSaveFeedback();
   const query = usePagedQuery(['rejectedRecords'], listDescribedRecords);
 
   const acceptance = useAction(async () => {
     // Read before asking, so that a record which arrives during the question is not accepted unseen.
     const records = await session.database.read((db) => listOpenRejectedRecords(db, ALL_ROWS));
-    const label = t('review.acceptAll', { total: records.length });
+
     if (
       !(await requestConfirmation({
-        title: `${label}?`,
+        title: t('review.acceptAllTitle', { total: records.length }),
         message: t('review.acceptAllMessage'),
-        confirmLabel: label,
+        confirmLabel: t('review.acceptAll', { total: records.length }),
       }))
     )
       return;
     await session.write(async (context) => {
       for (const record of records) await decideRejectedRecord(context, record.id, 'accepted');
     });
+    showSaveFeedback();
   });
 
   return (

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getReviewCounts, type ReviewCounts } from '../../database/repositories/reviewRepository';
-import { ChipGroup } from '../common/Chips';
+import { FilterChips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { ListScreen } from '../common/ListScreen';
@@ -23,7 +23,7 @@ function Review({ flaggedCount, rejectedCount }: ReviewCounts): ReactNode {
   return (
     <ListScreen
       title={t('review.title')}
-      toolbar={<ChipGroup options={options} value={section} onChange={setSection} />}
+      toolbar={<FilterChips options={options} value={section} onChange={setSection} />}
     >
       {section === 'rejected' ? (
         <RejectedRecordList recordCount={rejectedCount} emptyState={emptyState} />

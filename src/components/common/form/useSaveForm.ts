@@ -9,7 +9,6 @@ import {
   type UseFormReturn,
   useWatch,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
@@ -17,11 +16,11 @@ import type { StoredValue } from '../../../database/storedValues';
 import type { WriteContext } from '../../../database/writeContext';
 import { getFailureMessage } from '../../../i18n/errorMessages';
 import type { Failure } from '../../../services/api/apiTypes';
-import { useConfirmation } from '../ConfirmationProvider';
 import { useAction } from '../hooks/useAction';
 import { useAdapters } from '../hooks/useAdapters';
 import { useMemberSession } from '../hooks/useSession';
 import { TRANSLATED_ERROR_TYPE } from './FieldFrame';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useDraft } from './useDraft';
 
 interface SaveFormOptions<Values extends FieldValues, Output> {
@@ -54,11 +53,10 @@ export interface SaveForm<Values extends FieldValues, Output> {
 export function useSaveForm<Values extends FieldValues, Output>(
   options: SaveFormOptions<Values, Output>,
 ): SaveForm<Values, Output> {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useMemberSession();
   const { playSuccessHaptic } = useAdapters();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const [failure, setFailure] = useState<Failure | null>(null);
   const [isRestored, setIsRestored] = useState(options.restoredValues !== undefined);
   const isSavedRef = useRef(false);
@@ -74,16 +72,6 @@ export function useSaveForm<Values extends FieldValues, Output>(
   });
   const hasInput = options.hasInput?.(form.getValues()) ?? form.formState.isDirty;
   const closeDraft = useDraft(form, options.draft, hasInput);
-
-  function confirmDiscard(): Promise<boolean> {
-    return requestConfirmation({
-      title: t('common.discardInput.title'),
-      message: t('common.discardInput.message'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.discardInput.keepEditing'),
-      isDestructive: true,
-    });
-  }
 
   usePreventRemove(hasInput, async ({ data }) => {
     const mayLeave = isSavedRef.current || (await confirmDiscard());
