@@ -55,6 +55,13 @@ it('says that a rejected replay is sent again automatically', async () => {
   await expectText(/^The server was restored from a backup/);
 });
 
+it('says what to do with the receipts of a farmer whose member ID is taken', async () => {
+  await renderRejectedFarmer(async (context, ids) =>
+    addCollection(context, { ...ids, farmer_id: await queueFarmer(context) }),
+  );
+  await expectText(/^Give this farmer a free member ID/);
+});
+
 it('opens a rejected farmer for correction', async () => {
   await renderRejectedFarmer();
   await pressControl('Edit and retry');

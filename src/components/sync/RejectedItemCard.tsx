@@ -5,23 +5,33 @@ import { View } from 'react-native';
 import { discardRejectedItem, getDiscardImpact, retryRejectedItem } from '../../database/queue/rejectedItems';
 import { findReviewStatus } from '../../database/repositories/reviewRepository';
 import { getFailureMessage } from '../../i18n/errorMessages';
-import { joinDetails } from '../../i18n/format';
 import { useMainNavigation } from '../../navigation/routeTypes';
+import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { useConfirmation } from '../common/ConfirmationProvider';
 import { useAction } from '../common/hooks/useAction';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
+import { useSaveFeedback } from '../common/hooks/useSaveFeedback';
 import { useMemberSession, usePermission } from '../common/hooks/useSession';
 import { SyncBadge } from '../common/SyncBadge';
 import { Text } from '../common/Text';
 import { showToast } from '../common/ToastHost';
 import { type DescribedItem, getItemDescriber } from './listDescribedItems';
 
+/** Tells the author of a farmer with a taken member ID what to do about that farmer's receipts. */
+function DuplicateFarmerAdvice({ itemId }: { itemId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { data: impact } = useLocalQuery(['discardImpact', itemId], (db) => getDiscardImpact(db, itemId));
+  return impact?.dependentReceiptCount ? <Banner tone="info" message={t('sync.duplicateFarmer')} /> : null;
+}
+
 export function RejectedItemCard({ item, description }: DescribedItem): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const session = useMemberSession();
   const requestConfirmation = useConfirmation();
+  const showSaveFeedback = useSaveFeedback();
   const isPermissionDenied = item.last_error?.code === 'permission_denied';
   const isPermitted = usePermission(getItemDescriber(item).permission);
   // Without the permission the form would not open, and a retry passes the record to the admin.
@@ -30,7 +40,10 @@ export function RejectedItemCard({ item, description }: DescribedItem): ReactNod
   const { data: reviewStatus } = useLocalQuery(['reviewStatus', item.id], (db) =>
     findReviewStatus(db, item.id),
   );
-  const retry = useAction(() => session.write((context) => retryRejectedItem(context, item.id)));
+  const retry = useAction(async () => {
+    await session.write((context) => retryRejectedItem(context, item.id));
+    showSaveFeedback(t('sync.retryQueued'));
+  });
   const discard = useAction(async () => {
     const { dependentCount, dependentReceiptCount } = await session.database.read((db) =>
       getDiscardImpact(db, item.id),
@@ -48,41 +61,39 @@ export function RejectedItemCard({ item, description }: DescribedItem): ReactNod
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await session.write((context) => discardRejectedItem(context, item.id));
+    if (!isConfirmed) return;
+    await session.write((context) => discardRejectedItem(context, item.id));
+    showSaveFeedback(t('sync.discard.done'));
   });
 
   return (
-    <View className="mb-3 gap-1 rounded-2xl border border-danger-border p-4">
+    <View className="mb-3 gap-1.5 rounded-2xl border border-danger-border p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="strong">{description.title}</Text>
+        <Text variant="strong" className="shrink">
+          {description.title}
+        </Text>
         <SyncBadge state="rejected" />
       </View>
-      <Text variant="secondary">{joinDetails(description.summary, description.details)}</Text>
+      {description.summary ? <Text>{description.summary}</Text> : null}
+      {description.details ? <Text variant="secondary">{description.details}</Text> : null}
       {item.last_error && (
-        <Text>{isPermissionDenied ? t('sync.permissionLost') : getFailureMessage(item.last_error)}</Text>
+        <Text variant="strong" color="danger">
+          {isPermissionDenied ? t('sync.permissionLost') : getFailureMessage(item.last_error)}
+        </Text>
       )}
       {item.replay_until !== null && reviewStatus !== 'dismissed' && (
-        <Text variant="label" color="info">
-          {t('sync.replayMessage')}
-        </Text>
+        <Banner tone="info" icon="backup-restore" message={t('sync.replayMessage')} />
       )}
-      {reviewStatus && (
-        <Text variant="label" color="info">
-          {t(`sync.review.${reviewStatus}`)}
-        </Text>
-      )}
-      <View className="mt-2 flex-row gap-2">
+      {reviewStatus && <Banner tone="info" message={t(`sync.review.${reviewStatus}`)} />}
+      {item.last_error?.code === 'duplicate_member_code' && <DuplicateFarmerAdvice itemId={item.id} />}
+      <ButtonRow>
         <Button variant="outline" className="grow" label={t('common.discard')} onPress={discard.run} />
         {openEditor ? (
-          <Button
-            className="shrink grow"
-            label={t('sync.editAndRetry')}
-            onPress={() => openEditor(navigation)}
-          />
+          <Button className="grow" label={t('sync.editAndRetry')} onPress={() => openEditor(navigation)} />
         ) : (
-          <Button className="shrink grow" label={t('common.retry')} onPress={retry.run} />
+          <Button className="grow" label={t('common.retry')} onPress={retry.run} />
         )}
-      </View>
+      </ButtonRow>
     </View>
   );
 }

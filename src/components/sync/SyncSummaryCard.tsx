@@ -13,6 +13,7 @@ import { useMemberSession } from '../common/hooks/useSession';
 import { useToday } from '../common/hooks/useToday';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { tones } from '../common/tones';
 
 export function SyncSummaryCard(): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +22,9 @@ export function SyncSummaryCard(): ReactNode {
   const { isOnline, isSyncing, pulledRowCount, failure, waitingCount, lastSyncedAt } = useAppSelector(
     (state) => state.sync,
   );
+
+  const { color, backgroundClass } =
+    tones[isOnline && !failure && waitingCount === 0 ? 'success' : 'warning'];
 
   function getProgressText(): string {
     if (isSyncing && pulledRowCount > 0)
@@ -33,8 +37,8 @@ export function SyncSummaryCard(): ReactNode {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <View className="h-touch w-touch items-center justify-center rounded-full bg-success-background">
-          <Icon name="sync" size={26} color="success" />
+        <View className={`h-touch w-touch items-center justify-center rounded-full ${backgroundClass}`}>
+          <Icon name="sync" size={26} color={color} />
         </View>
         <View className="flex-1">
           <Text variant="title">{t('sync.waitingCount', { count: waitingCount })}</Text>
