@@ -1,4 +1,5 @@
 import { chooseOption, fillWeights, issueReceipt, openCollectionForm } from './steps/collections';
+import { setAirplaneMode } from './steps/network';
 import { capturePrintout } from './steps/printouts';
 import { demoLogins, test } from './support/fixtures';
 
@@ -36,7 +37,8 @@ test('collection form', async ({ app, page, t }) => {
   await app.captureQueryStates('collection-form', '/collections/new');
   await app.openPath('/collections/new');
   await app.capture('collection-form-farmer-picker');
-  await app.pressButton('SFP-');
+  await page.getByRole('searchbox').fill('SFP-0001');
+  await app.pressButton('SFP-0001');
   await app.capture('collection-form-empty');
   await app.pressButton(t('collections.save'));
   await app.capture('collection-form-validation-error');
@@ -53,6 +55,9 @@ test('collection form', async ({ app, page, t }) => {
   }
   await app.capture('bag-weights-validation-error');
   await app.fillFields({ [t('collections.bagWeights.weightOfBag', { number: 4 })]: '51' });
+  await app.pressButton(t('collections.bagWeights.remove', { number: 2 }));
+  await app.capture('bag-weights-remove-dialog');
+  await app.pressButton(t('common.cancel'));
   await app.pressButton(t('common.done'));
   await app.capture('collection-form-filled');
 
@@ -66,7 +71,7 @@ test('collection form', async ({ app, page, t }) => {
   await app.capture('collection-form-draft');
 });
 
-test('receipt with deductions', async ({ app, context, t }) => {
+test('receipt with deductions', async ({ app, t }) => {
   await app.signIn(demoLogins.collector);
   await openCollectionForm(app, { commodity: 'Soybean' });
   await app.pressButton(t('location.allow'));
@@ -75,14 +80,14 @@ test('receipt with deductions', async ({ app, context, t }) => {
   await fillWeights(app);
   await app.fillFields({ [t('fields.moisture_percent')]: '14.5' });
   await app.capture('collection-form-deductions');
-  await context.setOffline(true);
+  await setAirplaneMode(app, true);
   await app.pressButton(t('collections.save'));
   await app.getButton(t('common.print')).waitFor();
   await app.capture('receipt-pending');
   await capturePrintout(app, 'receipt-document', t('common.print'), THERMAL_PAPER_WIDTH_PX);
   await app.openPath('/collections');
   await app.capture('collections-pending');
-  await context.setOffline(false);
+  await setAirplaneMode(app, false);
 
   await issueReceipt(app);
   await app.getText(t('collections.receipt.synced')).waitFor();
@@ -92,6 +97,8 @@ test('receipt with deductions', async ({ app, context, t }) => {
   await app.capture('void-validation-error');
   await app.pressButton(t('collections.void.reasons.wrongWeight'));
   await app.pressButton(t('collections.void.confirm'));
+  await app.getText(t('common.saved')).first().waitFor();
+  await app.getButton(t('common.print')).waitFor();
   await app.capture('receipt-void');
   await capturePrintout(app, 'receipt-void-document', t('common.print'), THERMAL_PAPER_WIDTH_PX);
   await app.captureQueryStates('receipt', '/collections/unread-id');

@@ -1,4 +1,5 @@
 import { registerFarmer } from './steps/farmers';
+import { setAirplaneMode } from './steps/network';
 import { demoLogins, test } from './support/fixtures';
 
 test('farmer list and detail', async ({ app, page, t }) => {
@@ -24,9 +25,9 @@ test('farmer list and detail', async ({ app, page, t }) => {
   await app.capture('farmer-deleted');
 });
 
-test('farmer form', async ({ app, context, t }) => {
+test('farmer form', async ({ app, t }) => {
   await app.signIn(demoLogins.field);
-  await context.setOffline(true);
+  await setAirplaneMode(app, true);
   await app.openPath('/farmers/form');
   await app.capture('farmer-form-empty');
   await app.fillFields({ [t('fields.phone')]: '98220', [t('fields.bank_last4')]: '12' });

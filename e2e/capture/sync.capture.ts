@@ -2,14 +2,15 @@ import { createBackup, restoreBackup } from '../../test/support/backups';
 import { addFarmer } from '../../test/support/records';
 import { issueReceipt } from './steps/collections';
 import { registerFarmer } from './steps/farmers';
+import { setAirplaneMode } from './steps/network';
 import { demoLogins, expect, test } from './support/fixtures';
 
-test('a new farmer and their receipt that do not sync', async ({ app, page, context, demo, t }) => {
+test('a new farmer and their receipt that do not sync', async ({ app, page, demo, t }) => {
   await app.signIn(await demo.addMember(['field', 'collector'], app.getName('Dilip Kadam')));
   await app.openTab(t('tabs.Sync'));
   await app.capture('sync-empty');
 
-  await context.setOffline(true);
+  await setAirplaneMode(app, true);
   await registerFarmer(app, 'SFP-0500');
   await issueReceipt(app, { memberCode: 'SFP-0500' });
   await app.openPath('/');
@@ -22,7 +23,7 @@ test('a new farmer and their receipt that do not sync', async ({ app, page, cont
   await app.pressButton(t('common.cancel'));
 
   await page.route('**/api/sync', (route) => route.abort());
-  await context.setOffline(false);
+  await setAirplaneMode(app, false);
   await app.openTab(t('tabs.Sync'));
   await expect(async () => {
     await app.pressButton(t('sync.retryNow'));
@@ -46,13 +47,13 @@ test('a new farmer and their receipt that do not sync', async ({ app, page, cont
   await app.capture('receipt-held');
 });
 
-test('a receipt of a member who lost the role', async ({ app, page, context, demo, t }) => {
+test('a receipt of a member who lost the role', async ({ app, page, demo, t }) => {
   const member = await demo.addMember(['collector'], app.getName('Dilip Kadam'));
   await app.signIn(member);
-  await context.setOffline(true);
+  await setAirplaneMode(app, true);
   await issueReceipt(app);
   await demo.setMemberRoles(member, ['field']);
-  await context.setOffline(false);
+  await setAirplaneMode(app, false);
   await app.getText(t('collections.receipt.rejectedMessage')).waitFor();
   await app.capture('receipt-rejected');
   await app.pressButton(t('collections.receipt.rejectedMessage'));
