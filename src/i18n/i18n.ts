@@ -5,6 +5,7 @@ import i18next, { changeLanguage } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import type { DeviceAdapters, SecureStorage } from '../device/deviceAdapters';
+import { formatNumber } from './numberFormat';
 import { translations } from './translations';
 
 const STORAGE_KEY = 'language';
@@ -31,6 +32,8 @@ void i18next.use(initReactI18next).init({
   // Values are rendered as text. HTML documents escape them in their template.
   interpolation: { escapeValue: false },
 });
+// For `{{count, grouped}}`. The built-in `number` format would print Devanagari digits in Marathi.
+i18next.services.formatter?.add('grouped', (value: number) => formatNumber(value));
 
 /** Applies the language that the user chose, or else the device's first supported one. */
 export async function restoreLanguage(adapters: DeviceAdapters): Promise<void> {

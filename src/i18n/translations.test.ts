@@ -1,5 +1,7 @@
 import './i18n';
 
+import { t } from 'i18next';
+
 import { errorCodes } from '../../domain/errors';
 import { getFailureMessage } from './errorMessages';
 import { translations } from './translations';
@@ -7,7 +9,7 @@ import { translations } from './translations';
 /** Maps the path of each text to the names of its placeholders. */
 function listPlaceholders(node, path = '') {
   if (typeof node === 'string')
-    return { [path]: node.trim() === '' ? 'empty' : [...new Set(node.match(/{{\w+}}/g))].sort() };
+    return { [path]: node.trim() === '' ? 'empty' : [...new Set(node.match(/{{[^}]+}}/g))].sort() };
   return Object.assign(
     {},
     ...Object.entries(node).map(([key, child]) => listPlaceholders(child, `${path}.${key}`)),
@@ -16,6 +18,10 @@ function listPlaceholders(node, path = '') {
 
 it.each(['hi', 'mr'])('has every English key and placeholder in %s', (language) => {
   expect(listPlaceholders(translations[language])).toEqual(listPlaceholders(translations.en));
+});
+
+it('groups the digits of a count', () => {
+  expect(t('collections.bagCount', { count: 173000, lng: 'mr' })).toBe('1,73,000 पोती');
 });
 
 it('has a text for every error code', () => {

@@ -60,6 +60,15 @@ it('sums bag weights, including one that was typed but not added', async () => {
   expect(await listRows(collections)).toMatchObject([{ bags: 2, gross_kg: '99.75' }]);
 });
 
+it('asks before removing a weighed bag', async () => {
+  await openForm();
+  await pressControl('Weigh bag by bag');
+  await fillFields({ 'Weight of bag 1': '51' });
+  await pressControl('Add');
+  await pressControl('Remove bag 1');
+  await expectText('The gross weight goes down by 51 kg.');
+});
+
 it("keeps a typed bag weight on Android's back button", async () => {
   await openForm();
   await pressControl('Weigh bag by bag');

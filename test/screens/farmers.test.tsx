@@ -63,6 +63,14 @@ it('deletes a farmer after a confirmation', async () => {
   await expectText('No farmers yet');
 });
 
+it('confirms a deletion with a toast', async () => {
+  await renderApp({ path: (ids) => `farmers/${ids.farmer_id}` });
+  await pressControl('Delete farmer');
+  await expectText('Delete Ramesh Patil?');
+  await pressControl('Delete farmer');
+  await expectText('Deleted');
+});
+
 it.each([
   [{ 'Mobile number': '098220 12345' }, /^This mobile number already belongs to Ramesh Patil/],
   [{ Name: 'ramesh  patil ', Village: 'SHIRUR' }, /^This may be a farmer who is already registered/],

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listCollections } from '../../database/repositories/collectionQueries';
-import { useMainNavigation } from '../../navigation/routeTypes';
-import { Button } from '../common/Button';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { useToday } from '../common/hooks/useToday';
 import { SectionHeader } from '../common/SectionHeader';
@@ -12,29 +10,22 @@ import { CollectionRow } from './CollectionRow';
 
 const FIRST_ROWS = { offset: 0, limit: 3 };
 
-/** An agent's shortcut on Home: the next collection, and their latest receipts of today. */
+/** An agent's latest receipts of today, on Home. */
 export function RecentCollections({ agentId }: { agentId: string }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useMainNavigation();
+
   const filter = { agentId, businessDate: useToday() };
   const { data: items } = useLocalQuery(['recentCollections', filter], (db) =>
     listCollections(db, filter, FIRST_ROWS),
   );
+  if (!items?.length) return null;
+
   return (
-    <>
-      <Button
-        icon="plus"
-        label={t('collections.new')}
-        onPress={() => navigation.navigate('CollectionForm')}
-      />
-      {items?.length ? (
-        <View>
-          <SectionHeader title={t('collections.recent')} />
-          {items.map((item) => (
-            <CollectionRow key={item.collection.id} {...item} />
-          ))}
-        </View>
-      ) : null}
-    </>
+    <View>
+      <SectionHeader title={t('collections.recent')} />
+      {items.map((item) => (
+        <CollectionRow key={item.collection.id} {...item} />
+      ))}
+    </View>
   );
 }

@@ -11,10 +11,9 @@ import { type Farmer, farmers } from '../../database/tables/farmers';
 import { formatQuintals } from '../../i18n/format';
 import { formatPhoneNumber, formatRupees } from '../../i18n/numberFormat';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
-import { HistoryButton } from '../audit/HistoryButton';
 import { CollectionList, useCollectionListQuery } from '../collections/CollectionList';
+import { ActionTile } from '../common/ActionTile';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { DeleteButton } from '../common/DeleteButton';
 import { DetailRow } from '../common/DetailRow';
@@ -63,21 +62,28 @@ function SupplyTotalsCard({ farmer: { id: farmerId }, ledgerTotals }: FarmerDeta
 function FarmerActions({ farmer, ledgerTotals }: FarmerDetails): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
+  const canReadHistory = usePermission('reviewRecords');
   const balance = ledgerTotals?.balance ?? '0';
   const deleteMessage =
     getBalanceStatus(balance) === 'settled'
       ? t('farmers.deleteMessage')
       : `${t('farmers.deleteMessage')} ${t('payments.warnings.deletedBalance', { balance: formatBalance(balance) })}`;
   return (
-    <View className="-mb-2 flex-row flex-wrap justify-between gap-x-4 border-t border-border">
-      <Button
-        variant="link"
+    <View className="flex-row gap-2">
+      <ActionTile
         icon="qrcode"
         label={t('farmers.card')}
         onPress={() => navigation.navigate('FarmerCards', { farmerId: farmer.id })}
       />
-      <HistoryButton rowId={farmer.id} />
+      {canReadHistory && (
+        <ActionTile
+          icon="history"
+          label={t('audit.history')}
+          onPress={() => navigation.push('RecordHistory', { rowId: farmer.id })}
+        />
+      )}
       <DeleteButton
+        isTile
         label={t('farmers.delete')}
         question={t('farmers.deleteTitle', { name: farmer.name })}
         consequence={deleteMessage}
@@ -119,7 +125,7 @@ function FarmerDetail({ farmer, ledgerTotals }: FarmerDetails): ReactNode {
         header={
           <>
             {farmer.deleted && <Banner tone="neutral" message={t('farmers.deleted')} />}
-            <FarmerCard farmer={farmer} trailing={<SyncBadge state={farmer.sync_state} />}>
+            <FarmerCard farmer={farmer} badge={<SyncBadge state={farmer.sync_state} />}>
               <View className="border-t border-border pt-2">
                 <DetailRow
                   label={t('fields.phone')}
@@ -130,8 +136,8 @@ function FarmerDetail({ farmer, ledgerTotals }: FarmerDetails): ReactNode {
                   value={farmer.bank_last4 ? `•••• ${farmer.bank_last4}` : t('common.notGiven')}
                 />
               </View>
-              {!farmer.deleted && <FarmerActions farmer={farmer} ledgerTotals={ledgerTotals} />}
             </FarmerCard>
+            {!farmer.deleted && <FarmerActions farmer={farmer} ledgerTotals={ledgerTotals} />}
             <IncompleteDataBanner />
             <SupplyTotalsCard farmer={farmer} ledgerTotals={ledgerTotals} />
             <FarmerFarms farmer={farmer} />

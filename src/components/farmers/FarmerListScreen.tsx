@@ -1,36 +1,32 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { Button } from '../common/Button';
+import { Chip, ChipRow } from '../common/Chips';
 import { usePermission } from '../common/hooks/useSession';
 import { FarmerSearchPage } from './FarmerSearchPage';
 
 export function FarmerListScreen({ navigation }: ScreenProps<'FarmerList'>): ReactNode {
   const { t } = useTranslation();
   const canImport = usePermission('importFarmers');
+  const importAction = {
+    icon: 'microsoft-excel' as const,
+    label: t('farmers.import'),
+    onPress: () => navigation.navigate('FarmerImport'),
+  };
 
   function renderActions(hasNoFarmers: boolean): ReactNode {
-    const importButton = canImport && (
-      <Button
-        variant={hasNoFarmers ? 'outline' : 'link'}
-        icon="microsoft-excel"
-        label={t('farmers.import')}
-        onPress={() => navigation.navigate('FarmerImport')}
-      />
-    );
-    if (hasNoFarmers) return importButton;
+    if (hasNoFarmers) return canImport && <Button variant="outline" {...importAction} />;
     return (
-      <View className="-mt-1 flex-row flex-wrap justify-between gap-x-4">
-        {importButton}
-        <Button
-          variant="link"
+      <ChipRow>
+        {canImport && <Chip {...importAction} />}
+        <Chip
           icon="card-account-details-outline"
           label={t('farmers.cards')}
           onPress={() => navigation.navigate('FarmerCards')}
         />
-      </View>
+      </ChipRow>
     );
   }
 

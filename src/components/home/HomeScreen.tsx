@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useMainNavigation } from '../../navigation/routeTypes';
 
 import { RecentCollections } from '../collections/RecentCollections';
 import { Avatar } from '../common/Avatar';
+import { Button } from '../common/Button';
 import { usePermission, useProfile } from '../common/hooks/useSession';
 import { useSyncRefreshControl } from '../common/hooks/useSyncRefreshControl';
 import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
@@ -19,6 +22,8 @@ import { TileGrid } from './TileGrid';
 import { UnfinishedEntryBanners } from './UnfinishedEntryBanners';
 
 export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
   const { member, organisation } = useProfile();
   const refreshControl = useSyncRefreshControl();
   const canCollect = usePermission('recordCollections');
@@ -47,6 +52,13 @@ export function HomeScreen(): ReactNode {
       {isAdmin && <SetupChecklist />}
       {isAdmin && <OrganisationSummaryCard />}
       {canCollect && !isAdmin && <AgentSummaryCard agentId={member.id} />}
+      {canCollect && !isAdmin && (
+        <Button
+          icon="plus"
+          label={t('collections.new')}
+          onPress={() => navigation.navigate('CollectionForm')}
+        />
+      )}
       <TileGrid />
       {canCollect && !isAdmin && <RecentCollections agentId={member.id} />}
       {canManageStock && !isAdmin && <WarehouseShortcuts />}

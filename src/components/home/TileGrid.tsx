@@ -28,9 +28,9 @@ function Tile({ tile, isWide }: { tile: HomeTile; isWide: boolean }): ReactNode 
     <Card
       testID="home-tile"
       onPress={() => tile.open(navigation)}
-      className={`grow items-center ${isWide ? 'basis-full flex-row gap-4' : 'basis-2/5 gap-1'}`}
+      className={`grow items-center ${isWide ? 'basis-full flex-row gap-4' : 'basis-2/5 gap-1.5'}`}
     >
-      <ArtDisc name={tile.art} size={72} variant="tile" />
+      <ArtDisc name={tile.art} size={isWide ? 64 : 72} variant="tile" />
       <View className={isWide ? 'flex-1' : 'self-stretch'}>
         <Text variant="strong" className={textClass}>
           {t(tile.titleKey)}

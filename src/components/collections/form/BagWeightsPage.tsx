@@ -9,7 +9,9 @@ import { z } from 'zod';
 import { MAX_BAG_COUNT, weightField } from '../../../../domain/collection';
 import { sumDecimals } from '../../../../domain/decimal';
 import { formatKg } from '../../../i18n/format';
+import { ArtDisc } from '../../common/Art';
 import { Button } from '../../common/Button';
+import { useConfirmation } from '../../common/ConfirmationProvider';
 import { Figure } from '../../common/Figure';
 import { FieldErrorText } from '../../common/form/FieldFrame';
 import { TextField } from '../../common/form/TextField';
@@ -19,6 +21,38 @@ import { ListScreen } from '../../common/ListScreen';
 import { Text } from '../../common/Text';
 
 const bagSchema = z.object({ weight: weightField });
+
+interface BagRowProps {
+  bagNumber: number;
+  weight: string;
+  onRemove: () => void;
+}
+
+function BagRow({ bagNumber, weight, onRemove }: BagRowProps): ReactNode {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const removeLabel = t('collections.bagWeights.remove', { number: bagNumber });
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('collections.bagWeights.removeTitle', { number: bagNumber }),
+      message: t('collections.bagWeights.removeMessage', { weight: formatKg(weight) }),
+      confirmLabel: removeLabel,
+      isDestructive: true,
+    });
+    if (isConfirmed) onRemove();
+  }
+
+  return (
+    <View className="flex-row items-center gap-3 border-b border-border py-1.5">
+      <Text color="text-muted" className="flex-1">
+        {t('collections.bagWeights.bag', { number: bagNumber })}
+      </Text>
+      <Text variant="title">{formatKg(weight)}</Text>
+      <IconButton icon="close" label={removeLabel} onPress={confirmRemoval} />
+    </View>
+  );
+}
 
 interface BagWeightsPageProps {
   weights: string[];
@@ -70,7 +104,13 @@ export function BagWeightsPage({ weights, onChange, onClose }: BagWeightsPagePro
                 hidesErrorText
                 className="flex-1"
               />
-              <Button variant="accent" icon="plus" label={t('common.add')} onPress={addBag} />
+              <Button
+                variant="accent"
+                icon="plus"
+                label={t('common.add')}
+                onPress={addBag}
+                className="-mb-px"
+              />
             </View>
             <FieldErrorText error={formState.errors.weight} />
           </>
@@ -83,25 +123,22 @@ export function BagWeightsPage({ weights, onChange, onClose }: BagWeightsPagePro
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: 20 }}
           ListEmptyComponent={
-            <Text color="text-muted" className="py-6 text-center">
-              {t('collections.bagWeights.empty')}
-            </Text>
+            <View className="items-center gap-3 py-6">
+              <ArtDisc name="sack" size={88} variant="state" />
+              <Text color="text-muted" className="text-center">
+                {t('collections.bagWeights.empty')}
+              </Text>
+            </View>
           }
           renderItem={({ item: { weight, index } }) => (
-            <View className="flex-row items-center gap-3 border-b border-border py-1.5">
-              <Text color="text-muted" className="flex-1">
-                {t('collections.bagWeights.bag', { number: index + 1 })}
-              </Text>
-              <Text variant="title">{formatKg(weight)}</Text>
-              <IconButton
-                icon="close"
-                label={t('collections.bagWeights.remove', { number: index + 1 })}
-                onPress={() => onChange(weights.filter((_, otherIndex) => otherIndex !== index))}
-              />
-            </View>
+            <BagRow
+              bagNumber={index + 1}
+              weight={weight}
+              onRemove={() => onChange(weights.filter((_, otherIndex) => otherIndex !== index))}
+            />
           )}
         />
-        <View className="flex-row items-center gap-3 border-t border-border px-5 py-3">
+        <View className="flex-row flex-wrap items-center gap-x-3 border-t border-border px-5 py-3">
           <Figure
             label={t('collections.bagCount', { count: weights.length })}
             value={formatKg(sumDecimals(weights))}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { type DeductionTerms, hasDeductionTerms } from '../../../../domain/deductions';
 import type { GradeRate } from '../../../database/tables/referenceTables';
@@ -13,6 +14,8 @@ import type { CollectionForm, CollectionFormValues } from './collectionFormSchem
 import { getRunningTotals } from './getRunningTotals';
 
 const NO_VALUE = '–';
+/** In a lower window, the keyboard and a footer with deduction lines leave no room for the focused field. */
+const MIN_HEIGHT_FOR_LINES_WITH_KEYBOARD = 720;
 
 function formatAmount(amount: string | undefined): string {
   return amount === undefined ? NO_VALUE : formatRupees(amount);
@@ -44,10 +47,13 @@ export function RunningTotals({ form, rate, terms }: RunningTotalsProps): ReactN
   const values = useWatch({ control: form.control }) as CollectionFormValues;
   const { netKg, amount, deductions } = getRunningTotals(values, terms, rate?.rate_per_kg);
   const hasTerms = hasDeductionTerms(terms);
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasRoomForLines = !isKeyboardVisible || height / fontScale >= MIN_HEIGHT_FOR_LINES_WITH_KEYBOARD;
 
   return (
     <View className="gap-1">
-      {hasTerms && (
+      {hasTerms && hasRoomForLines && (
         <View className="border-b border-border pb-1">
           <SummaryLine label={t('fields.amount')} value={formatAmount(amount)} />
           {terms.moisture_limit_percent !== null && (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Art, type ArtName } from '../../common/Art';
@@ -9,7 +9,10 @@ import { Text } from '../../common/Text';
 import { AmountLineRow } from '../AmountLineRow';
 import type { ReceiptContent } from './getReceiptContent';
 
+const MIN_PARTY_WIDTH = 144;
+
 export function ReceiptCard({ content, art }: { content: ReceiptContent; art: ArtName }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const isVoid = content.voidNotice !== null;
   return (
     <View className="gap-3 rounded-2xl border border-border-strong p-4" testID="receipt">
@@ -31,9 +34,14 @@ export function ReceiptCard({ content, art }: { content: ReceiptContent; art: Ar
         </View>
         <QRCode value={content.receiptNumber} size={80} />
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {content.parties.map(({ label, name, details }) => (
-          <View key={label} accessible className="flex-1 rounded-xl border border-border-strong px-3 py-2">
+          <View
+            key={label}
+            accessible
+            className="grow rounded-xl border border-border-strong px-3 py-2"
+            style={{ flexBasis: MIN_PARTY_WIDTH * fontScale }}
+          >
             <Text variant="secondary">{label}</Text>
             <Text variant="strong">{name}</Text>
             <Text variant="secondary">{details}</Text>

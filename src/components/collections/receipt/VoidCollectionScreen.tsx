@@ -7,13 +7,14 @@ import { hasDeductionTerms } from '../../../../domain/deductions';
 import { findReceipt, type Receipt } from '../../../database/repositories/collectionQueries';
 import { voidCollection } from '../../../database/repositories/collectionRepository';
 import { formatRupees } from '../../../i18n/numberFormat';
-import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTypes';
+import type { ScreenProps } from '../../../navigation/routeTypes';
 import { Banner } from '../../common/Banner';
 import { Card } from '../../common/Card';
 import { Chip } from '../../common/Chips';
 import { DetailRow } from '../../common/DetailRow';
 import { SaveFooter } from '../../common/form/SaveFooter';
 import { TextField } from '../../common/form/TextField';
+import { useCloseAfterSave } from '../../common/form/useCloseAfterSave';
 import { useSaveForm } from '../../common/form/useSaveForm';
 import { useLocalQuery } from '../../common/hooks/useLocalQuery';
 import { QueryScreen } from '../../common/QueryScreen';
@@ -23,12 +24,12 @@ const commonReasons = ['wrongWeight', 'wrongFarmer', 'wrongGrade', 'duplicate'] 
 
 function VoidForm({ receipt: { collection, farmer } }: { receipt: Receipt }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useMainNavigation();
+  const closeAfterSave = useCloseAfterSave();
   const saveForm = useSaveForm({
     schema: voidFieldsSchema,
     defaultValues: { void_reason: '' },
     save: (context, fields) => voidCollection(context, collection.id, fields.void_reason),
-    onSaved: () => navigation.goBack(),
+    onSaved: closeAfterSave,
   });
   const { control, setValue } = saveForm.form;
 

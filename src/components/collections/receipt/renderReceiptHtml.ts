@@ -1,45 +1,28 @@
 import { html, type Markup, renderHtmlDocument, renderQrCode } from '../../common/html';
 import type { AmountLine } from '../deductionText';
-import type { ReceiptContent } from './getReceiptContent';
+import type { ReceiptContent, ReceiptParty } from './getReceiptContent';
 
 const QR_CODE_SIZE_PX = 120;
 
-function renderNote(note: string | undefined): Markup | undefined {
-  if (note === undefined) return undefined;
-  return html`<tr>
-    <td colspan="2"><small>${note}</small></td>
-  </tr>`;
+/** A value that does not fit beside its label, as on 58 mm paper, moves to the next line whole. */
+function renderLine({ label, value, note }: AmountLine, className = ''): Markup {
+  return html`<div class="line ${className}"><span>${label}</span><span class="value">${value}</span></div>
+    ${note && html`<p><small>${note}</small></p>`}`;
 }
 
-function renderLine({ label, value, note }: AmountLine): Markup {
-  return html`<tr>
-      <td>${label}</td>
-      <td class="value">${value}</td>
-    </tr>
-    ${renderNote(note)}`;
+function renderLines(lines: AmountLine[]): Markup | false {
+  return lines.length > 0 && html`<div class="section">${lines.map((line) => renderLine(line))}</div>`;
 }
 
-/** Has a row of its own for the value, which would otherwise break between digits on 58 mm paper. */
-function renderTotal({ label, value, note }: AmountLine): Markup {
-  return html`<tr class="total">
-      <td colspan="2">
-        ${label}
-        <div class="value">${value}</div>
-      </td>
-    </tr>
-    ${renderNote(note)}`;
+function renderParty({ label, name, details }: ReceiptParty): Markup {
+  return html`<div class="section">
+    <p><small>${label}</small></p>
+    <p><strong>${name}</strong></p>
+    <p>${details}</p>
+  </div>`;
 }
 
 export async function renderReceiptHtml(content: ReceiptContent): Promise<string> {
-  const lines = [
-    ...content.parties.flatMap(({ label, name, details }) => [
-      { label, value: name },
-      { label: '', value: details },
-    ]),
-    { label: content.commodity, value: content.grade },
-    ...content.lines,
-    ...content.deductionLines,
-  ];
   return renderHtmlDocument(
     content.receiptNumber,
     html`<div class="narrow">
@@ -51,9 +34,10 @@ export async function renderReceiptHtml(content: ReceiptContent): Promise<string
         <p>${content.issuedAt}</p>
       </div>
       ${content.voidNotice && html`<p class="stamp">${content.voidNotice}</p>`}
-      <table>
-        ${lines.map(renderLine)} ${renderTotal(content.total)}
-      </table>
+      ${content.parties.map(renderParty)}
+      ${renderLines([{ label: content.commodity, value: content.grade }, ...content.lines])}
+      ${renderLines(content.deductionLines)}
+      <div class="section">${renderLine(content.total, 'large')}</div>
     </div>`,
   );
 }
