@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parseISO } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Modal, Platform, Pressable, Text, View } from 'react-native';
 
@@ -8,7 +9,7 @@ import type { DatePickerProps } from '../deviceAdapters';
 
 /** The pickers work in the device's time zone, so dates are converted in that zone in both directions. */
 function formatLocalDate(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
+  return lightFormat(date, 'yyyy-MM-dd');
 }
 
 function AndroidDatePicker({ value, onSelect, onCancel }: DatePickerProps): ReactNode {
