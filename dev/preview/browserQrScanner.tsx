@@ -10,7 +10,15 @@ function Preview({ onScan }: QrPreviewProps): ReactNode {
       aria-label="Simulated QR code"
       placeholder="Preview: type a code's text, then Enter"
       onKeyDown={(event) => event.key === 'Enter' && onScan(event.currentTarget.value)}
-      style={{ margin: 12, padding: 8, border: 0, borderRadius: 8, background: '#3A3946', color: 'white' }}
+      style={{
+        minHeight: 48,
+        margin: 12,
+        padding: 8,
+        border: 0,
+        borderRadius: 8,
+        background: '#3A3946',
+        color: 'white',
+      }}
     />
   );
 }

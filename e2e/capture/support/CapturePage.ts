@@ -103,7 +103,8 @@ export class CapturePage extends AppPage {
   /** If the screen scrolls, saves it again in a viewport that is tall enough for its content. */
   async captureFullHeight(filePath) {
     const { viewport } = this.variant;
-    const hiddenHeight = await this.page.locator(`div${ON_TOP_SCREEN}`).evaluateAll((elements) => {
+    const topLayer = this.page.locator('body, [aria-modal="true"]').last();
+    const hiddenHeight = await topLayer.locator(`div${ON_TOP_SCREEN}`).evaluateAll((elements) => {
       const scrollViews = elements.filter((element) => getComputedStyle(element).overflowY === 'auto');
       return Math.max(0, ...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
     });
