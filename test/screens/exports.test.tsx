@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { CanceledError } from 'axios';
 import { Button } from 'react-native';
 
 import { getBusinessDate } from '../../domain/date';
@@ -28,8 +29,11 @@ async function openExports(rowCounts = { collections: 1240, farms: 3 }, options 
 /** Starts an export whose response waits for `finishDownload`. */
 async function startSlowExport(server) {
   let finishDownload;
-  server.handlers[COLLECTIONS_PATH] = () =>
-    new Promise((resolve) => (finishDownload = () => resolve(sendFile())));
+  server.handlers[COLLECTIONS_PATH] = ({ signal }) =>
+    new Promise((resolve, reject) => {
+      finishDownload = () => resolve(sendFile());
+      signal.addEventListener('abort', () => reject(new CanceledError()));
+    });
   await pressControl(/Collections/);
   await expectText('Preparing the file');
   return { finishDownload, request: server.requests.findLast(({ url }) => url === COLLECTIONS_PATH) };
@@ -73,6 +77,40 @@ it('opens no share sheet after the user has left', async () => {
   await pressControl('Back');
   await act(async () => finishDownload());
   expect(shareFile).not.toHaveBeenCalled();
+});
+
+it('aborts the download when the user cancels', async () => {
+  const { request } = await startSlowExport((await openExports()).server);
+
+  await pressControl('Cancel export');
+
+  expect(request.signal.aborted).toBe(true);
+});
+
+it('reports no failure for a cancelled export', async () => {
+  await startSlowExport((await openExports()).server);
+
+  await pressControl('Cancel export');
+
+  expect(screen.queryByText(/Preparing the file|not exported/)).toBeNull();
+});
+
+it('shares another export after a cancelled one', async () => {
+  const { server, shareFile } = await openExports();
+  await startSlowExport(server);
+  await pressControl('Cancel export');
+
+  await pressControl(/Farm boundaries/);
+
+  await waitFor(() => expect(shareFile).toHaveBeenCalledWith(expect.anything(), GEOJSON_MEDIA_TYPE));
+});
+
+it('aborts the download when the user leaves', async () => {
+  const { request } = await startSlowExport((await openExports()).server);
+
+  await pressControl('Back');
+
+  await waitFor(() => expect(request.signal.aborted).toBe(true));
 });
 
 it('offers a retry after a failed download', async () => {

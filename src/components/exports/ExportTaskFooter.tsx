@@ -5,11 +5,18 @@ import { ActivityIndicator, View } from 'react-native';
 import { colors } from '../../theme';
 import { Button } from '../common/Button';
 import { FailureBanner } from '../common/FailureBanner';
+import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
 import type { ExportTask } from './useExportSharing';
 
-export function ExportTaskFooter({ task, onRetry }: { task: ExportTask; onRetry: () => void }): ReactNode {
+interface ExportTaskFooterProps {
+  task: ExportTask;
+  onRetry: () => void;
+  onCancel: () => void;
+}
+
+export function ExportTaskFooter({ task, onRetry, onCancel }: ExportTaskFooterProps): ReactNode {
   const { t } = useTranslation();
   const title = t(`exports.files.${task.name}.title`);
 
@@ -23,10 +30,10 @@ export function ExportTaskFooter({ task, onRetry }: { task: ExportTask; onRetry:
   }
   const fraction = task.status === 'downloading' ? task.fraction : 0;
   return (
-    <View accessible aria-live="polite" className="gap-2 py-1">
+    <View className="gap-2 py-1">
       <View className="flex-row items-center gap-3">
         <ActivityIndicator color={colors.accent} />
-        <View className="flex-1">
+        <View accessible aria-live="polite" className="flex-1">
           <Text variant="strong">{title}</Text>
           <Text variant="secondary">
             {task.status === 'downloading'
@@ -34,6 +41,7 @@ export function ExportTaskFooter({ task, onRetry }: { task: ExportTask; onRetry:
               : t('exports.preparing')}
           </Text>
         </View>
+        <IconButton icon="close" label={t('exports.cancel')} onPress={onCancel} />
       </View>
       <ProgressBar fraction={fraction} />
     </View>

@@ -23,7 +23,7 @@ export function ExportsScreen({ navigation }: ScreenProps<'Exports'>): ReactNode
   const { control } = useForm({ defaultValues: getPeriodRange('month', today) });
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
   const range = period === 'custom' ? createDateRange(from, to) : getPeriodRange(period, today);
-  const { task, shareExport } = useExportSharing(range);
+  const { task, shareExport, cancelExport } = useExportSharing(range);
 
   if (!isOnline) {
     return (
@@ -35,7 +35,11 @@ export function ExportsScreen({ navigation }: ScreenProps<'Exports'>): ReactNode
   return (
     <Screen
       title={t('exports.title')}
-      footer={task && <ExportTaskFooter task={task} onRetry={() => shareExport(task.name)} />}
+      footer={
+        task && (
+          <ExportTaskFooter task={task} onRetry={() => shareExport(task.name)} onCancel={cancelExport} />
+        )
+      }
     >
       <PeriodPicker value={period} onChange={setPeriod} control={control} />
       {waitingCount > 0 && (

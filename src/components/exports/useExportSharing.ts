@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DateRange } from '../../../domain/date';
@@ -22,9 +22,10 @@ interface ExportSharing {
   /** The export that is running, or that failed last for the same dates. */
   task: ExportTask | null;
   shareExport: (name: ExportName) => void;
+  cancelExport: () => void;
 }
 
-/** Downloads one export at a time and opens the share sheet, unless the user has left the screen by then. */
+/** Downloads one export at a time and opens the share sheet. Leaving the screen cancels the download. */
 export function useExportSharing(range: DateRange): ExportSharing {
   const { i18n } = useTranslation();
   const navigation = useNavigation();
@@ -33,13 +34,18 @@ export function useExportSharing(range: DateRange): ExportSharing {
   const { files } = useAdapters();
   const today = useToday();
   const [task, setTask] = useState<ExportTask | null>(null);
+  const controllerRef = useRef<AbortController>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   const sharing = useAction(
     async (name: ExportName) => {
+      controllerRef.current = new AbortController();
       setTask({ name, range, status: 'preparing' });
       const content = await downloadExport(api, name, {
         range,
         language: i18n.language,
+        signal: controllerRef.current.signal,
         // axios throttles progress events, so the last one can arrive after the task has ended.
         onProgress: (fraction) =>
           setTask((current) =>
@@ -63,7 +69,13 @@ export function useExportSharing(range: DateRange): ExportSharing {
       ),
   );
 
+  /** The aborted request then fails, and finds no task to mark as failed. */
+  function cancelExport(): void {
+    setTask(null);
+    controllerRef.current?.abort();
+  }
+
   const isOutdated =
     task?.status === 'failed' && (task.range.from !== range.from || task.range.to !== range.to);
-  return { task: isOutdated ? null : task, shareExport: sharing.run };
+  return { task: isOutdated ? null : task, shareExport: sharing.run, cancelExport };
 }

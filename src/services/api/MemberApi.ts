@@ -76,7 +76,19 @@ export class MemberApi {
 
   private async send<Body>(config: AxiosRequestConfig): Promise<Body> {
     const headers = { ...config.headers, Authorization: `Bearer ${this.tokens.accessToken}` };
-    return (await this.http.request<Body>({ ...config, headers, signal: this.abortController.signal })).data;
+    // The request ends with the session or with the caller's signal. React Native lacks `AbortSignal.any`.
+    const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
+    const signals = [this.abortController.signal, config.signal];
+    for (const signal of signals) {
+      if (signal?.aborted) abortRequest();
+      signal?.addEventListener?.('abort', abortRequest);
+    }
+    try {
+      return (await this.http.request<Body>({ ...config, headers, signal: controller.signal })).data;
+    } finally {
+      for (const signal of signals) signal?.removeEventListener?.('abort', abortRequest);
+    }
   }
 
   private async refreshAccessToken(): Promise<void> {

@@ -10,6 +10,7 @@ export function fetchExportRowCounts(api: MemberApi, range: DateRange): Promise<
 interface DownloadOptions {
   range: DateRange;
   language: string;
+  signal: AbortSignal;
   /** Called from the first bytes on, with a fraction from 0 to 1. Never called for a response of unknown length. */
   onProgress: (fraction: number) => void;
 }
@@ -17,12 +18,13 @@ interface DownloadOptions {
 export function downloadExport(
   api: MemberApi,
   name: ExportName,
-  { range, language, onProgress }: DownloadOptions,
+  { range, language, signal, onProgress }: DownloadOptions,
 ): Promise<Uint8Array> {
   return api.downloadFile({
     ...(name === 'farms'
       ? { url: '/exports/farms' }
       : { url: `/exports/registers/${name}`, params: { ...range, language } }),
+    signal,
     onDownloadProgress({ progress }) {
       if (progress !== undefined) onProgress(progress);
     },
