@@ -262,7 +262,7 @@ describe('paying several farmers', () => {
   it('saves nothing while one amount is invalid', async () => {
     await fillFields({ 'Vitthal More · SFP-7': '' });
     await pressControl('Save 2 payments');
-    await expectText(/^Correct the amounts marked in red/);
+    await expectText(/^Correct the amounts that show an error/);
     expect(await listPaidAmounts()).toEqual([]);
   });
 

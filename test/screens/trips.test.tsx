@@ -63,6 +63,13 @@ it("stamps a status change with the device's position", async () => {
   await expectTrips(app, [{ status_events: [{ status: 'loaded', lat: 18.83, lng: 74.37 }] }]);
 });
 
+it('confirms a status change', async () => {
+  await renderTrip({});
+  await pressControl('Mark as loaded');
+  await pressControl('Mark as loaded');
+  await expectText('Saved on this phone');
+});
+
 it('adds the weighed quantity to the destination on delivery', async () => {
   const app = await renderTrip({ statuses: ['loaded', 'in_transit'] }, { subpath: '/delivery' });
   await fillFields({ 'Weighed on arrival: Wheat A': '494' });
@@ -118,6 +125,21 @@ describe('the form', () => {
     await expectTrips(app, [
       { origin: 'Shirur yard', driver_name: 'Dilip Kadam', load: [{ qty_kg: '815.00' }] },
     ]);
+  });
+
+  it('confirms a new trip', async () => {
+    await renderApp({ seed: addStockedWarehouse, path: 'trips/form' });
+    await chooseRoute(/Shirur warehouse/, /Godavari Mills/);
+    await fillFields({ 'Wheat A': '500' });
+    await pressControl('Save trip');
+    await expectText('Saved on this phone');
+  });
+
+  it('says in words that the load exceeds the capacity of the vehicle', async () => {
+    await renderApp({ seed: addStockedWarehouse, path: 'trips/form' });
+    await chooseRoute(/Shirur warehouse/, /Godavari Mills/);
+    await fillFields({ 'Wheat A': '701' });
+    await expectText('Load is too heavy');
   });
 
   it('edits the load of a planned trip', async () => {

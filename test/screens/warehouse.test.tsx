@@ -30,6 +30,17 @@ it('warns at 90% of the capacity', async () => {
   expect(await screen.findByTestId('capacity-warning')).toHaveTextContent(/90% full\. 85 kg of space left/);
 });
 
+it("lists a warehouse's stock by grade", async () => {
+  await renderApp({ seed: addStockedWarehouse, path: 'warehouses' });
+  await expectText('A 815');
+});
+
+it('leads from a dispatch without stock to receiving', async () => {
+  await renderWarehouse('/dispatch', { seed: addStockReferenceData });
+  await pressControl('Receive collections');
+  await expectText('2 waiting');
+});
+
 it('counts nearly full warehouses on the Home tile', async () => {
   await renderApp({ roles: ['warehouse'], seed: addStockedWarehouse });
   await expectText('1 nearly full');

@@ -38,7 +38,7 @@ export function BalanceCard({ totals, netKg, children }: BalanceCardProps): Reac
         className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border pt-2"
       >
         <Text variant="title">{balance.label}</Text>
-        <Text variant="figure" color={balance.color}>
+        <Text variant="figure" color={balance.color} className="grow text-right">
           {balance.value}
         </Text>
       </View>

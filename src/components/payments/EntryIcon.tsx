@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { LedgerEntryKind } from '../../../domain/ledger/ledgerEntry';
-import { Icon, type IconName } from '../common/Icon';
-import { type Tone, tones } from '../common/tones';
+import { IconDisc, type IconDiscProps } from '../stock/IconDisc';
 
-const appearances: Record<LedgerEntryKind | 'collection', { icon: IconName; tone: Tone }> = {
+const appearances: Record<LedgerEntryKind | 'collection', IconDiscProps> = {
   collection: { icon: 'scale-balance', tone: 'success' },
   payment: { icon: 'currency-inr', tone: 'info' },
   advance: { icon: 'hand-coin-outline', tone: 'info' },
@@ -14,10 +12,5 @@ const appearances: Record<LedgerEntryKind | 'collection', { icon: IconName; tone
 };
 
 export function EntryIcon({ kind }: { kind: keyof typeof appearances }): ReactNode {
-  const { icon, tone } = appearances[kind];
-  return (
-    <View className={`h-10 w-10 items-center justify-center rounded-full ${tones[tone].backgroundClass}`}>
-      <Icon name={icon} size={20} color={tones[tone].color} />
-    </View>
-  );
+  return <IconDisc {...appearances[kind]} />;
 }

@@ -2,9 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import type { StatementLine } from '../../database/repositories/statementQueries';
+import { Banner } from '../common/Banner';
 import { useToday } from '../common/hooks/useToday';
 import { PagedList } from '../common/PagedList';
-import { Text } from '../common/Text';
 import { StatementLineRow } from './StatementLineRow';
 
 interface StatementLineListProps {
@@ -30,7 +30,7 @@ export function StatementLineList({ query, lines, header, emptyMessage }: Statem
       getKey={(line) => line.id}
       header={header}
       renderRow={(line) => <StatementLineRow line={line} today={today} />}
-      emptyState={<Text color="text-muted">{emptyMessage}</Text>}
+      emptyState={<Banner tone="neutral" message={emptyMessage} />}
     />
   );
 }

@@ -63,7 +63,7 @@ export function describeStatementLine(line: StatementLine): LineDescription {
   const { commodity, grade, net_kg, receipt_no, amount, net_payable, status } = line.collection;
   const deductions = new Big(amount).minus(net_payable);
   return {
-    title: joinDetails(`${commodity} ${grade}`, formatKg(net_kg)),
+    title: joinDetails(`${commodity} ${grade}`, formatKg(net_kg).replace(' ', '\u00a0')),
     details: joinDetails(
       receipt_no,
       deductions.gt(0) && t('payments.statement.afterDeductions', { amount: formatRupees(deductions) }),

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { DateRange } from '../../../domain/date';
 import { type Period, periods } from '../../../domain/reports/period';
 import { FilterChips } from '../common/Chips';
-import { DateField } from '../common/form/DateField';
+import { DateRangeFields } from './DateRangeFields';
 
 export const periodChoices = [...periods, 'custom'] as const;
 
@@ -24,9 +24,8 @@ export function PeriodPicker({ value, onChange, control }: PeriodPickerProps): R
     <View className="-my-1">
       <FilterChips options={options} value={value} onChange={onChange} />
       {value === 'custom' && (
-        <View className="my-1 flex-row flex-wrap gap-2">
-          <DateField control={control} name="from" label={t('stock.ledger.from')} className="grow basis-40" />
-          <DateField control={control} name="to" label={t('stock.ledger.to')} className="grow basis-40" />
+        <View className="my-1">
+          <DateRangeFields control={control} />
         </View>
       )}
     </View>

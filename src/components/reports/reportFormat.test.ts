@@ -1,7 +1,7 @@
 import '../../i18n/i18n';
 
 import { formatDateRange } from '../../i18n/format';
-import { chooseChartScale, formatHeadline, formatScaledValue } from './reportFormat';
+import { chooseChartScale, formatHeadline, formatLossPercent, formatScaledValue } from './reportFormat';
 
 it.each([
   ['netKg', ['515.00', '18460.00'], 'quintals', ['5.2', '185']],
@@ -30,4 +30,12 @@ it.each([
   ['2026-01-04', '4 Jan 2026 – 10 Jan 2027'],
 ])('formats the range from %s to 2027-01-10', (from, expected) => {
   expect(formatDateRange({ from, to: '2027-01-10' })).toBe(expected);
+});
+
+it.each([
+  ['0.00', '0'],
+  ['3.00', '<0.01'],
+  ['1500.00', '1.5'],
+])('formats a shortage of %s kg in 100,000 kg', (shortageKg, expected) => {
+  expect(formatLossPercent({ recordedKg: '100000.00', shortageKg })).toBe(expected);
 });

@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import type { DateRange } from '../../../domain/date';
 import { KG_PER_QUINTAL } from '../../../domain/decimal';
 import { type CalendarUnit, DAYS_PER_WEEK, getFinancialYear } from '../../../domain/reports/period';
+import { calculateLossPercent, type WeighingLoss } from '../../../domain/reports/weighingLoss';
 import type { CollectionTotals } from '../../database/repositories/collectionQueries';
 import {
   formatDayOfMonth,
@@ -51,6 +52,12 @@ export function formatScaledValue(value: string, { divisor }: ChartScale): strin
   const scaledValue = new Big(value).div(divisor);
   const roundedValue = scaledValue.round(scaledValue.lt(10) ? 1 : 0);
   return roundedValue.eq(0) && scaledValue.gt(0) ? '<0.1' : formatNumber(roundedValue);
+}
+
+/** A shortage above 0 never reads as 0. */
+export function formatLossPercent(loss: WeighingLoss): string {
+  const percent = new Big(calculateLossPercent(loss));
+  return percent.eq(0) && new Big(loss.shortageKg).gt(0) ? '<0.01' : formatNumber(percent);
 }
 
 /** Drops the fraction of a large figure, so that two headline figures fit side by side. */

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { MovementKind } from '../../../domain/stock/movement';
 import type { StockLedgerEntry } from '../../database/repositories/ledgerQueries';
@@ -8,14 +7,12 @@ import { formatShortDateTime, formatTime, joinDetails } from '../../i18n/format'
 import { formatNumber } from '../../i18n/numberFormat';
 import { useMainNavigation } from '../../navigation/routeTypes';
 import { useToday } from '../common/hooks/useToday';
-import { Icon, type IconName } from '../common/Icon';
-import { ListRow } from '../common/ListRow';
 import { SyncBadge } from '../common/SyncBadge';
-import { Text } from '../common/Text';
-import { type Tone, tones } from '../common/tones';
+import { IconDisc, type IconDiscProps } from './IconDisc';
+import { LedgerRow } from './LedgerRow';
 import { describeMovement, formatSignedKg, formatStockName } from './stockFormat';
 
-const appearances: Record<MovementKind, { icon: IconName; tone: Tone }> = {
+const appearances: Record<MovementKind, IconDiscProps> = {
   receipt: { icon: 'arrow-down', tone: 'success' },
   dispatch: { icon: 'arrow-up', tone: 'info' },
   adjustment: { icon: 'tune-variant', tone: 'warning' },
@@ -24,12 +21,7 @@ const appearances: Record<MovementKind, { icon: IconName; tone: Tone }> = {
 };
 
 export function MovementIcon({ kind }: { kind: MovementKind }): ReactNode {
-  const { icon, tone } = appearances[kind];
-  return (
-    <View className={`h-10 w-10 items-center justify-center rounded-full ${tones[tone].backgroundClass}`}>
-      <Icon name={icon} size={20} color={tones[tone].color} />
-    </View>
-  );
+  return <IconDisc {...appearances[kind]} />;
 }
 
 /** Under a date heading, the row shows only the time. */
@@ -46,19 +38,14 @@ export function MovementRow({
   const { movement, authorName } = entry;
   const time = showsDate ? formatShortDateTime(movement.created_at, today) : formatTime(movement.created_at);
   return (
-    <ListRow
-      leading={<MovementIcon kind={movement.kind} />}
+    <LedgerRow
+      icon={<MovementIcon kind={movement.kind} />}
       title={joinDetails(t(`stock.kinds.${movement.kind}`), formatStockName(movement))}
-      subtitle={[describeMovement(entry), joinDetails(time, authorName)].filter(Boolean).join('\n')}
-      trailing={
-        <>
-          <Text variant="strong">{formatSignedKg(movement.qty_kg)}</Text>
-          <Text variant="secondary">
-            {t('stock.ledger.left', { quantity: formatNumber(movement.balance_kg) })}
-          </Text>
-          <SyncBadge state={movement.sync_state} />
-        </>
-      }
+      change={formatSignedKg(movement.qty_kg)}
+      time={time}
+      balance={t('stock.ledger.left', { quantity: formatNumber(movement.balance_kg) })}
+      details={joinDetails(describeMovement(entry), authorName)}
+      badge={<SyncBadge state={movement.sync_state} />}
       onPress={() => navigation.push('StockMovement', { movementId: movement.id })}
     />
   );

@@ -11,7 +11,6 @@ import { formatRelativeDate } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { FilterChips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
-import { DateField } from '../common/form/DateField';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { usePagedQuery } from '../common/hooks/usePagedQuery';
 import { useToday } from '../common/hooks/useToday';
@@ -19,6 +18,7 @@ import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
 import { ListScreen } from '../common/ListScreen';
 import { PagedList } from '../common/PagedList';
 import { SectionHeader } from '../common/SectionHeader';
+import { DateRangeFields } from '../reports/DateRangeFields';
 import { MovementRow } from './MovementRow';
 
 const DEFAULT_RANGE_DAY_COUNT = 7;
@@ -64,12 +64,6 @@ export function StockLedgerScreen({ route }: ScreenProps<'StockLedger'>): ReactN
       }}
       toolbar={
         <View>
-          {isDateFiltered && (
-            <View className="mb-1 flex-row gap-2">
-              <DateField control={control} name="from" label={t('stock.ledger.from')} className="flex-1" />
-              <DateField control={control} name="to" label={t('stock.ledger.to')} className="flex-1" />
-            </View>
-          )}
           <FilterChips
             options={[
               { value: undefined, label: t('stock.ledger.allCommodities') },
@@ -89,7 +83,12 @@ export function StockLedgerScreen({ route }: ScreenProps<'StockLedger'>): ReactN
       <PagedList
         query={query}
         getKey={({ movement }) => movement.id}
-        header={<IncompleteDataBanner />}
+        header={
+          <>
+            {isDateFiltered && <DateRangeFields control={control} />}
+            <IncompleteDataBanner />
+          </>
+        }
         renderRow={(entry, previousEntry) => (
           <>
             {(!previousEntry || getEntryDate(previousEntry) !== getEntryDate(entry)) && (

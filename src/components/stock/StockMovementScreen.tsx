@@ -10,8 +10,6 @@ import { formatRupees } from '../../i18n/numberFormat';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
 import { ArtDisc } from '../common/Art';
 import { Banner } from '../common/Banner';
-import { Card } from '../common/Card';
-import { DetailRow } from '../common/DetailRow';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { usePagedQuery } from '../common/hooks/usePagedQuery';
 import { ListRow } from '../common/ListRow';
@@ -19,9 +17,8 @@ import { ListScreen } from '../common/ListScreen';
 import { PagedList } from '../common/PagedList';
 import { QueryScreen } from '../common/QueryScreen';
 import { SectionHeader } from '../common/SectionHeader';
-import { SyncBadge } from '../common/SyncBadge';
-import { Text } from '../common/Text';
 import { formatRoute } from '../trips/tripFormat';
+import { LedgerCard } from './LedgerCard';
 import { MovementIcon } from './MovementRow';
 import { getSourceKey, SourceRow } from './SourceRow';
 import { formatReason, formatSignedKg, formatStockName } from './stockFormat';
@@ -43,19 +40,13 @@ function MovementCard({ movement, warehouseName, authorName, buyerName }: StockL
     { label: t('stock.recordedAt'), value: formatDateTime(movement.created_at) },
   ];
   return (
-    <Card>
-      <View className="mb-2 flex-row items-center gap-3 border-b border-border pb-3">
-        <MovementIcon kind={movement.kind} />
-        <View className="flex-1">
-          <Text variant="figure">{formatSignedKg(movement.qty_kg)}</Text>
-          <Text color="text-muted">{formatStockName(movement)}</Text>
-        </View>
-        <SyncBadge state={movement.sync_state} />
-      </View>
-      {details.map(({ label, value }) =>
-        value ? <DetailRow key={label} label={label} value={value} /> : null,
-      )}
-    </Card>
+    <LedgerCard
+      icon={<MovementIcon kind={movement.kind} />}
+      figure={formatSignedKg(movement.qty_kg)}
+      caption={formatStockName(movement)}
+      syncState={movement.sync_state}
+      rows={details}
+    />
   );
 }
 

@@ -13,7 +13,26 @@ import { Icon } from '../common/Icon';
 import { SyncBadge } from '../common/SyncBadge';
 import { Text } from '../common/Text';
 import { CapacityMeter } from './CapacityMeter';
-import { groupByCommodity } from './commodityStocks';
+import { type CommodityStock, groupByCommodity } from './commodityStocks';
+import { formatGradeBalances } from './stockFormat';
+
+function CommodityLine({ name, icon, balances, totalKg, color }: CommodityStock): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <View className="w-1 self-stretch rounded-full" style={{ backgroundColor: color }} />
+      <Art name={getCommodityArt(icon)} size={26} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap justify-end gap-x-2">
+          <Text variant="label" className="shrink grow basis-24">
+            {name}
+          </Text>
+          <Text variant="label">{formatKg(totalKg)}</Text>
+        </View>
+        <Text variant="secondary">{formatGradeBalances(balances)}</Text>
+      </View>
+    </View>
+  );
+}
 
 export function WarehouseCard(stock: WarehouseStock): ReactNode {
   const { t } = useTranslation();
@@ -34,19 +53,9 @@ export function WarehouseCard(stock: WarehouseStock): ReactNode {
         <Icon name="chevron-right" color="text-muted" />
       </View>
       <CapacityMeter {...stock} />
-      {balances.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
-          {groupByCommodity(balances).map(({ id, name, icon, totalKg: commodityKg }) => (
-            <View
-              key={id}
-              className="shrink flex-row items-center gap-1.5 rounded-full bg-art-background py-1 pl-2 pr-3"
-            >
-              <Art name={getCommodityArt(icon)} size={18} />
-              <Text variant="caption" className="shrink">{`${name} ${formatKg(commodityKg)}`}</Text>
-            </View>
-          ))}
-        </View>
-      )}
+      {groupByCommodity(balances).map((commodityStock) => (
+        <CommodityLine key={commodityStock.id} {...commodityStock} />
+      ))}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Db } from '../../database/LocalDatabase';
 import {
@@ -10,8 +10,8 @@ import {
 } from '../../database/repositories/ledgerQueries';
 import { findWarehouseStock, type WarehouseStock } from '../../database/repositories/stockBalances';
 import { formatKg, formatQuintals, joinDetails } from '../../i18n/format';
-import { formatNumber } from '../../i18n/numberFormat';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
+import { ActionTile } from '../common/ActionTile';
 import { ArtDisc } from '../common/Art';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
@@ -19,7 +19,6 @@ import { getCommodityArt } from '../common/commodityArt';
 import { EmptyState } from '../common/EmptyState';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { useSyncRefreshControl } from '../common/hooks/useSyncRefreshControl';
-import { Icon, type IconName } from '../common/Icon';
 import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
 import { ListRow } from '../common/ListRow';
 import { QueryScreen } from '../common/QueryScreen';
@@ -29,6 +28,7 @@ import { Text } from '../common/Text';
 import { CapacityMeter } from './CapacityMeter';
 import { type CommodityStock, groupByCommodity } from './commodityStocks';
 import { MovementRow } from './MovementRow';
+import { formatGradeBalances } from './stockFormat';
 
 const RECENT_ENTRIES = { offset: 0, limit: 5 };
 const MAX_SHOWN_COUNT = 99;
@@ -48,38 +48,12 @@ async function loadOverview(db: Db, warehouseId: string): Promise<WarehouseOverv
   };
 }
 
-interface ActionTileProps {
-  icon: IconName;
-  label: string;
-  isPrimary?: boolean;
-  onPress: () => void;
-}
-
-function ActionTile({ icon, label, isPrimary, onPress }: ActionTileProps): ReactNode {
-  const color = isPrimary ? 'white' : 'text';
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      className={`flex-1 items-center justify-center rounded-2xl px-1 py-2.5 active:opacity-70 ${isPrimary ? 'bg-button-background' : 'bg-input-background'}`}
-    >
-      <Icon name={icon} size={26} color={color} />
-      <Text variant="label" color={color} className="text-center">
-        {label}
-      </Text>
-    </Pressable>
-  );
-}
-
 function CommodityRow({ stock, onPress }: { stock: CommodityStock; onPress: () => void }): ReactNode {
   return (
     <ListRow
       leading={<ArtDisc name={getCommodityArt(stock.icon)} />}
       title={stock.name}
-      subtitle={joinDetails(
-        ...stock.balances.map(({ grade, qty_kg }) => `${grade}\u00a0${formatNumber(qty_kg)}`),
-      )}
+      subtitle={formatGradeBalances(stock.balances)}
       trailing={
         <>
           <Text variant="strong">{formatKg(stock.totalKg)}</Text>
@@ -138,7 +112,7 @@ function WarehousePage({ recentEntries, availableCount, ...stock }: WarehouseOve
         <View className="flex-row gap-2">
           {!warehouse.archived && (
             <ActionTile
-              isPrimary
+              variant="primary"
               icon="tray-arrow-down"
               label={joinDetails(t('stock.receive.action'), availableCount > 0 && countText)}
               onPress={() => navigation.navigate('ReceiveStock', params)}

@@ -4,6 +4,7 @@ import { isOutgoing, WEIGHING_DIFFERENCE_REASON } from '../../../domain/stock/mo
 import type { StockLine } from '../../../domain/stock/stockLine';
 import type { StockLedgerEntry } from '../../database/repositories/ledgerQueries';
 import { formatKg, joinDetails } from '../../i18n/format';
+import { formatNumber } from '../../i18n/numberFormat';
 
 export function formatStockName({ commodity, grade }: Pick<StockLine, 'commodity' | 'grade'>): string {
   return `${commodity} ${grade}`;
@@ -11,6 +12,11 @@ export function formatStockName({ commodity, grade }: Pick<StockLine, 'commodity
 
 export function formatStockLine(line: StockLine): string {
   return joinDetails(formatStockName(line), formatKg(line.qty_kg));
+}
+
+/** Formats the balances of one commodity, as in A 31,200 · B 14,300. */
+export function formatGradeBalances(lines: StockLine[]): string {
+  return joinDetails(...lines.map(({ grade, qty_kg }) => `${grade}\u00a0${formatNumber(qty_kg)}`));
 }
 
 export function formatSignedKg(qtyKg: string): string {

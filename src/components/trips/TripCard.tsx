@@ -17,21 +17,22 @@ export function TripCard({ trip }: { trip: Trip }): ReactNode {
   const today = useToday();
   return (
     <Card className="gap-2" onPress={() => navigation.navigate('Trip', { tripId: trip.id })}>
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 flex-row gap-3">
-          <View aria-hidden className="items-center py-2">
-            <View className="h-2.5 w-2.5 rounded-full bg-accent" />
-            <View className="w-0.5 grow bg-border-strong" />
-            <View className="h-2.5 w-2.5 rounded-full bg-info" />
-          </View>
-          <View className="flex-1">
-            <Text color="text-muted">{trip.origin}</Text>
-            <Text variant="strong">{trip.destination}</Text>
-          </View>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Text variant="label" className="grow">
+          {formatRelativeDate(trip.planned_date, today)}
+        </Text>
+        <SyncBadge state={trip.sync_state} />
+        <TripStatusBadge status={trip.status} />
+      </View>
+      <View className="flex-row gap-2.5">
+        <View aria-hidden className="w-[22px] items-center py-2">
+          <View className="h-2.5 w-2.5 rounded-full bg-accent" />
+          <View className="w-0.5 grow bg-border-strong" />
+          <View className="h-2.5 w-2.5 rounded-full bg-info" />
         </View>
-        <View className="items-end gap-1">
-          <TripStatusBadge status={trip.status} />
-          <Text variant="secondary">{formatRelativeDate(trip.planned_date, today)}</Text>
+        <View className="flex-1 gap-0.5">
+          <Text color="text-muted">{trip.origin}</Text>
+          <Text variant="strong">{trip.destination}</Text>
         </View>
       </View>
       <View className="flex-row items-center gap-2.5 border-t border-border pt-2">
@@ -40,7 +41,6 @@ export function TripCard({ trip }: { trip: Trip }): ReactNode {
           <Text variant="label">{summarizeLoad(trip.load)}</Text>
           <Text variant="secondary">{joinDetails(trip.vehicle_no, trip.driver_name)}</Text>
         </View>
-        <SyncBadge state={trip.sync_state} />
       </View>
     </Card>
   );

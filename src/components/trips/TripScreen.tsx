@@ -8,12 +8,13 @@ import { changeTripStatus } from '../../database/repositories/tripRepository';
 import { getFailureMessage } from '../../i18n/errorMessages';
 import { joinDetails } from '../../i18n/format';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
+import { ActionTile } from '../common/ActionTile';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { useConfirmation } from '../common/ConfirmationProvider';
 import { useAction } from '../common/hooks/useAction';
-import { useAdapters } from '../common/hooks/useAdapters';
+import { useSaveFeedback } from '../common/hooks/useSaveFeedback';
 import { useMemberSession, usePermission } from '../common/hooks/useSession';
 import { useSyncRefreshControl } from '../common/hooks/useSyncRefreshControl';
 import { Screen } from '../common/Screen';
@@ -42,12 +43,12 @@ function RouteCard(details: TripDetails): ReactNode {
           <MapPanel height={MAP_HEIGHT} {...route} />
         </View>
       )}
-      <Text variant="title">{formatRoute(trip)}</Text>
+      <Text variant="strong">{formatRoute(trip)}</Text>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Text variant="secondary" className="shrink grow">
           {joinDetails(trip.vehicle_no, t('trips.driver', { name: trip.driver_name }))}
         </Text>
-        <View className="flex-row gap-2">
+        <View className="shrink flex-row flex-wrap gap-x-2 gap-y-1">
           <TripStatusBadge status={trip.status} />
           <SyncBadge state={trip.sync_state} />
         </View>
@@ -61,7 +62,7 @@ function TripPage(details: TripDetails): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const session = useMemberSession();
-  const { playSuccessHaptic } = useAdapters();
+  const showSaveFeedback = useSaveFeedback();
   const requestConfirmation = useConfirmation();
   const refreshControl = useSyncRefreshControl();
   const { statusLine, getStamp } = usePositionStamp();
@@ -74,11 +75,11 @@ function TripPage(details: TripDetails): ReactNode {
 
   const statusChange = useAction(async (status: TargetStatus) => {
     if (status === 'delivered') return navigation.navigate('TripDelivery', params);
+    const stockEffect = describeStockEffect(trip, status);
     const isConfirmed = await requestConfirmation({
       title: t(`trips.confirm.${status}.title`),
-      message: [describeStockEffect(trip, status), t(`trips.confirm.${status}.message`)]
-        .filter(Boolean)
-        .join('\n'),
+      message: t(`trips.confirm.${status}.message`),
+      details: stockEffect !== '' && <Banner tone="info" icon="warehouse" message={stockEffect} />,
       confirmLabel: t(`trips.actions.${status}`),
       cancelLabel: t('common.notNow'),
       isDestructive: status === 'cancelled',
@@ -92,7 +93,7 @@ function TripPage(details: TripDetails): ReactNode {
         ...getStamp(),
       }),
     );
-    playSuccessHaptic();
+    showSaveFeedback();
   });
 
   return (
@@ -124,28 +125,28 @@ function TripPage(details: TripDetails): ReactNode {
       <RouteCard {...details} />
       {canCancel && <View className="-my-3">{statusLine}</View>}
       <TripTimeline {...details} />
+
+      <View>
+        <SectionHeader title={t('fields.load')} />
+        <LoadRows load={trip.load} weighedLoad={trip.weighed_load} iconsByCommodityId={iconsByCommodityId} />
+      </View>
       {canCancel && (
-        <View className="flex-row flex-wrap justify-evenly gap-x-4">
+        <View className="flex-row gap-2">
           {trip.status === 'planned' && (
-            <Button
-              variant="link"
+            <ActionTile
               icon="pencil-outline"
               label={t('trips.form.edit')}
               onPress={() => navigation.navigate('TripForm', params)}
             />
           )}
-          <Button
-            variant="dangerLink"
+          <ActionTile
+            variant="danger"
             icon="close-circle-outline"
             label={t('trips.actions.cancelled')}
             onPress={() => statusChange.run('cancelled')}
           />
         </View>
       )}
-      <View>
-        <SectionHeader title={t('fields.load')} />
-        <LoadRows load={trip.load} weighedLoad={trip.weighed_load} iconsByCommodityId={iconsByCommodityId} />
-      </View>
       <TripSourcesSection trip={trip} />
     </Screen>
   );

@@ -24,7 +24,7 @@ export function TripSourcesScreen({ route }: ScreenProps<'TripSources'>): ReactN
         getKey={getSourceKey}
         renderRow={(source) => <SourceRow {...source} />}
         emptyState={
-          <EmptyState art="scale" title={t('common.noResults.title')} message={t('stock.trace.afterSync')} />
+          <EmptyState art="scale" title={t('stock.trace.emptyTitle')} message={t('stock.trace.afterSync')} />
         }
       />
     </ListScreen>

@@ -14,9 +14,11 @@ const LONG_UNPAID_DAY_COUNT = 14;
 
 function AgeBadge({ dayCount }: { dayCount: number }): ReactNode {
   const { t } = useTranslation();
+  const isLongUnpaid = dayCount >= LONG_UNPAID_DAY_COUNT;
   return (
     <Badge
-      tone={dayCount >= LONG_UNPAID_DAY_COUNT ? 'warning' : 'neutral'}
+      tone={isLongUnpaid ? 'warning' : 'neutral'}
+      icon={isLongUnpaid ? 'alert-outline' : undefined}
       label={dayCount > 0 ? t('payments.dues.dayCount', { count: dayCount }) : t('dates.today')}
     />
   );

@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTypes';
 import { FilterChips } from '../../common/Chips';
@@ -24,9 +24,9 @@ function CachePlaceholder({ status, completedFraction, retry }: BalanceCacheStat
   const { t } = useTranslation();
   if (status === 'error') {
     return (
-      <View className="px-5">
+      <ScrollView contentContainerClassName="px-5">
         <LoadErrorState onRetry={retry} />
-      </View>
+      </ScrollView>
     );
   }
   return (
@@ -79,7 +79,9 @@ function DuesPage(): ReactNode {
         </>
       }
       floatingAction={
-        selectedIds ? undefined : { label: t('payments.newEntry'), onPress: () => setIsChoosingKind(true) }
+        selectedIds || (section !== 'entries' && cache.status !== 'success')
+          ? undefined
+          : { label: t('payments.newEntry'), onPress: () => setIsChoosingKind(true) }
       }
       footer={
         selectedIds && (

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { sumDecimals } from '../../../../domain/decimal';
 import { getBalanceStatus } from '../../../../domain/ledger/balance';
-import { Figure } from '../../common/Figure';
+import { FigurePair } from '../../stock/forms/FigurePair';
 import { describeBalance } from '../paymentFormat';
 
 /** A farmer's balance before and after an entry. `change` is undefined until the amount is valid. */
@@ -20,13 +19,12 @@ export function BalancePreview({
   const getLabel = (value: string, time: 'before' | 'after'): string =>
     t(`payments.form.${time}.${getBalanceStatus(value) === 'owes' ? 'owes' : 'due'}`);
   return (
-    <View aria-live="polite" className="flex-row flex-wrap gap-x-3">
-      <Figure label={getLabel(balance, 'before')} value={describeBalance(balance).value} />
-      <Figure
-        align="end"
-        {...(change ? describeBalance(balanceAfter) : { value: '–' })}
-        label={getLabel(balanceAfter, 'after')}
-      />
-    </View>
+    <FigurePair
+      start={{ label: getLabel(balance, 'before'), value: describeBalance(balance).value }}
+      end={{
+        ...(change ? describeBalance(balanceAfter) : { value: '–' }),
+        label: getLabel(balanceAfter, 'after'),
+      }}
+    />
   );
 }

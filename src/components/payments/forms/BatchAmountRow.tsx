@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { calculateExcess } from '../../../../domain/ledger/balance';
 import { joinDetails } from '../../../i18n/format';
 import { formatRupees } from '../../../i18n/numberFormat';
+import { FieldErrorText } from '../../common/form/FieldFrame';
 import { TextField } from '../../common/form/TextField';
 import { IconButton } from '../../common/IconButton';
 import { Text } from '../../common/Text';
@@ -28,24 +29,22 @@ export function BatchAmountRow<Output>({
   const { t } = useTranslation();
   const { farmer, totals } = account;
   const name = `amounts.${farmer.id}` as const;
-  const amount = parseAmount(useWatch({ control, name }));
+  const { field, fieldState } = useController({ control, name });
+  const amount = parseAmount(field.value);
   const excess = amount && calculateExcess(amount, totals.balance);
   return (
-    <View className="border-b border-border pb-3">
-      <View className="flex-row items-center gap-2">
+    <View className="gap-1 border-b border-border pb-3">
+      {' '}
+      <View className="flex-row items-end gap-2">
         <TextField
           control={control}
           name={name}
           kind="decimal"
           prefix="₹"
           className="flex-1"
-          label={joinDetails(farmer.name, farmer.member_code)}
-          hint={joinDetails(
-            formatBalance(totals.balance),
-            farmer.village,
-            farmer.bank_last4 && `•••• ${farmer.bank_last4}`,
-          )}
-          inputProps={{ selectTextOnFocus: true }}
+          label={farmer.name}
+          hidesErrorText
+          inputProps={{ selectTextOnFocus: true, 'aria-label': joinDetails(farmer.name, farmer.member_code) }}
         />
         {onRemove && (
           <IconButton
@@ -55,6 +54,15 @@ export function BatchAmountRow<Output>({
           />
         )}
       </View>
+      <FieldErrorText error={fieldState.error} />
+      <Text variant="secondary">
+        {joinDetails(
+          formatBalance(totals.balance),
+          farmer.village,
+          farmer.member_code,
+          farmer.bank_last4 && `••••\u00a0${farmer.bank_last4}`,
+        )}
+      </Text>
       {excess ? (
         <Text variant="label" color="warning">
           {t('payments.warnings.excessShort', { amount: formatRupees(excess) })}

@@ -1,14 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { type Control, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { sumDecimals } from '../../../../domain/decimal';
 import { deriveId } from '../../../../domain/stock/movement';
 import { type PaymentInput, recordPayments } from '../../../database/repositories/paymentRepository';
 import { formatRupees } from '../../../i18n/numberFormat';
 import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTypes';
-import { Figure } from '../../common/Figure';
 import { SaveFooter } from '../../common/form/SaveFooter';
 import { useSaveForm } from '../../common/form/useSaveForm';
 import { useMemberSession } from '../../common/hooks/useSession';
@@ -18,6 +16,7 @@ import { Screen } from '../../common/Screen';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Text } from '../../common/Text';
 import { showToast } from '../../common/ToastHost';
+import { FigurePair } from '../../stock/forms/FigurePair';
 import { OutdatedDuesBanner } from '../OutdatedDuesBanner';
 import { BatchAmountRow } from './BatchAmountRow';
 import {
@@ -43,10 +42,10 @@ function BatchTotal({ control }: { control: Control<BatchFormValues, unknown, Ba
   const total = sumDecimals(amounts.map((text) => parseAmount(text) ?? '0'));
   return (
     <>
-      <View aria-live="polite" className="flex-row flex-wrap gap-x-3">
-        <Figure label={t('farmers.title')} value={String(amounts.length)} />
-        <Figure align="end" color="accent" label={t('payments.batch.total')} value={formatRupees(total)} />
-      </View>
+      <FigurePair
+        start={{ label: t('farmers.title'), value: String(amounts.length) }}
+        end={{ label: t('payments.batch.total'), value: formatRupees(total), color: 'accent' }}
+      />
       {errors.amounts && (
         <Text variant="label" color="danger">
           {t('payments.batch.invalidAmount')}

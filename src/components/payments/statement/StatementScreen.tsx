@@ -14,7 +14,6 @@ import type { ScreenProps } from '../../../navigation/routeTypes';
 import { FilterChips } from '../../common/Chips';
 import { DetailRow } from '../../common/DetailRow';
 import { DocumentActions } from '../../common/DocumentActions';
-import { DateField } from '../../common/form/DateField';
 import { useLocalQuery } from '../../common/hooks/useLocalQuery';
 import { useMemberSession, useProfile } from '../../common/hooks/useSession';
 import { useToday } from '../../common/hooks/useToday';
@@ -23,6 +22,7 @@ import { QueryScreen } from '../../common/QueryScreen';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Text } from '../../common/Text';
 import { FarmerCard } from '../../farmers/FarmerCard';
+import { DateRangeFields } from '../../reports/DateRangeFields';
 import { OutdatedDuesBanner, useOutdatedDuesWarning } from '../OutdatedDuesBanner';
 import { describeBalance, formatBalance, formatPeriod } from '../paymentFormat';
 import { StatementLineList } from '../StatementLineList';
@@ -104,12 +104,7 @@ function StatementPage({ farmer }: { farmer: Farmer }): ReactNode {
         emptyMessage={t('payments.statement.empty')}
         header={
           <>
-            {periodName === 'custom' && (
-              <View className="flex-row gap-2">
-                <DateField control={control} name="from" label={t('stock.ledger.from')} className="flex-1" />
-                <DateField control={control} name="to" label={t('stock.ledger.to')} className="flex-1" />
-              </View>
-            )}
+            {periodName === 'custom' && <DateRangeFields control={control} />}
             <OutdatedDuesBanner />
             <FarmerCard farmer={farmer}>
               {query.data && <StatementSummary statement={query.data} />}

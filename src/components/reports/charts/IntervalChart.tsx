@@ -3,22 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { DateRange } from '../../../../domain/date';
-import { type CalendarUnit, containsDate, DAYS_PER_WEEK } from '../../../../domain/reports/period';
+import { type CalendarUnit, containsDate } from '../../../../domain/reports/period';
 import { formatDateRange } from '../../../i18n/format';
 import { useToday } from '../../common/hooks/useToday';
+import { SectionHeader } from '../../common/SectionHeader';
 import { Text } from '../../common/Text';
 import { chooseChartScale, formatScaledValue, getAxisLabels, type Measure } from '../reportFormat';
 import { ChartCard } from './ChartCard';
 
 const BAR_HEIGHT = { minimum: 3, maximum: 108 };
-/** Page gutters and card padding. It sizes the first frame, before the chart is measured. */
-const ESTIMATED_CHART_INSET = 74;
-/** A week fits the narrowest phone. A longer chart scrolls, and keeps columns that a thumb can hit. */
-const MIN_COLUMN_WIDTH = { week: 34, scrolling: 44 };
+/** Below this window width, a card leaves a week's columns too narrow to tap, so the chart has none. */
+const MIN_WIDTH_FOR_CARD = 386;
+/** The window's width minus the chart's. It sizes the first frame, before the chart is measured. */
+const ESTIMATED_CHART_INSET = 50;
+const MIN_COLUMN_WIDTH = 48;
+/** The longest label of a column, at a font scale of 1. */
+const LABEL_WIDTH = 36;
 
 /** When the columns do not fit `chartWidth`, half of one shows at the edge, which tells the user to scroll. */
 function getColumnWidth(barCount: number, chartWidth: number, fontScale: number): number {
-  const minWidth = MIN_COLUMN_WIDTH[barCount > DAYS_PER_WEEK ? 'scrolling' : 'week'] * fontScale;
+  const minWidth = Math.max(MIN_COLUMN_WIDTH, LABEL_WIDTH * fontScale);
   if (barCount * minWidth <= chartWidth) return chartWidth / barCount;
   return chartWidth / (Math.max(1, Math.floor(chartWidth / minWidth - 0.5)) + 0.5);
 }
@@ -69,7 +73,7 @@ export function IntervalChart({ bars, unit, measure, initialEdge, onSelect }: In
           {formatScaledValue(value, scale)}
         </Text>
         <View
-          className={`mb-1 w-3/4 max-w-12 rounded-lg ${isCurrent ? 'bg-accent' : 'bg-chart-bar'}`}
+          className={`mb-1 w-2/3 max-w-12 rounded-lg ${isCurrent ? 'bg-accent' : 'bg-chart-bar'}`}
           style={{ height }}
         />
         <Text variant="caption" color={isCurrent ? 'accent' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
@@ -82,18 +86,25 @@ export function IntervalChart({ bars, unit, measure, initialEdge, onSelect }: In
     );
   }
 
+  const title = t(`reports.chartTitles.${unit}`, { scale: t(`reports.scales.${scale.name}`) });
+  const hasCard = windowWidth >= MIN_WIDTH_FOR_CARD;
+  const columns = (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      className={hasCard ? '-mx-3' : '-mx-2'}
+      onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
+      onContentSizeChange={() => initialEdge === 'end' && scrollRef.current?.scrollToEnd({ animated: false })}
+    >
+      {bars.map(renderColumn)}
+    </ScrollView>
+  );
+
+  if (hasCard) return <ChartCard title={title}>{columns}</ChartCard>;
   return (
-    <ChartCard title={t(`reports.chartTitles.${unit}`, { scale: t(`reports.scales.${scale.name}`) })}>
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
-        onContentSizeChange={() =>
-          initialEdge === 'end' && scrollRef.current?.scrollToEnd({ animated: false })
-        }
-      >
-        {bars.map(renderColumn)}
-      </ScrollView>
-    </ChartCard>
+    <View>
+      <SectionHeader title={title} />
+      {columns}
+    </View>
   );
 }

@@ -40,23 +40,31 @@ export function ShareChart({ shares }: { shares: Share[] }): ReactNode {
     slices.push({ label: t('reports.others'), value: sumValues(shares.slice(SERIES_COUNT)) });
   const description = slices.map(({ label, value }) => `${label} ${formatPercent(value / total)}`).join(', ');
   return (
-    <View accessible role="img" aria-label={description} className="flex-row items-center gap-4 py-1">
-      <PieChart
-        donut
-        radius={RADIUS.outer}
-        innerRadius={RADIUS.inner}
-        strokeWidth={2}
-        strokeColor={colors.white}
-        data={slices.map(({ value }, index) => ({ value, color: colors[getSeriesColor(index)] }))}
-      />
-      <View className="flex-1">
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-2 py-1"
+    >
+      {/* The library wraps the chart in an unnamed button. */}
+      <View aria-hidden style={{ pointerEvents: 'none' }}>
+        <PieChart
+          donut
+          radius={RADIUS.outer}
+          innerRadius={RADIUS.inner}
+          strokeWidth={2}
+          strokeColor={colors.white}
+          data={slices.map(({ value }, index) => ({ value, color: colors[getSeriesColor(index)] }))}
+        />
+      </View>
+      <View className="shrink grow basis-40">
         {slices.map(({ label, value }, index) => (
           <View key={index} className="flex-row items-center gap-2">
             <View
               className="h-2.5 w-2.5 rounded-full"
               style={{ backgroundColor: colors[getSeriesColor(index)] }}
             />
-            <Text variant="secondary" color="text" numberOfLines={1} className="flex-1">
+            <Text variant="secondary" color="text" className="flex-1">
               {label}
             </Text>
             <Text variant="label">{formatPercent(value / total)}</Text>

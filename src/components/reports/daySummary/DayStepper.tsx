@@ -20,7 +20,7 @@ export function DayStepper({
   return (
     <View className="flex-row items-center rounded-full bg-input-background">
       <IconButton
-        icon="menu-left"
+        icon="chevron-left"
         label={t('reports.day.previous')}
         onPress={() => onChange(addBusinessDays(date, -1))}
       />
@@ -30,7 +30,7 @@ export function DayStepper({
       <View className="h-touch w-touch">
         {date < today && (
           <IconButton
-            icon="menu-right"
+            icon="chevron-right"
             label={t('reports.day.next')}
             onPress={() => onChange(addBusinessDays(date, 1))}
           />

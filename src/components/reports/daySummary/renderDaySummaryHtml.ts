@@ -3,19 +3,17 @@ import type { SummaryLine } from '../collections/summaryLines';
 import type { DaySummaryContent } from './getDaySummaryContent';
 
 function renderLine({ label, value, details }: SummaryLine & { details?: string }, className = ''): Markup {
-  return html`<tr class="${className}">
-    <td>${label}${details && html`<br /><small>${details}</small>`}</td>
-    <td class="value">${value}</td>
-  </tr>`;
+  return html`<div class="line ${className}"><span>${label}</span><span class="value">${value}</span></div>
+    ${details && html`<p><small>${details}</small></p>`}`;
 }
 
 export function renderDaySummaryHtml(content: DaySummaryContent): string {
   const sections = content.sections.map(
     ({ title, entries }) =>
-      html`<p><strong>${title}</strong></p>
-        <table class="ruled">
-          ${entries.map((entry) => renderLine(entry))}
-        </table>`,
+      html`<div class="section">
+        <p><strong>${title}</strong></p>
+        ${entries.map((entry) => renderLine(entry))}
+      </div>`,
   );
   return renderHtmlDocument(
     `${content.title} ${content.date}`,
@@ -27,11 +25,10 @@ export function renderDaySummaryHtml(content: DaySummaryContent): string {
         <p>${content.date}</p>
       </div>
       ${content.warnings.map((warning) => html`<p class="stamp">${warning}</p>`)}
-      <table>
-        ${content.lines.map((line) => renderLine(line))} ${renderLine(content.total, 'total')}
-      </table>
+      <div class="section">${content.lines.map((line) => renderLine(line))}</div>
+      <div class="section">${renderLine(content.total, 'large')}</div>
       ${sections}
-      <p class="center">${content.footnote}</p>
+      <p class="section center">${content.footnote}</p>
     </div>`,
   );
 }

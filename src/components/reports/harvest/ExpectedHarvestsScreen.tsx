@@ -65,15 +65,17 @@ function HarvestsPage({ filter }: { filter: HarvestFilter }): ReactNode {
         header={
           <>
             <IncompleteDataBanner />
-            <QueryContent query={totalsQuery} skeleton="row">
-              {({ expectedKg, seasonCount }) => (
-                <FigureCard
-                  label={joinDetails(filter.crop, describeDates(filter))}
-                  value={formatQuintals(expectedKg)}
-                  caption={formatSeasonCount(seasonCount)}
-                />
-              )}
-            </QueryContent>
+            {!query.isEmpty && (
+              <QueryContent query={totalsQuery} skeleton="row">
+                {({ expectedKg, seasonCount }) => (
+                  <FigureCard
+                    label={joinDetails(filter.crop, describeDates(filter))}
+                    value={formatQuintals(expectedKg)}
+                    caption={formatSeasonCount(seasonCount)}
+                  />
+                )}
+              </QueryContent>
+            )}
           </>
         }
         renderRow={(item) => <HarvestRow {...item} />}

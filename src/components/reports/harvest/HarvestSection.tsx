@@ -42,6 +42,7 @@ function ForecastContent({ dateRange, total, weeks, crops, overdue, later }: Har
         art="seedling"
         title={t('reports.empty.harvest')}
         message={t('reports.empty.harvestMessage')}
+        action={{ label: t('reports.harvest.openFarms'), onPress: () => navigation.navigate('FarmList') }}
       />
     );
   }

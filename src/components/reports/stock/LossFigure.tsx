@@ -2,17 +2,16 @@ import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { calculateLossPercent } from '../../../../domain/reports/weighingLoss';
 import {
   getIntakeLoss,
   getTransitLoss,
   type LossFilter,
 } from '../../../database/repositories/reports/lossReports';
 import { formatKg } from '../../../i18n/format';
-import { formatNumber } from '../../../i18n/numberFormat';
 import { useLocalQuery } from '../../common/hooks/useLocalQuery';
 import { FigureCard } from '../FigureCard';
 import { QueryContent } from '../QueryContent';
+import { formatLossPercent } from '../reportFormat';
 
 const lossReaders = { intake: getIntakeLoss, transit: getTransitLoss };
 
@@ -29,7 +28,7 @@ export function LossFigure({ stage, filter, onPress }: LossFigureProps): ReactNo
     <QueryContent query={query} skeleton="row">
       {(loss) => {
         const share = {
-          percent: formatNumber(calculateLossPercent(loss)),
+          percent: formatLossPercent(loss),
           weight: formatKg(loss.recordedKg),
         };
         const captionLines = [

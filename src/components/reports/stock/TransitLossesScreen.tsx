@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatStockKey } from '../../../../domain/stock/stockLine';
+import { sumQuantities } from '../../../../domain/stock/stockLine';
 import { listTransitLosses, type TransitLossItem } from '../../../database/repositories/reports/lossReports';
 import { formatDateTime, joinDetails } from '../../../i18n/format';
 import { useMainNavigation } from '../../../navigation/routeTypes';
@@ -10,10 +10,9 @@ import { EmptyState } from '../../common/EmptyState';
 import { usePagedQuery } from '../../common/hooks/usePagedQuery';
 import { useToday } from '../../common/hooks/useToday';
 import { IncompleteDataBanner } from '../../common/IncompleteDataBanner';
-import { ListRow } from '../../common/ListRow';
 import { ListScreen } from '../../common/ListScreen';
 import { PagedList } from '../../common/PagedList';
-import { Text } from '../../common/Text';
+import { LedgerRow } from '../../stock/LedgerRow';
 import { formatSignedKg, formatStockName } from '../../stock/stockFormat';
 import { type TransitLossParams, transitLossParamsSchema } from '../reportParams';
 import { ValidParams } from '../ValidParams';
@@ -25,16 +24,17 @@ function TransitLossRow({ trip, deliveredAt, differences }: TransitLossItem): Re
   const navigation = useMainNavigation();
   const today = useToday();
   return (
-    <ListRow
-      leading={<ArtDisc name="truck" />}
+    <LedgerRow
+      icon={<ArtDisc name="truck" size={40} />}
       title={trip.destination}
-      excerpt={differences.map(formatStockName).join(', ')}
-      subtitle={`${t('stock.tripFrom', { name: trip.origin })}\n${joinDetails(trip.vehicle_no, formatDateTime(deliveredAt, today))}`}
-      trailing={differences.map((line) => (
-        <Text key={formatStockKey(line)} variant="strong">
-          {formatSignedKg(line.qty_kg)}
-        </Text>
-      ))}
+      change={formatSignedKg(sumQuantities(differences))}
+      time={joinDetails(formatDateTime(deliveredAt, today), trip.vehicle_no)}
+      details={[
+        t('stock.tripFrom', { name: trip.origin }),
+        ...differences.map((line) =>
+          joinDetails(formatStockName(line), differences.length > 1 && formatSignedKg(line.qty_kg)),
+        ),
+      ].join('\n')}
       onPress={() => navigation.push('Trip', { tripId: trip.id })}
     />
   );

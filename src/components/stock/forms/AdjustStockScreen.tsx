@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { getAdjustmentDifference } from '../../../../domain/stock/stockEffects';
@@ -15,7 +14,6 @@ import { hasStock } from '../../../database/repositories/stockBalances';
 import { adjustStock } from '../../../database/repositories/stockRepository';
 import { formatInputNumber } from '../../../i18n/numberFormat';
 import type { ScreenProps } from '../../../navigation/routeTypes';
-import { Chip, ChipGroup } from '../../common/Chips';
 import { FailureBanner } from '../../common/FailureBanner';
 import { SaveFooter } from '../../common/form/SaveFooter';
 import { SelectField } from '../../common/form/SelectField';
@@ -25,6 +23,8 @@ import { useSaveForm } from '../../common/form/useSaveForm';
 import { IncompleteDataBanner } from '../../common/IncompleteDataBanner';
 import { QueryScreen } from '../../common/QueryScreen';
 import { Screen } from '../../common/Screen';
+import { ChipField } from '../../payments/forms/ChipField';
+import { ReasonField } from '../../payments/forms/ReasonField';
 import { formatSignedKg } from '../stockFormat';
 import { BalancePreview } from './BalancePreview';
 import { createStockKeyField, findBalance, getDefaultStockKey, getStockOption } from './stockChoice';
@@ -62,7 +62,7 @@ function AdjustmentForm({
       adjustStock(context, { ...ids, ...stock_key, ...fields }, entry?.balanceKg),
     onSaved: useCloseAfterSave(),
   });
-  const { control, setValue, setFocus } = saveForm.form;
+  const { control, setFocus } = saveForm.form;
   const [stockKey, method, qtyText] = useWatch({ control, name: ['stock_key', 'method', 'qty_kg'] });
   const balanceKg = findBalance(balances, stockKey)?.qty_kg;
   // Keeps the balance as it was when the quantity was typed, so that a later pull cannot change what a count means.
@@ -89,10 +89,11 @@ function AdjustmentForm({
         label={t('fields.stock_key')}
         options={[...stockedBalances, ...emptyBalances].map(getStockOption)}
       />
-      <ChipGroup
+      <ChipField
+        control={control}
+        name="method"
+        label={t('stock.adjust.methodLabel')}
         options={adjustmentMethods.map((value) => ({ value, label: t(`stock.adjust.methods.${value}`) }))}
-        value={method}
-        onChange={(value) => setValue('method', value)}
       />
       <TextField
         control={control}
@@ -103,19 +104,12 @@ function AdjustmentForm({
         hint={differenceKg && t('stock.differenceOf', { quantity: formatSignedKg(differenceKg) })}
         onNext={() => setFocus('reason')}
       />
-      <TextField control={control} name="reason" kind="sentence" label={t('fields.reason')} />
-      <View className="flex-row flex-wrap gap-x-2">
-        {commonReasons[method].map((key) => {
-          const label = t(`stock.adjust.reasons.${key}`);
-          return (
-            <Chip
-              key={key}
-              label={label}
-              onPress={() => setValue('reason', label, { shouldDirty: true, shouldValidate: true })}
-            />
-          );
-        })}
-      </View>
+      <ReasonField
+        control={control}
+        name="reason"
+        label={t('fields.reason')}
+        commonReasons={commonReasons[method].map((key) => t(`stock.adjust.reasons.${key}`))}
+      />
     </Screen>
   );
 }

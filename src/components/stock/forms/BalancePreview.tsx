@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { sumDecimals } from '../../../../domain/decimal';
 import { isOutgoing } from '../../../../domain/stock/movement';
 import { formatKg } from '../../../i18n/format';
-import { Figure } from '../../common/Figure';
+import { FigurePair } from './FigurePair';
 
 const NO_VALUE = '–';
 
@@ -20,14 +19,14 @@ export function BalancePreview({
   const { t } = useTranslation();
   const afterKg = balanceKg && differenceKg && sumDecimals([balanceKg, differenceKg]);
   return (
-    <View aria-live="polite" className="flex-row flex-wrap gap-x-3">
-      <Figure label={t('stock.balanceBefore')} value={balanceKg ? formatKg(balanceKg) : NO_VALUE} />
-      <Figure
-        align="end"
-        label={t('stock.balanceAfter')}
-        value={afterKg ? formatKg(afterKg) : NO_VALUE}
-        color={afterKg && isOutgoing({ qty_kg: afterKg }) ? 'danger' : 'accent'}
-      />
-    </View>
+    <FigurePair
+      start={{ label: t('stock.balanceBefore'), value: balanceKg ? formatKg(balanceKg) : NO_VALUE }}
+      end={{
+        label: t('stock.balanceAfter'),
+        ...(afterKg
+          ? { value: formatKg(afterKg), color: isOutgoing({ qty_kg: afterKg }) ? 'danger' : 'accent' }
+          : { value: NO_VALUE }),
+      }}
+    />
   );
 }

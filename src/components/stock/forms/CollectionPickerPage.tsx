@@ -12,7 +12,6 @@ import { collectionPoints } from '../../../database/tables/referenceTables';
 import { getFailureMessage } from '../../../i18n/errorMessages';
 import { formatKg, formatRelativeDate, joinDetails } from '../../../i18n/format';
 import { ReceiptScanner } from '../../collections/ReceiptScanner';
-import { Art } from '../../common/Art';
 import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
 import { FilterChips } from '../../common/Chips';
@@ -116,7 +115,7 @@ export function CollectionPickerPage({
     }
     return (
       <CheckRow
-        leading={<Art name={getCommodityArt(row.commodityIcon)} size={28} />}
+        art={getCommodityArt(row.commodityIcon)}
         title={row.farmerName ?? t('collections.unknownFarmer')}
         subtitle={`${joinDetails(formatStockName(row.collection), t('collections.bagCount', { count: row.collection.bags }))}\n${row.collection.receipt_no}`}
         {...rowProps}

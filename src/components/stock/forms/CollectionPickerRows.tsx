@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { getBusinessDate } from '../../../../domain/date';
 import type { CollectionListItem } from '../../../database/repositories/collectionQueries';
+import { Art, type ArtName } from '../../common/Art';
 import { Icon, type IconName } from '../../common/Icon';
 import { Text } from '../../common/Text';
 
@@ -42,7 +43,7 @@ interface CheckRowProps {
   title: string;
   subtitle: string;
   isHeading?: boolean;
-  leading?: ReactNode;
+  art?: ArtName;
   quantity: string;
 }
 
@@ -52,7 +53,7 @@ export function CheckRow({
   title,
   subtitle,
   isHeading,
-  leading,
+  art,
   quantity,
 }: CheckRowProps): ReactNode {
   return (
@@ -63,13 +64,19 @@ export function CheckRow({
       className={`flex-row items-center gap-3 px-3 py-2 active:opacity-60 ${isHeading ? 'mt-2 rounded-2xl bg-input-background' : 'min-h-[68px] border-b border-border'}`}
     >
       <Icon name={getCheckIcon(state)} size={26} color={state ? 'accent' : 'text-muted'} />
-      {leading}
       <View className="flex-1">
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="strong">{title}</Text>
+        <View className="flex-row flex-wrap justify-end gap-x-2">
+          <Text variant="strong" className="shrink grow basis-28">
+            {title}
+          </Text>
           <Text variant="strong">{quantity}</Text>
         </View>
-        <Text variant="secondary">{subtitle}</Text>
+        <View className="flex-row items-center gap-2">
+          {art && <Art name={art} size={26} />}
+          <Text variant="secondary" className="flex-1">
+            {subtitle}
+          </Text>
+        </View>
       </View>
     </Pressable>
   );

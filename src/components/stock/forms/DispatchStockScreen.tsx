@@ -15,7 +15,8 @@ import { hasStock } from '../../../database/repositories/stockBalances';
 import { dispatchStock } from '../../../database/repositories/stockRepository';
 import { formatQuintals, formatRatePerQuintal, joinDetails } from '../../../i18n/format';
 import { formatInputNumber, formatRupees } from '../../../i18n/numberFormat';
-import type { ScreenProps } from '../../../navigation/routeTypes';
+import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTypes';
+import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { FailureBanner } from '../../common/FailureBanner';
 import { SaveFooter } from '../../common/form/SaveFooter';
@@ -32,11 +33,13 @@ import { type StockFormData, useStockFormData } from './useStockFormData';
 
 function DispatchForm({
   ids,
+  warehouse,
   balances,
   activeBuyers,
   rejectedItem,
 }: StockFormData<DispatchPayload>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useMainNavigation();
   const rejected = rejectedItem?.payload;
   const saveForm = useSaveForm({
     schema: z.object({ stock_key: createStockKeyField(balances), qty_kg: quantityField, ...saleFields }),
@@ -62,9 +65,25 @@ function DispatchForm({
   const title = t('stock.dispatch.title');
 
   if (offeredBalances.length === 0) {
+    const params = { warehouseId: warehouse.id };
     return (
       <Screen title={title}>
-        <EmptyState art="sack" title={t('stock.empty.title')} message={t('stock.empty.message')} />
+        <EmptyState
+          art="sack"
+          title={t('stock.empty.title')}
+          message={t('stock.empty.message')}
+          action={
+            warehouse.archived
+              ? undefined
+              : { label: t('stock.receive.title'), onPress: () => navigation.replace('ReceiveStock', params) }
+          }
+        >
+          <Button
+            variant="outline"
+            label={t('stock.adjust.title')}
+            onPress={() => navigation.replace('AdjustStock', params)}
+          />
+        </EmptyState>
       </Screen>
     );
   }

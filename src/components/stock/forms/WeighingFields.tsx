@@ -46,10 +46,10 @@ export function WeighingFields<Values extends FieldValues, Output>({
       <Card key={formatStockKey(line)} className="gap-2">
         <View className="flex-row items-center gap-3">
           <ArtDisc name={getCommodityArt(iconsByCommodityId[line.commodity_id])} />
-          <Text variant="strong" className="flex-1">
-            {formatStockName(line)}
-          </Text>
-          <Text variant="title">{formatKg(line.qty_kg)}</Text>
+          <View accessible className="flex-1">
+            <Text color="text-muted">{formatStockName(line)}</Text>
+            <Text variant="title">{formatKg(line.qty_kg)}</Text>
+          </View>
         </View>
         <TextField
           control={control}

@@ -54,7 +54,9 @@ function ChallanPage(details: TripDetails): ReactNode {
         ))}
         <View className="flex-row flex-wrap items-center justify-between">
           <Text variant="title">{content.total.label}</Text>
-          <Text variant="figure">{content.total.value}</Text>
+          <Text variant="figure" className="grow text-right">
+            {content.total.value}
+          </Text>
         </View>
       </Card>
       <Text variant="secondary">{t('trips.challan.printedExtras')}</Text>

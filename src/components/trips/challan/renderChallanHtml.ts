@@ -2,11 +2,13 @@ import { t } from 'i18next';
 
 import type { ProduceSource } from '../../../database/repositories/traceQueries';
 import { formatKg, joinDetails } from '../../../i18n/format';
-import { html, type Markup, renderHtmlDocument } from '../../common/html';
+import { html, Markup, renderHtmlDocument } from '../../common/html';
 import { formatStockName } from '../../stock/stockFormat';
 import type { ChallanContent } from './getChallanContent';
 
 const SIGNATORIES = ['sender', 'driver', 'receiver'] as const;
+
+const STYLES = new Markup('<style>.ruled .value { white-space: nowrap }</style>');
 
 function renderRows(lines: ChallanContent['lines'], className = ''): Markup[] {
   return lines.map(
@@ -18,25 +20,32 @@ function renderRows(lines: ChallanContent['lines'], className = ''): Markup[] {
   );
 }
 
+function renderSource({ collection, farmerName, village, qtyKg }: ProduceSource): Markup {
+  const description = collection
+    ? html`<strong>${joinDetails(farmerName, village)}</strong><br /><small
+          >${joinDetails(collection.receipt_no, formatStockName(collection))}</small
+        >`
+    : t('stock.trace.fromAdjustment');
+  return html`<tr>
+    <td>${description}</td>
+    <td class="value">${formatKg(qtyKg, 2)}</td>
+  </tr>`;
+}
+
 function renderSources(sources: ProduceSource[]): Markup {
-  const lines = sources.map(({ collection, farmerName, village, qtyKg }) => ({
-    label: collection
-      ? joinDetails(collection.receipt_no, farmerName, village, formatStockName(collection))
-      : t('stock.trace.fromAdjustment'),
-    value: formatKg(qtyKg, 2),
-  }));
   return html`<table class="ruled">
     <tr>
       <th colspan="2">${t('stock.trace.sources')}</th>
     </tr>
-    ${renderRows(lines)}
+    ${sources.map(renderSource)}
   </table>`;
 }
 
 export function renderChallanHtml(content: ChallanContent, sources: ProduceSource[]): string {
   return renderHtmlDocument(
     content.number,
-    html`<div class="center">
+    html`${STYLES}
+      <div class="center">
         <h1>${content.organisationName}</h1>
         <p>${content.organisationAddress}</p>
         <p><strong>${joinDetails(t('trips.challan.title'), content.number)}</strong></p>

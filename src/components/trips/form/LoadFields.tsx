@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatStockKey } from '../../../../domain/stock/stockLine';
 import { hasStock, type StockBalance } from '../../../database/repositories/stockBalances';
@@ -18,6 +18,9 @@ import { formatStockName } from '../../stock/stockFormat';
 import { LoadRows } from '../TripLoadSections';
 import type { TripFormOutput, TripFormValues } from './tripFormSchema';
 
+/** A narrower row needs its whole width for the quantity and the stock beside it. */
+const MIN_WIDTH_FOR_ART = 360;
+
 type TripControl = Control<TripFormValues, unknown, TripFormOutput>;
 
 /** A quantity for each commodity and grade in stock, and for any that the plan still names. */
@@ -29,6 +32,8 @@ export function StockLoadFields({
   balances: StockBalance[];
 }): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForArt = width / fontScale >= MIN_WIDTH_FOR_ART;
   const quantities = useWatch({ control, name: 'quantities' });
   const offeredBalances = balances.filter(
     (balance) => hasStock(balance) || quantities[formatStockKey(balance)],
@@ -36,9 +41,11 @@ export function StockLoadFields({
   if (offeredBalances.length === 0) return <Banner tone="neutral" message={t('trips.form.noStock')} />;
   return offeredBalances.map((balance) => (
     <View key={formatStockKey(balance)} className="flex-row gap-3">
-      <View className="pt-6">
-        <ArtDisc name={getCommodityArt(balance.icon)} size={50} />
-      </View>
+      {hasRoomForArt && (
+        <View className="pt-6">
+          <ArtDisc name={getCommodityArt(balance.icon)} size={50} />
+        </View>
+      )}
       <TextField
         control={control}
         name={`quantities.${formatStockKey(balance)}`}

@@ -2,7 +2,6 @@ import Big from 'big.js';
 import { type ReactNode, useState } from 'react';
 import { type FieldError, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { sumQuantities } from '../../../../domain/stock/stockLine';
 import { hasStock } from '../../../database/repositories/stockBalances';
@@ -15,13 +14,11 @@ import type { ArtName } from '../../common/Art';
 import { Banner } from '../../common/Banner';
 import { EmptyState } from '../../common/EmptyState';
 import { FailureBanner } from '../../common/FailureBanner';
-import { Figure } from '../../common/Figure';
 import { DateField } from '../../common/form/DateField';
 import { FieldErrorText } from '../../common/form/FieldFrame';
 import { SaveFooter } from '../../common/form/SaveFooter';
 import { SelectField, type SelectOption } from '../../common/form/SelectField';
 import { TextField } from '../../common/form/TextField';
-import { useCloseAfterSave } from '../../common/form/useCloseAfterSave';
 import { useSaveForm } from '../../common/form/useSaveForm';
 import { useLocalQuery } from '../../common/hooks/useLocalQuery';
 import { useMemberSession, usePermission } from '../../common/hooks/useSession';
@@ -31,6 +28,8 @@ import { QueryScreen } from '../../common/QueryScreen';
 import { Screen } from '../../common/Screen';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Text } from '../../common/Text';
+import { showToast } from '../../common/ToastHost';
+import { FigurePair } from '../../stock/forms/FigurePair';
 import { parseLineQuantities } from '../../stock/forms/lineQuantities';
 import { UnavailableCollectionsBanner } from '../../stock/forms/UnavailableCollectionsBanner';
 import { useCollectionSelection } from '../../stock/forms/useCollectionSelection';
@@ -44,12 +43,16 @@ const isActive = (row: ReferenceRow): boolean => !row.archived && row.sync_state
 function TripForm({ title, data }: { title: string; data: TripFormData }): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
-  const closeAfterSave = useCloseAfterSave();
+
   const saveForm = useSaveForm({
     schema: createTripFormSchema(data),
     defaultValues: getTripFormValues(data, useToday()),
     save: async (context, values) => saveTrip(context, await buildTripInput(context.db, data, values)),
-    onSaved: data.trip ? closeAfterSave : () => navigation.replace('Trip', { tripId: data.id }),
+    onSaved() {
+      showToast('success', t('common.saved'));
+      if (data.trip) navigation.goBack();
+      else navigation.replace('Trip', { tripId: data.id });
+    },
   });
   const { control, setValue, formState } = saveForm.form;
   const [originId, destinationId, vehicleId, quantities, collectionIds] = useWatch({
@@ -82,21 +85,18 @@ function TripForm({ title, data }: { title: string; data: TripFormData }): React
       title={title}
       footer={
         <>
-          <View className="flex-row flex-wrap gap-x-3">
-            <Figure
-              label={t('trips.form.totalLoad')}
-              value={formatKg(totalKg)}
-              color={isOverloaded ? 'danger' : 'text'}
-            />
-            {capacityKg && (
-              <Figure
-                align="end"
-                label={isOverloaded ? t('trips.form.overCapacity') : t('trips.form.vehicleCapacity')}
-                value={formatKg(capacityKg)}
-                color="text-muted"
-              />
-            )}
-          </View>
+          <FigurePair
+            start={{
+              label: isOverloaded ? t('trips.form.overCapacity') : t('trips.form.totalLoad'),
+              value: formatKg(totalKg),
+              color: isOverloaded ? 'danger' : 'text',
+            }}
+            end={
+              capacityKg
+                ? { label: t('trips.form.vehicleCapacity'), value: formatKg(capacityKg), color: 'text-muted' }
+                : undefined
+            }
+          />
           <FieldErrorText error={formState.errors.collection_ids as FieldError | undefined} />
           <SaveFooter saveForm={saveForm} label={t('trips.form.save')} />
         </>
