@@ -1,11 +1,12 @@
 import { MAX_EXPORT_ROW_COUNT } from '../../domain/exports';
+import { setAirplaneMode } from './steps/network';
 import { selectChip } from './steps/stock';
 import { demoLogins, test } from './support/fixtures';
 
 const REGISTER_URL = '**/exports/registers/**';
 const ROW_COUNTS_URL = '**/exports/row-counts*';
 
-test('exports', async ({ app, context, page, t }) => {
+test('exports', async ({ app, page, t }) => {
   const exportCollections = () => app.pressButton(t('exports.files.collections.description'));
   await app.signIn(demoLogins.admin);
   await app.openPath('/exports');
@@ -27,7 +28,7 @@ test('exports', async ({ app, context, page, t }) => {
   await page.route(ROW_COUNTS_URL, (route) => route.abort());
   await selectChip(app, t('reports.periods.today'));
   await app.capture('exports-failure');
-  await context.setOffline(true);
+  await setAirplaneMode(app, true);
   await app.capture('exports-offline');
 });
 

@@ -1,10 +1,12 @@
-import { reverseEntry } from '../../src/database/repositories/paymentRepository';
-import { addAdvance } from '../../test/support/ledgerRecords';
-import { addFarmer } from '../../test/support/records';
+import { randomUUID } from 'node:crypto';
+
+import { setAirplaneMode } from './steps/network';
 import { findMostPaidFarmerId, pauseDatabaseOnText } from './steps/payments';
-import { A4_PAGE, capturePrintout } from './steps/printouts';
+import { capturePrintout } from './steps/printouts';
 import { findRowId, selectChip } from './steps/stock';
 import { demoLogins, expect, test } from './support/fixtures';
+
+const A4_WIDTH_PX = 595;
 
 test('dues and a batch payment', async ({ app, page, t }) => {
   await app.signIn(demoLogins.admin);
@@ -44,7 +46,7 @@ test("a farmer's account and statement", async ({ app, demo, t }) => {
   await app.capture('farmer-account-filled');
   await app.pressButton(t('payments.statement.title'));
   await app.capture('statement-filled');
-  await capturePrintout(app, 'statement-printed', A4_PAGE);
+  await capturePrintout(app, 'statement-printed', t('common.print'), A4_WIDTH_PX);
   await selectChip(app, t('payments.statement.periods.custom'));
   await app.capture('statement-dates');
   await app.openPath(`/payments/entries/${await findRowId(demo, 'ledger_entries', `kind = 'reversal'`)}`);
@@ -59,9 +61,9 @@ test("a farmer's account and statement", async ({ app, demo, t }) => {
   await app.capture('reversal-form-validation-error');
 });
 
-test('a payment and a correction', async ({ app, context, page, t }) => {
+test('a payment and a correction', async ({ app, page, t }) => {
   await app.signIn(demoLogins.admin);
-  await context.setOffline(true);
+  await setAirplaneMode(app, true);
   await app.openPath('/payments');
   await app.pressButton(t('payments.newEntry'));
   await app.capture('dues-new-entry');
@@ -85,8 +87,8 @@ test('a payment and a correction', async ({ app, context, page, t }) => {
   await app.capture('correction-form-filled');
 });
 
-test('payments of a new organisation', async ({ app, context, organisation, page, t }) => {
-  const farmerId = await organisation.writeAsAdmin(addFarmer);
+test('payments of a new organisation', async ({ app, organisation, page, t }) => {
+  const { farmer_id: farmerId } = await organisation.addReferenceData();
   await page.clock.install();
   await app.signIn(await organisation.addMember(['admin']));
   await app.openPath('/payments');
@@ -97,27 +99,27 @@ test('payments of a new organisation', async ({ app, context, organisation, page
   await app.capture('statement-empty');
   await app.openPath(`/payments/farmers/${farmerId}`);
   await app.capture('farmer-account-empty');
-  await context.setOffline(true);
+  await setAirplaneMode(app, true);
   await page.clock.fastForward('02:00:00');
   await app.pressButton(t('payments.giveAdvance'));
   await app.capture('advance-form-offline');
 });
 
-test('rejected reversal', async ({ app, context, organisation, t }) => {
-  const farmerId = await organisation.writeAsAdmin(addFarmer);
-  const entryId = await organisation.writeAsAdmin((writeContext) =>
-    addAdvance(writeContext, farmerId, '2000'),
-  );
+test('rejected advance', async ({ app, organisation, page, t }) => {
+  const { farmer_id: farmerId } = await organisation.addReferenceData();
   await app.signIn(await organisation.addMember(['admin']));
-  await context.setOffline(true);
-  await app.openPath(`/payments/entries/${entryId}`);
-  await app.pressButton(t('payments.reversal.title'));
-  await app.pressButton(t('payments.reversal.wrongAmount'));
-  await app.pressButton(t('payments.reversal.confirm'));
-  await app.pressButton(t('payments.reversal.wrongAmount'));
+  await setAirplaneMode(app, true);
+  await app.openPath(`/payments/farmers/${farmerId}`);
+  await app.pressButton(t('payments.giveAdvance'));
+  await app.fillFields({ [t('fields.amount')]: '2000' });
+  await app.pressButton(t('payments.form.save.advance'));
+  await app.pressButton(t('sync.states.pending'));
   await app.capture('ledger-entry-pending');
-  await organisation.writeAsAdmin((writeContext) => reverseEntry(writeContext, entryId, 'Wrong farmer'));
-  await context.setOffline(false);
+  // The server rejects an entry for a farmer whom it does not know.
+  await page.route('**/api/sync', (route) =>
+    route.continue({ postData: route.request().postData().replace(farmerId, randomUUID()) }),
+  );
+  await setAirplaneMode(app, false);
   await expect(app.getButton(t('sync.states.rejected'))).toBeVisible();
   await app.capture('ledger-entry-rejected');
 });

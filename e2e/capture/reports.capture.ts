@@ -1,8 +1,9 @@
 import { addBusinessDays, getBusinessDate } from '../../domain/date';
-import { capturePrintout, RECEIPT_ROLL } from './steps/printouts';
+import { capturePrintout } from './steps/printouts';
 import { selectChip } from './steps/stock';
 import { demoLogins, test } from './support/fixtures';
 
+const ROLL_WIDTH_PX = 220;
 const today = getBusinessDate(new Date());
 const DATE_QUERY = `from=${addBusinessDays(today, -20)}&to=${today}`;
 
@@ -65,7 +66,7 @@ test('day summary', async ({ app, t }) => {
   await app.openPath('/day-summary');
   await app.pressButton(t('reports.day.previous'));
   await app.capture('day-summary-filled');
-  await capturePrintout(app, 'day-summary-printed', RECEIPT_ROLL);
+  await capturePrintout(app, 'day-summary-printed', t('common.print'), ROLL_WIDTH_PX);
   await app.pressButton(t('reports.day.seeReceipts'));
   await app.capture('day-receipts-filled');
   await app.openPath('/payments');

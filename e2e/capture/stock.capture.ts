@@ -1,6 +1,7 @@
 import { archiveWarehouseOperation } from '../../domain/stock/warehouse';
 import { setArchived } from '../../src/database/repositories/referenceRepository';
 import { addDispatch, addStockedWarehouse } from '../../test/support/stockRecords';
+import { setAirplaneMode } from './steps/network';
 import { fillWeighedQuantity, findRowId, openRejectedChange, selectChip, selectOption } from './steps/stock';
 import { demoLogins, expect, test } from './support/fixtures';
 
@@ -51,10 +52,10 @@ test('receiving collections', async ({ app, demo, page, t }) => {
   await app.capture('receive-stock-confirmation');
 });
 
-test('dispatching and adjusting stock', async ({ app, context, demo, t }) => {
+test('dispatching and adjusting stock', async ({ app, demo, t }) => {
   const warehousePath = await getShirurPath(app, demo);
   await app.signIn(demoLogins.warehouse);
-  await context.setOffline(true);
+  await setAirplaneMode(app, true);
   await app.openPath(warehousePath);
   await app.pressButton(t('stock.dispatch.action'));
   await selectOption(app, t('fields.stock_key'), app.getName('Onion'));
@@ -78,14 +79,13 @@ test('dispatching and adjusting stock', async ({ app, context, demo, t }) => {
   await app.capture('adjust-stock-filled');
 });
 
-test('empty, full and archived warehouses', async ({ app, context, organisation, t }) => {
+test('empty, full and archived warehouses', async ({ app, organisation, t }) => {
   await app.signIn(organisation.admin);
   await app.openPath('/warehouses');
   await app.capture('warehouses-empty');
   const ids = await organisation.writeAsAdmin(addStockedWarehouse);
   await app.openPath('/sync');
-  await context.setOffline(true);
-  await context.setOffline(false);
+  await app.pressButton(t('sync.syncNow'));
   await app.openPath(`/warehouses/${ids.shirurId}`);
   await expect(app.getText(t('stock.stock'))).toBeVisible();
   await app.capture('warehouse-nearly-full');
@@ -101,20 +101,21 @@ test('empty, full and archived warehouses', async ({ app, context, organisation,
   }
 });
 
-test('rejected dispatch', async ({ app, context, organisation, t }) => {
+test('rejected dispatch', async ({ app, organisation, t }) => {
   const ids = await organisation.writeAsAdmin(addStockedWarehouse);
   await organisation.writeAsAdmin((writeContext) =>
     setArchived(writeContext, archiveWarehouseOperation, ids.shirurId, true),
   );
   await app.signIn(await organisation.addMember(['warehouse']));
-  await context.setOffline(true);
+  await setAirplaneMode(app, true);
   await app.openPath(`/warehouses/${ids.shirurId}`);
   await app.capture('warehouse-archived');
   await app.pressButton(t('stock.dispatch.action'));
   await app.fillFields({ [t('fields.qty_kg')]: '500' });
   await app.pressButton(t('stock.dispatch.save'));
+  await expect(app.getButton(t('sync.states.pending'))).toBeVisible();
   await organisation.writeAsAdmin((writeContext) => addDispatch(writeContext, ids, '600'));
-  await context.setOffline(false);
+  await setAirplaneMode(app, false);
   await openRejectedChange(app);
   await app.capture('dispatch-stock-rejected');
 });

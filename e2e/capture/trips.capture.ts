@@ -1,8 +1,10 @@
 import { addDispatch, addStockedWarehouse, addTrip } from '../../test/support/stockRecords';
-import { A4_PAGE, capturePrintout } from './steps/printouts';
+import { setAirplaneMode } from './steps/network';
+import { capturePrintout } from './steps/printouts';
 import { fillWeighedQuantity, findRowId, openRejectedChange, selectChip, selectOption } from './steps/stock';
 import { demoLogins, expect, test } from './support/fixtures';
 
+const A4_WIDTH_PX = 595;
 const SHIRUR_POSITION = { latitude: 18.83, longitude: 74.37, accuracy: 6 };
 
 async function getTripPath(demo, status) {
@@ -33,10 +35,10 @@ test('delivery and challan', async ({ app, demo, t }) => {
   await app.openPath(await getTripPath(demo, 'in_transit'));
   await app.pressButton(t('trips.challan.title'));
   await app.capture('challan-filled');
-  await capturePrintout(app, 'challan-printed', A4_PAGE);
+  await capturePrintout(app, 'challan-printed', t('common.print'), A4_WIDTH_PX);
   await app.pressButton(t('common.back'));
   await app.pressButton(t('trips.actions.delivered'));
-  await app.capture('trip-delivery-permission-denied');
+  await app.capture('trip-delivery-no-location');
   await fillWeighedQuantity(app, '0');
   await app.pressButton(t('trips.delivery.save'));
   await app.capture('trip-delivery-validation-error');
@@ -46,7 +48,7 @@ test('planning a trip', async ({ app, context, page, t }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation(SHIRUR_POSITION);
   await app.signIn(demoLogins.logistics);
-  await context.setOffline(true);
+  await setAirplaneMode(app, true);
   await app.openPath('/trips');
   await app.pressButton(t('trips.form.add'));
   await app.pressButton(t('trips.form.save'));
@@ -83,22 +85,23 @@ test('trips of a new organisation', async ({ app, organisation, t }) => {
   await app.capture('trip-form-empty');
 });
 
-test('rejected trip', async ({ app, context, organisation, t }) => {
+test('rejected trip', async ({ app, organisation, t }) => {
   const ids = await organisation.writeAsAdmin(addStockedWarehouse);
   const tripId = await organisation.writeAsAdmin((writeContext) => addTrip(writeContext, ids, '500.00'));
   await app.signIn(await organisation.addMember(['logistics']));
-  await context.setOffline(true);
+  await setAirplaneMode(app, true);
   await app.openPath(`/trips/${tripId}`);
   await app.pressButton(t('trips.actions.loaded'));
   await app.page
     .getByRole('dialog')
     .getByRole('button', { name: t('trips.actions.loaded') })
     .click();
+  await expect(app.getText(t('sync.states.pending'))).toBeVisible();
   await app.openPath(`/trips/${tripId}/receipts`);
   await app.capture('trip-sources-pending');
   await app.openPath(`/trips/${tripId}`);
   await organisation.writeAsAdmin((writeContext) => addDispatch(writeContext, ids, '600'));
-  await context.setOffline(false);
+  await setAirplaneMode(app, false);
   await expect(app.getButton(t('sync.states.rejected'))).toBeVisible();
   await app.capture('trip-rejected');
   await openRejectedChange(app);
