@@ -100,6 +100,26 @@ describe('members', () => {
     );
   });
 
+  it('reassigns the farms of a member who lost the field role', async () => {
+    const { ids, listRows } = await renderApp({
+      seed: seedTeam,
+      path: ({ prakashId }) => `members/${prakashId}`,
+    });
+    await pressControl('Edit member');
+    await pressControl(/^Collection agent/, 'checkbox');
+    await pressControl(/^Field officer/, 'checkbox');
+    await pressControl('Save');
+    await pressControl('Reassign farms');
+    await pressControl(/^Assign these farms to/);
+    await pressControl(/Meena Kale/);
+    await pressControl('Save assignments');
+    await waitFor(async () =>
+      expect(await listRows(farms)).toContainEqual(
+        expect.objectContaining({ name: 'Canal plot', assigned_to: ids.meenaId }),
+      ),
+    );
+  });
+
   it('shows a member offline, and says that their phones need a network', async () => {
     await renderApp({ seed: seedTeam, path: ({ prakashId }) => `members/${prakashId}` });
     await expectText('1 farm assigned');

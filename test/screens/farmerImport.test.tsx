@@ -91,6 +91,13 @@ describe('import', () => {
     );
   });
 
+  it('plays a haptic when the import finishes', async () => {
+    const { adapters } = await chooseFile({ data: buildParsedFile([sunita]) });
+    await pressControl('Import 1 farmer');
+    await expectText('Import finished');
+    expect(adapters.playSuccessHaptic).toHaveBeenCalledTimes(1);
+  });
+
   it('offers a farmer who shares a phone after the admin includes possible duplicates', async () => {
     await chooseFile({ data: buildParsedFile([{ ...sunita, phone: '+919822012345' }]) });
     await expectText('Same mobile number as Ramesh Patil (SFP-0412)');

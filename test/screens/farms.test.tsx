@@ -57,6 +57,14 @@ describe('farms', () => {
     );
   });
 
+  it('confirms an assignment', async () => {
+    const { adapters } = await renderFarm({ roles: ['admin', 'field'] });
+    await pressControl('Assign farm');
+    await pressControl(/Not assigned/);
+    await expectText('Saved on this phone');
+    expect(adapters.playSuccessHaptic).toHaveBeenCalledTimes(1);
+  });
+
   it('offers a field officer no assignment', async () => {
     await renderFarm({ roles: ['field'] });
     await expectText('Field officer');

@@ -45,6 +45,21 @@ it('offers the gallery when the camera is denied', async () => {
   expect(await screen.findByLabelText('Photo 2 of 2')).toBeOnTheScreen();
 });
 
+it.each([
+  ['Cancel', 1],
+  ['Remove photo', 0],
+])('asks before removing a photo: "%s" leaves %i', async (answer, photoCount) => {
+  await openForm({ pickImages: async () => listUris(1) });
+  await pressControl('Gallery');
+  await pressControl('Photo 1 of 1');
+  await pressControl('Remove photo');
+  await expectText('Remove this photo?');
+  await pressControl(answer);
+  expect(screen.queryAllByRole('button', { name: 'Photo 1 of 1', includeHiddenElements: true })).toHaveLength(
+    photoCount,
+  );
+});
+
 it('keeps 5 of 7 chosen photos and says so', async () => {
   await openForm({ pickImages: async () => listUris(7) });
   await pressControl('Gallery');

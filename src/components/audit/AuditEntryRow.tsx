@@ -10,6 +10,7 @@ import { Text } from '../common/Text';
 import { describeTable } from './auditedTables';
 import type { DescribedEntry } from './useAuditEntries';
 
+const SUMMARY_VALUE_COUNT = 3;
 const actionTones = { created: 'success', updated: 'info', superseded: 'warning' } as const;
 
 interface AuditEntryRowProps extends DescribedEntry {
@@ -22,6 +23,11 @@ export function AuditEntryRow({ entry, memberName, changes, onPress }: AuditEntr
   const today = useToday();
   const { label, art } = describeTable(entry.table_name);
   const showsChanges = entry.action !== 'created' || !onPress;
+  // Without a label, only its first values tell a new row from its neighbours.
+  const summary =
+    showsChanges || entry.row_label
+      ? ''
+      : joinDetails(...changes.slice(0, SUMMARY_VALUE_COUNT).map((change) => change.newText));
 
   return (
     <Pressable
@@ -32,18 +38,24 @@ export function AuditEntryRow({ entry, memberName, changes, onPress }: AuditEntr
     >
       <ArtDisc name={art} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-start gap-2">
-          <Text variant="strong" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="strong" className="shrink grow">
             {entry.row_label ?? label}
           </Text>
           <Badge tone={actionTones[entry.action]} label={t(`audit.actions.${entry.action}`)} />
         </View>
+        {summary !== '' && (
+          <Text variant="secondary" color="text">
+            {summary}
+          </Text>
+        )}
+        <Text variant="secondary">
+          {joinDetails(entry.row_label && label, formatDateTime(entry.created_at, today))}
+        </Text>
         <Text variant="secondary">
           {joinDetails(
-            entry.row_label && label,
             entry.member_id ? memberName : t('audit.operator'),
             entry.agent_short_id && t('devices.name', { shortId: entry.agent_short_id }),
-            formatDateTime(entry.created_at, today),
           )}
         </Text>
         {entry.action === 'superseded' && (

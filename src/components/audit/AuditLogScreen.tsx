@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { listAllMembers } from '../../database/repositories/memberRepository';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { FilterChips } from '../common/Chips';
-import { NoResultsState } from '../common/EmptyState';
+import { EmptyState } from '../common/EmptyState';
 import { DateField } from '../common/form/DateField';
 import { SelectField } from '../common/form/SelectField';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
@@ -69,7 +69,14 @@ export function AuditLogScreen({ navigation }: ScreenProps<'AuditLog'>): ReactNo
             onPress={() => navigation.navigate('RecordHistory', { rowId: item.entry.row_id })}
           />
         )}
-        emptyState={<NoResultsState />}
+        emptyState={
+          <EmptyState
+            art="magnifier"
+            title={t('common.noResults.title')}
+            message={t('audit.noMatch')}
+            action={{ variant: 'outline', label: t('audit.clearFilters'), onPress: () => reset() }}
+          />
+        }
       />
     </ListScreen>
   );

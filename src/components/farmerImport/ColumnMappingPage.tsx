@@ -79,7 +79,7 @@ export function ColumnMappingPage({
   const columnOptions: SelectOption[] = columns.map(({ index, header, samples }) => ({
     value: String(index),
     label: joinDetails(getColumnLetters(index), header),
-    subtitle: samples.join(', '),
+    subtitle: [...new Set(samples)].join(', '),
   }));
   const unmappedOption = { value: UNMAPPED_VALUE, label: t('farmerImport.mapping.unmapped') };
   const ambiguousLabels = parsedFile.ambiguous_fields.map((field) => t(`farmerImport.fields.${field}`));

@@ -21,7 +21,7 @@ interface ImportRun {
 /** Saves `writes` from mount until they end, `stop` is called or the component unmounts. */
 export function useImportRun(writes: RowPlan[]): ImportRun {
   const session = useMemberSession();
-  const { keepScreenAwake } = useAdapters();
+  const { keepScreenAwake, playSuccessHaptic } = useAdapters();
   const controllerRef = useRef<AbortController>(null);
   const [counts, setCounts] = useState(initialOutcomeCounts);
   const [isRunning, setIsRunning] = useState(true);
@@ -31,10 +31,13 @@ export function useImportRun(writes: RowPlan[]): ImportRun {
     const controller = new AbortController();
     controllerRef.current = controller;
     saveImportRows(session, writes, { onProgress: setCounts, signal: controller.signal })
+      .then(() => {
+        if (!controller.signal.aborted) playSuccessHaptic();
+      })
       .catch((error: unknown) => setFailure(convertToFailure(error)))
       .finally(() => setIsRunning(false));
     return () => controller.abort();
-  }, [session, writes]);
+  }, [session, writes, playSuccessHaptic]);
 
   // A locked screen suspends JavaScript, which would pause the import.
   useEffect(() => (isRunning ? keepScreenAwake() : undefined), [isRunning, keepScreenAwake]);

@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { z } from 'zod';
 
 import { validateBoundary } from '../../../domain/boundary';
@@ -36,17 +37,18 @@ export function BoundaryField({ control, onOpenEditor }: BoundaryFieldProps): Re
           />
         </FarmMapCard>
       ) : (
-        <Card className="items-center gap-3">
-          <ArtDisc name="map" size={84} variant="state" />
-          <Text color="text-muted" className="text-center">
-            {t('farms.boundaryHint')}
-          </Text>
+        <Card className="gap-3">
+          <View className="flex-row items-center gap-3">
+            <ArtDisc name="map" size={64} variant="state" />
+            <Text variant="secondary" className="flex-1">
+              {t('farms.boundaryHint')}
+            </Text>
+          </View>
           <Button
             variant="outline"
             icon="vector-polygon"
             label={t('farms.drawBoundary')}
             onPress={onOpenEditor}
-            className="self-stretch"
           />
         </Card>
       )}

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { canManageFarm } from '../../../domain/farm';
+import { saveFarmOperation, canManageFarm } from '../../../domain/farm';
 import type { Db } from '../../database/LocalDatabase';
+import { findRejectedItem } from '../../database/queue/rejectedItems';
 import { deleteFarm, type FarmListItem, findFarmListItem } from '../../database/repositories/farmRepository';
 import {
   listObservations,
@@ -13,10 +14,12 @@ import { listSeasons } from '../../database/repositories/seasonRepository';
 import type { CropSeason } from '../../database/tables/farmTables';
 import { joinDetails } from '../../i18n/format';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
+import { type Failure } from '../../services/api/apiTypes';
 import { HistoryButton } from '../audit/HistoryButton';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { DeleteButton } from '../common/DeleteButton';
+import { FailureBanner } from '../common/FailureBanner';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { useProfile } from '../common/hooks/useSession';
 import { QueryScreen } from '../common/QueryScreen';
@@ -35,6 +38,8 @@ const LATEST_OBSERVATIONS = { offset: 0, limit: 3 };
 interface FarmDetails extends FarmListItem {
   seasons: CropSeason[];
   observations: ObservationListItem[];
+  /** Why the server rejected the farm or an edit. */
+  rejection: Failure | null | undefined;
 }
 
 async function loadFarmDetails(db: Db, farmId: string): Promise<FarmDetails | undefined> {
@@ -44,11 +49,12 @@ async function loadFarmDetails(db: Db, farmId: string): Promise<FarmDetails | un
       ...item,
       seasons: await listSeasons(db, farmId),
       observations: await listObservations(db, { farmId }, LATEST_OBSERVATIONS),
+      rejection: (await findRejectedItem(db, saveFarmOperation, farmId))?.last_error,
     }
   );
 }
 
-function FarmDetail({ farm, farmerName, village, seasons, observations }: FarmDetails): ReactNode {
+function FarmDetail({ farm, farmerName, village, seasons, observations, rejection }: FarmDetails): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const canEdit = canManageFarm(farm, useProfile().member) && !farm.deleted;
@@ -77,6 +83,7 @@ function FarmDetail({ farm, farmerName, village, seasons, observations }: FarmDe
       }
     >
       {farm.deleted && <Banner tone="neutral" message={t('farms.deleted')} />}
+      <FailureBanner title={t('sync.states.rejected')} failure={rejection} />
       <FarmMapCard boundary={farm.boundary} areaHa={farm.area_ha}>
         <Pressable
           role="link"
@@ -92,7 +99,7 @@ function FarmDetail({ farm, farmerName, village, seasons, observations }: FarmDe
       </FarmMapCard>
       <WeatherCard lat={farm.centroid_lat} lng={farm.centroid_lng} />
 
-      <View className="gap-2">
+      <View>
         <SectionHeader
           title={t('seasons.title')}
           action={
@@ -101,13 +108,15 @@ function FarmDetail({ farm, farmerName, village, seasons, observations }: FarmDe
               : undefined
           }
         />
-        {seasons.map((season) => (
-          <SeasonCard
-            key={season.id}
-            season={season}
-            onPress={() => navigation.navigate('SeasonDetail', { seasonId: season.id })}
-          />
-        ))}
+        <View className="gap-2">
+          {seasons.map((season) => (
+            <SeasonCard
+              key={season.id}
+              season={season}
+              onPress={() => navigation.navigate('SeasonDetail', { seasonId: season.id })}
+            />
+          ))}
+        </View>
         {seasons.length === 0 && <Text color="text-muted">{t('seasons.none')}</Text>}
       </View>
 
@@ -127,16 +136,18 @@ function FarmDetail({ farm, farmerName, village, seasons, observations }: FarmDe
       </View>
 
       <FarmOfficerRow farm={farm} />
-      <HistoryButton rowId={farmId} />
-      {canEdit && (
-        <DeleteButton
-          label={t('farms.delete')}
-          question={t('farms.deleteTitle', { name: farm.name })}
-          consequence={t('farms.deleteMessage')}
-          deleteRow={(context) => deleteFarm(context, farmId)}
-          onDeleted={navigation.goBack}
-        />
-      )}
+      <View className="flex-row flex-wrap justify-between gap-x-4">
+        <HistoryButton rowId={farmId} />
+        {canEdit && (
+          <DeleteButton
+            label={t('farms.delete')}
+            question={t('farms.deleteTitle', { name: farm.name })}
+            consequence={t('farms.deleteMessage')}
+            deleteRow={(context) => deleteFarm(context, farmId)}
+            onDeleted={navigation.goBack}
+          />
+        )}
+      </View>
     </Screen>
   );
 }

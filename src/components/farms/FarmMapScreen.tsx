@@ -1,13 +1,15 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { listFarms } from '../../database/repositories/farmRepository';
 import type { ScreenProps } from '../../navigation/routeTypes';
+import { ArtDisc } from '../common/Art';
 import { Banner } from '../common/Banner';
 import { EmptyState, LoadErrorState, NoResultsState } from '../common/EmptyState';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { useProfile } from '../common/hooks/useSession';
+import { ListRow } from '../common/ListRow';
 import { ListScreen } from '../common/ListScreen';
 import { SearchField } from '../common/SearchField';
 import { Skeleton } from '../common/Skeleton';
@@ -44,7 +46,7 @@ export function FarmMapScreen({ navigation }: ScreenProps<'FarmMap'>): ReactNode
 
   function renderPlaceholder(): ReactNode {
     if (query.isError) return <LoadErrorState onRetry={query.refetch} />;
-    if (!items) return <Skeleton shape="detail" />;
+    if (!items) return <Skeleton shape="chart" />;
     if (searchText !== '') return <NoResultsState />;
     const action = {
       label: t('farms.add'),
@@ -87,13 +89,24 @@ export function FarmMapScreen({ navigation }: ScreenProps<'FarmMap'>): ReactNode
           />
         </View>
       ) : (
-        <View className="flex-1 px-5">{renderPlaceholder()}</View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow px-5">
+          {renderPlaceholder()}
+        </ScrollView>
       )}
       {selectedItem && (
         <View className="px-5">
           <FarmRow
             {...selectedItem}
             onPress={() => navigation.navigate('FarmDetail', { farmId: selectedItem.farm.id })}
+          />
+        </View>
+      )}
+      {!selectedItem && items && items.length > 0 && (
+        <View className="px-5">
+          <ListRow
+            leading={<ArtDisc name="map" />}
+            title={t('farms.map.farmCount', { count: Math.min(items.length, MAX_MAPPED_FARM_COUNT) })}
+            subtitle={t('farms.map.selectionHint')}
           />
         </View>
       )}

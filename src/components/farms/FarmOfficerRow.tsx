@@ -1,17 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { assignFarms } from '../../database/repositories/farmRepository';
 import { listAllMembers } from '../../database/repositories/memberRepository';
 import type { Farm } from '../../database/tables/farmTables';
 import { Avatar } from '../common/Avatar';
-import { Button } from '../common/Button';
 import { OptionList } from '../common/form/SelectField';
 import { FullScreenModal } from '../common/FullScreenModal';
 import { useAction } from '../common/hooks/useAction';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
+import { useSaveFeedback } from '../common/hooks/useSaveFeedback';
 import { useMemberSession, usePermission } from '../common/hooks/useSession';
 import { ListRow } from '../common/ListRow';
+import { SectionHeader } from '../common/SectionHeader';
+import { Text } from '../common/Text';
 
 const UNASSIGNED = '';
 
@@ -20,6 +23,7 @@ export function FarmOfficerRow({ farm }: { farm: Farm }): ReactNode {
   const { t } = useTranslation();
   const session = useMemberSession();
   const canAssign = usePermission('assignFarms') && !farm.deleted;
+  const showSaveFeedback = useSaveFeedback();
   const [isChoosing, setIsChoosing] = useState(false);
   const { data: allMembers } = useLocalQuery(['members'], listAllMembers);
   const closeList = (): void => setIsChoosing(false);
@@ -27,23 +31,25 @@ export function FarmOfficerRow({ farm }: { farm: Farm }): ReactNode {
   const assignment = useAction(async (memberId: string) => {
     closeList();
     const assigneeId = memberId === UNASSIGNED ? null : memberId;
-    if (assigneeId !== farm.assigned_to)
-      await session.write((context) => assignFarms(context, [farm.id], assigneeId));
+    if (assigneeId === farm.assigned_to) return;
+    await session.write((context) => assignFarms(context, [farm.id], assigneeId));
+    showSaveFeedback();
   });
 
   if (!allMembers) return null;
   const officerName = allMembers.find((member) => member.id === farm.assigned_to)?.name;
   const officers = allMembers.filter((member) => member.active && member.roles.includes('field'));
   return (
-    <>
-      <ListRow
-        leading={officerName ? <Avatar name={officerName} /> : undefined}
-        title={officerName ?? t('farms.unassigned')}
-        subtitle={t('farms.officer')}
-        trailing={
-          canAssign && <Button variant="link" label={t('farms.assign')} onPress={() => setIsChoosing(true)} />
-        }
+    <View>
+      <SectionHeader
+        title={t('farms.officer')}
+        action={canAssign ? { label: t('farms.assign'), onPress: () => setIsChoosing(true) } : undefined}
       />
+      {officerName ? (
+        <ListRow leading={<Avatar name={officerName} />} title={officerName} />
+      ) : (
+        <Text color="text-muted">{t('farms.unassigned')}</Text>
+      )}
       {isChoosing && (
         <FullScreenModal onClose={closeList}>
           <OptionList
@@ -58,6 +64,6 @@ export function FarmOfficerRow({ farm }: { farm: Farm }): ReactNode {
           />
         </FullScreenModal>
       )}
-    </>
+    </View>
   );
 }

@@ -19,7 +19,7 @@ export function FarmRow({ farm, farmerName, village, hidesFarmer, onPress }: Far
   const { t } = useTranslation();
   return (
     <ListRow
-      leading={<BoundaryThumbnail points={farm.boundary} size={52} />}
+      leading={<BoundaryThumbnail points={farm.boundary} size={48} />}
       title={farm.name}
       subtitle={
         hidesFarmer

@@ -19,7 +19,7 @@ export function MapFooter({ children }: { children: ReactNode }): ReactNode {
   const bottomInset = useBottomInset();
   return (
     <View className="bg-white" style={[shadows.footer, { paddingBottom: bottomInset }]}>
-      <View className="gap-1 px-5 py-3">{children}</View>
+      <View className="gap-1.5 px-5 py-3">{children}</View>
     </View>
   );
 }

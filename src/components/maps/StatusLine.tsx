@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { TrailingLayout } from '../common/TrailingLayout';
 
 export interface StatusLineProps {
   message: string;
@@ -17,10 +18,11 @@ export function StatusLine({ message, tone, action }: StatusLineProps): ReactNod
       {tone && (
         <Icon name={tone === 'danger' ? 'alert-circle-outline' : 'alert-outline'} size={20} color={tone} />
       )}
-      <Text role={tone && 'alert'} variant={tone ? 'label' : 'secondary'} color={tone} className="flex-1">
-        {message}
-      </Text>
-      {action}
+      <TrailingLayout trailing={action}>
+        <Text role={tone && 'alert'} variant={tone ? 'label' : 'secondary'} color={tone}>
+          {message}
+        </Text>
+      </TrailingLayout>
     </View>
   );
 }

@@ -17,6 +17,7 @@ import { Button } from '../common/Button';
 import { FilterChips } from '../common/Chips';
 import { EmptyState, NoResultsState } from '../common/EmptyState';
 import { SaveFooter } from '../common/form/SaveFooter';
+import { useCloseAfterSave } from '../common/form/useCloseAfterSave';
 import { useSaveForm } from '../common/form/useSaveForm';
 import { useAction } from '../common/hooks/useAction';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
@@ -26,7 +27,6 @@ import { ListRow } from '../common/ListRow';
 import { ListScreen } from '../common/ListScreen';
 import { PagedList } from '../common/PagedList';
 import { SearchField } from '../common/SearchField';
-import { showToast } from '../common/ToastHost';
 import { BoundaryThumbnail } from '../maps/BoundaryThumbnail';
 import { MemberScreenLoader } from './MemberScreenLoader';
 
@@ -66,10 +66,7 @@ function AssignFarmsForm({ officer }: { officer: Member }): ReactNode {
         null,
       );
     },
-    onSaved() {
-      showToast('success', t('common.saved'));
-      navigation.goBack();
-    },
+    onSaved: useCloseAfterSave(),
   });
   const { control, setValue } = saveForm.form;
   const choices = useWatch({ control, name: 'choices' });
@@ -90,16 +87,18 @@ function AssignFarmsForm({ officer }: { officer: Member }): ReactNode {
   return (
     <ListScreen
       title={t('members.farmsOf', { name: officer.name })}
-      footer={<SaveFooter saveForm={saveForm} label={t('members.saveAssignments')} />}
+      footer={!hasNoFarms && <SaveFooter saveForm={saveForm} label={t('members.saveAssignments')} />}
       toolbar={
-        <>
-          <SearchField
-            placeholder={t('farms.searchPlaceholder')}
-            value={searchText}
-            onChange={setSearchText}
-          />
-          <FilterChips options={assigneeOptions} value={assigneeId} onChange={setAssigneeId} />
-        </>
+        !hasNoFarms && (
+          <>
+            <SearchField
+              placeholder={t('farms.searchPlaceholder')}
+              value={searchText}
+              onChange={setSearchText}
+            />
+            <FilterChips options={assigneeOptions} value={assigneeId} onChange={setAssigneeId} />
+          </>
+        )
       }
     >
       <PagedList
@@ -120,7 +119,7 @@ function AssignFarmsForm({ officer }: { officer: Member }): ReactNode {
           const isChecked = choices[farm.id] ?? farm.assigned_to === officer.id;
           return (
             <ListRow
-              leading={<BoundaryThumbnail points={farm.boundary} size={52} />}
+              leading={<BoundaryThumbnail points={farm.boundary} size={48} />}
               title={farm.name}
               excerpt={joinDetails(farmerName, village)}
               subtitle={allMembers?.find(({ id }) => id === farm.assigned_to)?.name ?? t('farms.unassigned')}
@@ -135,6 +134,7 @@ function AssignFarmsForm({ officer }: { officer: Member }): ReactNode {
               art="seedling"
               title={t('farms.empty.title')}
               message={t('members.noFarmsToAssign')}
+              action={{ label: t('farms.add'), icon: 'plus', onPress: () => navigation.navigate('FarmForm') }}
             />
           ) : (
             <NoResultsState />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getFailureMessage } from '../../i18n/errorMessages';
-import { formatDateTime, joinDetails } from '../../i18n/format';
+import { formatDateTime } from '../../i18n/format';
 import { convertToFailure } from '../../services/api/ApiError';
 import type { Schemas } from '../../services/api/apiTypes';
 import { ArtDisc } from '../common/Art';
@@ -12,6 +12,7 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { useConfirmation } from '../common/ConfirmationProvider';
 import { useAction } from '../common/hooks/useAction';
+import { useSaveFeedback } from '../common/hooks/useSaveFeedback';
 import { useServerQuery } from '../common/hooks/useServerQuery';
 import { useMemberSession } from '../common/hooks/useSession';
 import { useToday } from '../common/hooks/useToday';
@@ -28,6 +29,7 @@ export function DeviceList({ memberId }: { memberId: string }): ReactNode {
   const today = useToday();
   const session = useMemberSession();
   const requestConfirmation = useConfirmation();
+  const showSaveFeedback = useSaveFeedback();
   const query = useServerQuery(['devices', memberId], (api) =>
     api.request<Schemas['DeviceList']>({ url: `/members/${memberId}/devices` }),
   );
@@ -41,6 +43,7 @@ export function DeviceList({ memberId }: { memberId: string }): ReactNode {
     });
     if (!isConfirmed) return;
     await session.api.request({ method: 'post', url: '/devices/revoke', data: { id: device.id } });
+    showSaveFeedback(t('devices.signedOut'));
     await query.refetch();
   });
 
@@ -73,10 +76,12 @@ export function DeviceList({ memberId }: { memberId: string }): ReactNode {
               ? t('sync.lastSynced', { time: formatDateTime(device.last_synced_at, today) })
               : t('sync.neverSynced')
           }
-          subtitle={joinDetails(
-            device.app_version && t('profile.version', { version: device.app_version }),
+          subtitle={[
             t('devices.signedInAt', { time: formatDateTime(device.created_at, today) }),
-          )}
+            device.app_version && t('profile.version', { version: device.app_version }),
+          ]
+            .filter(Boolean)
+            .join('\n')}
           trailing={renderTrailing(device)}
         />
       ))}

@@ -5,15 +5,13 @@ import { View } from 'react-native';
 import { setMemberActive } from '../../database/repositories/memberRepository';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
 import { HistoryButton } from '../audit/HistoryButton';
-import { ArtDisc } from '../common/Art';
 import { Button } from '../common/Button';
 import { FailureBanner } from '../common/FailureBanner';
 import { useAction } from '../common/hooks/useAction';
+import { useSaveFeedback } from '../common/hooks/useSaveFeedback';
 import { useMemberSession } from '../common/hooks/useSession';
-import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
-import { Text } from '../common/Text';
-import { formatHectares } from '../maps/formatArea';
+import { AssignedFarmsSection } from './AssignedFarmsSection';
 import { DeviceList } from './DeviceList';
 import { MemberCard } from './MemberCard';
 import { type MemberDetails, MemberScreenLoader } from './MemberScreenLoader';
@@ -24,40 +22,27 @@ function MemberDetail({ member, assignedFarms, rejection }: MemberDetails): Reac
   const session = useMemberSession();
   const memberId = member.id;
   const isRegistered = member.sync_state !== 'rejected';
-  const canTakeFarms = isRegistered && member.active && member.roles.includes('field');
-  const reactivation = useAction(() => session.write((context) => setMemberActive(context, memberId, true)));
+  const showSaveFeedback = useSaveFeedback();
+  const reactivation = useAction(async () => {
+    await session.write((context) => setMemberActive(context, memberId, true));
+    showSaveFeedback();
+  });
+  const editAction = {
+    icon: 'pencil-outline' as const,
+    label: t('members.edit'),
+    onPress: () => navigation.navigate('MemberForm', { memberId }),
+  };
+
+  function renderFooter(): ReactNode {
+    if (rejection) return <Button {...editAction} />;
+    return !member.active && <Button label={t('members.reactivate')} onPress={reactivation.run} />;
+  }
 
   return (
-    <Screen
-      title={t('members.itemTitle')}
-      action={{
-        icon: 'pencil-outline',
-        label: t('members.edit'),
-        onPress: () => navigation.navigate('MemberForm', { memberId }),
-      }}
-      footer={!member.active && <Button label={t('members.reactivate')} onPress={reactivation.run} />}
-    >
-      <MemberCard member={member} />
+    <Screen title={t('members.itemTitle')} action={editAction} footer={renderFooter()}>
       <FailureBanner title={t('sync.states.rejected')} failure={rejection} />
-      {(canTakeFarms || assignedFarms.farmCount > 0) && (
-        <ListRow
-          leading={<ArtDisc name="seedling" />}
-          title={t('members.assignedFarms', { count: assignedFarms.farmCount })}
-          subtitle={formatHectares(assignedFarms.areaHa)}
-          trailing={
-            canTakeFarms && (
-              <Button
-                variant="link"
-                label={t('members.assignFarms')}
-                onPress={() => navigation.navigate('AssignFarms', { memberId })}
-              />
-            )
-          }
-        />
-      )}
-      {!canTakeFarms && assignedFarms.farmCount > 0 && (
-        <Text variant="secondary">{t('members.reassignHint')}</Text>
-      )}
+      <MemberCard member={member} />
+      {isRegistered && <AssignedFarmsSection member={member} assignedFarms={assignedFarms} />}
       {isRegistered && <DeviceList memberId={memberId} />}
       <View className="flex-row flex-wrap justify-between gap-x-4">
         <HistoryButton rowId={memberId} />

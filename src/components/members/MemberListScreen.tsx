@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { listMembers } from '../../database/repositories/memberRepository';
 import type { ScreenProps } from '../../navigation/routeTypes';
-import { Avatar } from '../common/Avatar';
 import { NoResultsState } from '../common/EmptyState';
 import { usePagedQuery } from '../common/hooks/usePagedQuery';
-import { ListRow } from '../common/ListRow';
 import { ListScreen } from '../common/ListScreen';
 import { PagedList } from '../common/PagedList';
 import { SearchField } from '../common/SearchField';
-import { formatRoles } from './formatRoles';
-import { MemberBadge } from './MemberBadge';
+import { MemberRow } from './MemberRow';
 
 export function MemberListScreen({ navigation }: ScreenProps<'MemberList'>): ReactNode {
   const { t } = useTranslation();
@@ -33,11 +30,8 @@ export function MemberListScreen({ navigation }: ScreenProps<'MemberList'>): Rea
         query={query}
         getKey={(member) => member.id}
         renderRow={(member) => (
-          <ListRow
-            leading={<Avatar name={member.name} />}
-            title={member.name}
-            subtitle={formatRoles(member.roles)}
-            trailing={(!member.active || member.sync_state !== 'synced') && <MemberBadge member={member} />}
+          <MemberRow
+            member={member}
             onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
           />
         )}

@@ -9,12 +9,14 @@ import { DeactivateMemberScreen } from './DeactivateMemberScreen';
 import { MemberDetailScreen } from './MemberDetailScreen';
 import { MemberFormScreen } from './MemberFormScreen';
 import { MemberListScreen } from './MemberListScreen';
+import { ReassignFarmsScreen } from './ReassignFarmsScreen';
 
 export type AdministrationParamList = {
   MemberList: undefined;
   MemberDetail: { memberId: string };
   MemberForm: { memberId?: string } | undefined;
   AssignFarms: { memberId: string };
+  ReassignFarms: { memberId: string };
   DeactivateMember: { memberId: string };
   OrganisationForm: undefined;
   Review: undefined;
@@ -28,6 +30,11 @@ export const administrationRoutes: RouteDefinitions<keyof AdministrationParamLis
   MemberDetail: { component: MemberDetailScreen, path: 'members/:memberId', permission: 'manageMembers' },
   MemberForm: { component: MemberFormScreen, path: 'members/form', permission: 'manageMembers' },
   AssignFarms: { component: AssignFarmsScreen, path: 'members/:memberId/farms', permission: 'assignFarms' },
+  ReassignFarms: {
+    component: ReassignFarmsScreen,
+    path: 'members/:memberId/reassign',
+    permission: 'assignFarms',
+  },
   DeactivateMember: {
     component: DeactivateMemberScreen,
     path: 'members/:memberId/deactivate',

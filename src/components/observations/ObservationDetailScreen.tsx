@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getPhotoPath } from '../../../domain/observation';
+import { recordObservationOperation, getPhotoPath } from '../../../domain/observation';
 import type { Db } from '../../database/LocalDatabase';
+import { findRejectedItem } from '../../database/queue/rejectedItems';
 import { type FarmListItem, findFarmListItem } from '../../database/repositories/farmRepository';
 import { findRow } from '../../database/rows';
 import {
@@ -15,9 +16,11 @@ import {
 import { members } from '../../database/tables/organisationTables';
 import { formatDateTime } from '../../i18n/format';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
+import { type Failure } from '../../services/api/apiTypes';
 import { ArtDisc } from '../common/Art';
 import { Card } from '../common/Card';
 import { DetailRow } from '../common/DetailRow';
+import { FailureBanner } from '../common/FailureBanner';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { LocationStamp } from '../common/LocationStamp';
 import { QueryScreen } from '../common/QueryScreen';
@@ -38,6 +41,8 @@ interface ObservationDetails {
   farmItem: FarmListItem | undefined;
   season: CropSeason | undefined;
   authorName: string | undefined;
+  /** Why the server rejected the observation. */
+  rejection: Failure | null | undefined;
 }
 
 async function loadObservationDetails(
@@ -51,10 +56,17 @@ async function loadObservationDetails(
     farmItem: await findFarmListItem(db, observation.farm_id),
     season: observation.season_id ? await findRow(db, cropSeasons, observation.season_id) : undefined,
     authorName: (await findRow(db, members, observation.author_id))?.name,
+    rejection: (await findRejectedItem(db, recordObservationOperation, observationId))?.last_error,
   };
 }
 
-function ObservationDetail({ observation, farmItem, season, authorName }: ObservationDetails): ReactNode {
+function ObservationDetail({
+  observation,
+  farmItem,
+  season,
+  authorName,
+  rejection,
+}: ObservationDetails): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const { id, type, note, lat, lng } = observation;
@@ -65,15 +77,16 @@ function ObservationDetail({ observation, farmItem, season, authorName }: Observ
 
   return (
     <Screen title={t('observations.itemTitle')}>
+      <FailureBanner title={t('sync.states.rejected')} failure={rejection} />
       <Card className="gap-3">
         <View className="flex-row items-center gap-3">
           <ArtDisc name={observationArt[type]} size={56} />
-          <Text variant="title" className="flex-1">
-            {t(`observations.types.${type}`)}
-          </Text>
-          <View className="items-end gap-1">
-            <SeverityBadge severity={observation.severity} />
-            <SyncBadge state={observation.sync_state} />
+          <View className="flex-1 gap-0.5">
+            <Text variant="title">{t(`observations.types.${type}`)}</Text>
+            <View className="flex-row flex-wrap gap-1.5">
+              <SeverityBadge severity={observation.severity} />
+              <SyncBadge state={observation.sync_state} />
+            </View>
           </View>
         </View>
         {note ? <Text selectable>{note}</Text> : null}

@@ -13,7 +13,6 @@ import { recordObservation } from '../../database/repositories/observationReposi
 import { listSeasons } from '../../database/repositories/seasonRepository';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
 import { Button } from '../common/Button';
-import { ChipGroup } from '../common/Chips';
 import { FieldFrame } from '../common/form/FieldFrame';
 import { PickerField } from '../common/form/PickerField';
 import { RestoredDraftBanner } from '../common/form/RestoredDraftBanner';
@@ -33,6 +32,7 @@ import { BoundaryThumbnail } from '../maps/BoundaryThumbnail';
 import { getSeasonOptions } from '../seasons/seasonText';
 import { ObservationStamp } from './ObservationStamp';
 import { PhotoField } from './PhotoField';
+import { SeverityScale } from './SeverityScale';
 import { usePhotoImport } from './usePhotoImport';
 
 /** No severity is preselected, so that each one is a judgement. */
@@ -129,7 +129,7 @@ function ObservationForm({
       />
       {farmItem && (
         <ListRow
-          leading={<BoundaryThumbnail points={farmItem.farm.boundary} size={52} />}
+          leading={<BoundaryThumbnail points={farmItem.farm.boundary} size={48} />}
           title={farmItem.farm.name}
           subtitle={farmItem.farmerName ?? undefined}
           trailing={
@@ -151,8 +151,7 @@ function ObservationForm({
           severityLevel ? t(`observations.severityLevels.${severityLevel}`) : t('observations.severityHint')
         }
       >
-        <ChipGroup
-          options={severities.map((value) => ({ value, label: String(value) }))}
+        <SeverityScale
           value={severity}
           onChange={(value) => setValue('severity', value, { shouldValidate: true })}
         />

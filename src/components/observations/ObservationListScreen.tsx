@@ -11,7 +11,7 @@ import {
 import { formatRelativeDate } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { FilterChips } from '../common/Chips';
-import { EmptyState, NoResultsState } from '../common/EmptyState';
+import { EmptyState } from '../common/EmptyState';
 import { usePagedQuery } from '../common/hooks/usePagedQuery';
 import { useToday } from '../common/hooks/useToday';
 import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
@@ -54,6 +54,11 @@ export function ObservationListScreen({ navigation, route }: ScreenProps<'Observ
     })),
   ];
 
+  function clearFilters(): void {
+    setType(undefined);
+    setMinimumSeverity(undefined);
+  }
+
   return (
     <ListScreen
       title={t('observations.title')}
@@ -69,7 +74,7 @@ export function ObservationListScreen({ navigation, route }: ScreenProps<'Observ
           </View>
         )
       }
-      floatingAction={hasNoObservations ? undefined : addAction}
+      floatingAction={query.isEmpty ? undefined : addAction}
     >
       <PagedList
         query={query}
@@ -94,7 +99,12 @@ export function ObservationListScreen({ navigation, route }: ScreenProps<'Observ
               action={addAction}
             />
           ) : (
-            <NoResultsState />
+            <EmptyState
+              art="magnifier"
+              title={t('common.noResults.title')}
+              message={t('observations.noMatch')}
+              action={{ variant: 'outline', label: t('audit.clearFilters'), onPress: clearFilters }}
+            />
           )
         }
       />

@@ -1,36 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, Pressable, View } from 'react-native';
+import { ActivityIndicator, Keyboard, View } from 'react-native';
 
 import { MAX_PHOTO_COUNT } from '../../../domain/observation';
 import { colors } from '../../theme';
+import { ActionTile } from '../common/ActionTile';
 import { FieldFrame } from '../common/form/FieldFrame';
 import { FullScreenModal } from '../common/FullScreenModal';
 import { useAdapters } from '../common/hooks/useAdapters';
-import { Icon, type IconName } from '../common/Icon';
-import { Text } from '../common/Text';
 import { CameraPage } from './CameraPage';
 import { PhotoGallery, THUMBNAIL_CLASSES } from './PhotoGallery';
 import type { PhotoImport } from './usePhotoImport';
-
-const CELL_CLASSES = `${THUMBNAIL_CLASSES} items-center justify-center gap-1 bg-input-background`;
-
-function SourceButton({
-  icon,
-  label,
-  onPress,
-}: {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-}): ReactNode {
-  return (
-    <Pressable role="button" onPress={onPress} className={`${CELL_CLASSES} active:opacity-70`}>
-      <Icon name={icon} size={30} color="accent" />
-      <Text variant="label">{label}</Text>
-    </Pressable>
-  );
-}
 
 interface PhotoFieldProps {
   photoIds: string[];
@@ -57,23 +37,23 @@ export function PhotoField({
 
   return (
     <FieldFrame label={t('fields.photo_ids')} isOptional hint={t('photos.hint', { limit: MAX_PHOTO_COUNT })}>
-      <PhotoGallery photos={photoIds.map((photoId) => ({ photoId }))} onRemove={onRemove}>
-        {isImporting && (
-          <View className={CELL_CLASSES}>
-            <ActivityIndicator aria-label={t('photos.preparing')} color={colors.accent} />
-          </View>
+      <View className="gap-2">
+        {(photoIds.length > 0 || isImporting) && (
+          <PhotoGallery photos={photoIds.map((photoId) => ({ photoId }))} onRemove={onRemove}>
+            {isImporting && (
+              <View className={`${THUMBNAIL_CLASSES} items-center justify-center bg-input-background`}>
+                <ActivityIndicator aria-label={t('photos.preparing')} color={colors.accent} />
+              </View>
+            )}
+          </PhotoGallery>
         )}
         {!isImporting && remainingCount > 0 && (
-          <>
-            <SourceButton icon="camera-outline" label={t('photos.camera')} onPress={openCamera} />
-            <SourceButton
-              icon="image-multiple-outline"
-              label={t('photos.gallery')}
-              onPress={pickFromGallery}
-            />
-          </>
+          <View className="flex-row gap-2">
+            <ActionTile icon="camera-outline" label={t('photos.camera')} onPress={openCamera} />
+            <ActionTile icon="image-multiple-outline" label={t('photos.gallery')} onPress={pickFromGallery} />
+          </View>
         )}
-      </PhotoGallery>
+      </View>
       {isCameraOpen && (
         <FullScreenModal onClose={closeCamera}>
           {/* The page stays open until the import ends: iOS cannot present the picker over a modal that is closing. */}

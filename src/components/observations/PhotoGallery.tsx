@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../common/Button';
+import { useConfirmation } from '../common/ConfirmationProvider';
 import { FullScreenModal } from '../common/FullScreenModal';
 import { IconButton } from '../common/IconButton';
 import { ListScreen } from '../common/ListScreen';
@@ -10,6 +11,30 @@ import { Photo, type PhotoReference } from './Photo';
 import { ZoomableView } from './ZoomableView';
 
 export const THUMBNAIL_CLASSES = 'aspect-square w-[31.5%] overflow-hidden rounded-2xl';
+
+/** Rendered inside the viewer's modal, so that its dialog shows over the photo. */
+function RemovePhotoButton({ onConfirm }: { onConfirm: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('photos.removeTitle'),
+      confirmLabel: t('photos.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onConfirm();
+  }
+
+  return (
+    <Button
+      variant="dangerLink"
+      icon="trash-can-outline"
+      label={t('photos.remove')}
+      onPress={confirmRemoval}
+    />
+  );
+}
 
 interface PhotoGalleryProps {
   photos: PhotoReference[];
@@ -55,14 +80,7 @@ export function PhotoGallery({ photos, onRemove, children }: PhotoGalleryProps):
                 <IconButton icon="arrow-left" label={t('photos.previous')} onPress={() => moveBy(-1)} />
               )}
               <View className="flex-1">
-                {onRemove && (
-                  <Button
-                    variant="dangerLink"
-                    icon="trash-can-outline"
-                    label={t('photos.remove')}
-                    onPress={() => removePhoto(openPhoto.photoId)}
-                  />
-                )}
+                {onRemove && <RemovePhotoButton onConfirm={() => removePhoto(openPhoto.photoId)} />}
               </View>
               {photos.length > 1 && (
                 <IconButton icon="arrow-right" label={t('photos.next')} onPress={() => moveBy(1)} />

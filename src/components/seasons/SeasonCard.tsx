@@ -28,15 +28,15 @@ export function SeasonCard({ season, onPress }: { season: CropSeason; onPress?: 
   const { t } = useTranslation();
   const progress = describeSeasonProgress(season, useToday());
   return (
-    <Card onPress={onPress} className="flex-row items-center gap-3">
+    <Card onPress={onPress} className="flex-row gap-3">
       <ArtDisc name={suggestCommodityArt(season.crop)} />
-      <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+      <View className="flex-1 gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="strong" className="shrink grow">
             {formatSeasonName(season)}
           </Text>
-          <SyncBadge state={season.sync_state} />
           <Badge tone={statusTones[season.status]} label={t(`seasons.statuses.${season.status}`)} />
+          <SyncBadge state={season.sync_state} />
         </View>
         <ProgressBar fraction={progress.fraction} />
         <Text variant="secondary">

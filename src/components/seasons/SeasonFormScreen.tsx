@@ -10,19 +10,19 @@ import { saveSeason, setSeasonStatus } from '../../database/repositories/seasonR
 import { type CropSeason, cropSeasons } from '../../database/tables/farmTables';
 import { commodities } from '../../database/tables/referenceTables';
 import { formatQuintals } from '../../i18n/format';
-import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
+import { type ScreenProps } from '../../navigation/routeTypes';
 import { FailureBanner } from '../common/FailureBanner';
 import { DateField } from '../common/form/DateField';
 import { PickerField } from '../common/form/PickerField';
 import { SaveFooter } from '../common/form/SaveFooter';
 import { SuggestionChips } from '../common/form/SuggestionChips';
 import { TextField } from '../common/form/TextField';
+import { useCloseAfterSave } from '../common/form/useCloseAfterSave';
 import { type EditedRow, useEditedRow } from '../common/form/useEditedRow';
 import { useSaveForm } from '../common/form/useSaveForm';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { QueryScreen } from '../common/QueryScreen';
 import { Screen } from '../common/Screen';
-import { showToast } from '../common/ToastHost';
 
 const CROP_SUGGESTION_COUNT = 6;
 const initialStatuses = ['planned', 'sown', 'growing', 'harvested'] as const;
@@ -37,7 +37,7 @@ function SeasonForm({
   rejection,
 }: EditedRow<CropSeason> & { title: string; farmId: string }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useMainNavigation();
+
   const saveForm = useSaveForm({
     schema: seasonFormSchema,
     defaultValues: {
@@ -52,10 +52,7 @@ function SeasonForm({
       await saveSeason(context, id, season?.farm_id ?? farmId, fields);
       if (initialStatus !== 'planned') await setSeasonStatus(context, id, initialStatus);
     },
-    onSaved() {
-      showToast('success', t('common.saved'));
-      navigation.goBack();
-    },
+    onSaved: useCloseAfterSave(),
   });
   const { control, setFocus, setValue } = saveForm.form;
   const [crop, typedYield] = useWatch({ control, name: ['crop', 'expected_yield_kg'] });

@@ -7,6 +7,7 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { useConfirmation } from '../common/ConfirmationProvider';
 import { useAction } from '../common/hooks/useAction';
+import { useSaveFeedback } from '../common/hooks/useSaveFeedback';
 import { useMemberSession } from '../common/hooks/useSession';
 
 /** Archives or restores an existing entry of reference data. */
@@ -21,6 +22,8 @@ export function ArchiveButton({
   const session = useMemberSession();
   const requestConfirmation = useConfirmation();
 
+  const showSaveFeedback = useSaveFeedback();
+
   const toggle = useAction(async () => {
     const isConfirmed =
       row.archived ||
@@ -29,7 +32,9 @@ export function ArchiveButton({
         message: t('settings.archiveMessage'),
         confirmLabel: t('settings.archive'),
       }));
-    if (isConfirmed) await session.write((context) => setArchived(context, operation, row.id, !row.archived));
+    if (!isConfirmed) return;
+    await session.write((context) => setArchived(context, operation, row.id, !row.archived));
+    showSaveFeedback();
   });
 
   if (!row.archived)

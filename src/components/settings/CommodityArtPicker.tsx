@@ -15,7 +15,7 @@ export function CommodityArtPicker({ value, onChange }: CommodityArtPickerProps)
   const { t } = useTranslation();
   return (
     <FieldFrame label={t('settings.commodities.picture')}>
-      <View role="radiogroup" className="flex-row flex-wrap gap-px">
+      <View role="radiogroup" className="flex-row flex-wrap gap-y-1">
         {commodityArtNames.map((name) => (
           <Pressable
             key={name}
@@ -23,9 +23,13 @@ export function CommodityArtPicker({ value, onChange }: CommodityArtPickerProps)
             aria-label={t(`commodityArt.${name}`)}
             aria-checked={name === value}
             onPress={() => onChange(name)}
-            className={`rounded-full border-[3px] active:opacity-70 ${name === value ? 'border-accent' : 'border-transparent'}`}
+            className="w-1/5 items-center active:opacity-70"
           >
-            <ArtDisc name={name} size={51} />
+            <View
+              className={`rounded-full border-[3px] ${name === value ? 'border-accent' : 'border-transparent'}`}
+            >
+              <ArtDisc name={name} />
+            </View>
           </Pressable>
         ))}
       </View>

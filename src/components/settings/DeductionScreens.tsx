@@ -70,7 +70,7 @@ function DeductionForm({
   });
   const { control, setFocus } = saveForm.form;
   const { data: typedTerms } = deductionTermsSchema.safeParse(useWatch({ control }));
-  const fieldProps = { control, kind: 'decimal', inputProps: { placeholder: t('deductions.off') } } as const;
+  const fieldProps = { control, kind: 'decimal' } as const;
 
   return (
     <Screen title={t('deductions.title')} footer={<SaveFooter saveForm={saveForm} />}>

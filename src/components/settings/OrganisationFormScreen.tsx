@@ -3,26 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { organisationFieldsSchema } from '../../../domain/organisation';
 import { saveOrganisation } from '../../database/repositories/memberRepository';
-import type { ScreenProps } from '../../navigation/routeTypes';
 import { Banner } from '../common/Banner';
 import { SaveFooter } from '../common/form/SaveFooter';
 import { TextField } from '../common/form/TextField';
+import { useCloseAfterSave } from '../common/form/useCloseAfterSave';
 import { useSaveForm } from '../common/form/useSaveForm';
 import { useProfile } from '../common/hooks/useSession';
 import { Screen } from '../common/Screen';
-import { showToast } from '../common/ToastHost';
 
-export function OrganisationFormScreen({ navigation }: ScreenProps<'OrganisationForm'>): ReactNode {
+export function OrganisationFormScreen(): ReactNode {
   const { t } = useTranslation();
   const { name, district, state, code } = useProfile().organisation;
   const saveForm = useSaveForm({
     schema: organisationFieldsSchema,
     defaultValues: { name, district, state },
     save: saveOrganisation,
-    onSaved() {
-      showToast('success', t('common.saved'));
-      navigation.goBack();
-    },
+    onSaved: useCloseAfterSave(),
   });
   const { control, setFocus } = saveForm.form;
 

@@ -18,7 +18,7 @@ import {
   type RatesByGrade,
 } from '../../database/repositories/gradeRateRepository';
 import { formatDate, formatRatePerKg, formatRatePerQuintal, joinDetails } from '../../i18n/format';
-import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
+import { type ScreenProps } from '../../navigation/routeTypes';
 import { Banner } from '../common/Banner';
 import { ChipGroup } from '../common/Chips';
 import { useConfirmation } from '../common/ConfirmationProvider';
@@ -26,13 +26,13 @@ import { DateField } from '../common/form/DateField';
 import { FieldFrame } from '../common/form/FieldFrame';
 import { SaveFooter } from '../common/form/SaveFooter';
 import { TextField } from '../common/form/TextField';
+import { useCloseAfterSave } from '../common/form/useCloseAfterSave';
 import { useSaveForm } from '../common/form/useSaveForm';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { useToday } from '../common/hooks/useToday';
 import { QueryScreen } from '../common/QueryScreen';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
-import { showToast } from '../common/ToastHost';
 import { createRateFormSchema, type RateFormOutput } from './rateFormSchema';
 
 function formatBothUnits(ratePerKg: string): string {
@@ -68,7 +68,7 @@ function NewRateSummary({
 
 function RateForm({ commodity, rates, today }: CommodityRates & { today: string }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useMainNavigation();
+
   const requestConfirmation = useConfirmation();
   const [unit, setUnit] = useState<RateUnit>('kg');
 
@@ -93,10 +93,7 @@ function RateForm({ commodity, rates, today }: CommodityRates & { today: string 
         });
       }
     },
-    onSaved() {
-      showToast('success', t('common.saved'));
-      navigation.goBack();
-    },
+    onSaved: useCloseAfterSave(),
   });
   const { control, setFocus, clearErrors } = saveForm.form;
   const values = useWatch({ control });

@@ -18,6 +18,7 @@ import {
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
+import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { usePagedQuery } from '../common/hooks/usePagedQuery';
@@ -46,10 +47,12 @@ function RateHistory({ commodity, rates, today }: CommodityRates & { today: stri
   return (
     <ListScreen
       title={t('settings.rates.historyTitle')}
-      floatingAction={{
-        label: t('settings.rates.set'),
-        onPress: () => navigation.navigate('RateForm', { commodityId: commodity.id }),
-      }}
+      footer={
+        <Button
+          label={t('settings.rates.set')}
+          onPress={() => navigation.navigate('RateForm', { commodityId: commodity.id })}
+        />
+      }
     >
       <PagedList
         query={query}
@@ -64,11 +67,12 @@ function RateHistory({ commodity, rates, today }: CommodityRates & { today: stri
             )}
             <ListRow
               leading={<Avatar name={rate.grade} />}
-              title={joinDetails(
+              title={formatRatePerKg(rate.rate_per_kg)}
+              excerpt={joinDetails(
                 t('common.gradeName', { grade: rate.grade }),
-                formatRatePerKg(rate.rate_per_kg),
+                formatRatePerQuintal(rate.rate_per_kg),
               )}
-              subtitle={`${formatRatePerQuintal(rate.rate_per_kg)}\n${t('settings.rates.enteredAt', { time: formatDateTime(rate.created_at, today) })}`}
+              subtitle={t('settings.rates.enteredAt', { time: formatDateTime(rate.created_at, today) })}
               trailing={renderBadge(rate)}
             />
           </>

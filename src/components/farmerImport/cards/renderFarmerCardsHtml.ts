@@ -7,8 +7,6 @@ import { html, Markup, renderHtmlDocument, renderQrCode } from '../../common/htm
 
 export const CARDS_PER_PAGE = 8;
 const QR_CODE_SIZE_PX = 120;
-/** Longer text is set smaller, so that the longest valid name fits its card. */
-const MAX_LARGE_TEXT_LENGTH = 60;
 
 /** Cards have the size of a bank card. Two columns of four fit both A4 and Letter paper. */
 const CARD_STYLES = new Markup(`
@@ -21,15 +19,20 @@ const CARD_STYLES = new Markup(`
   .card h2 { margin: 0; font-size: 1.3em }
   .card .code { margin-top: 2mm; font-weight: 700 }
   .card footer { font-size: 10px }
-  .compact { font-size: 9px }
 `);
 
+/** Longer text is set smaller, so that the longest valid name fits its card. */
+function getFontSizePx({ name, village, member_code }: Farmer): number {
+  const textLength = `${name}${village}${member_code}`.length;
+  if (textLength <= 60) return 14;
+  return textLength <= 100 ? 12 : 9;
+}
+
 async function renderCard(farmer: Farmer, organisationName: string): Promise<Markup> {
-  const isCompact = `${farmer.name}${farmer.village}${farmer.member_code}`.length > MAX_LARGE_TEXT_LENGTH;
   return html`<article class="card">
     <header>${organisationName}</header>
     <section>
-      <div class="${isCompact && 'compact'}">
+      <div style="font-size: ${getFontSizePx(farmer)}px">
         <h2>${farmer.name}</h2>
         <p>${farmer.village}</p>
         <p class="code">${farmer.member_code}</p>

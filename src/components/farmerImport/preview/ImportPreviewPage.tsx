@@ -6,10 +6,9 @@ import { Pressable, View } from 'react-native';
 import { listWrites, type RowPlan } from '../../../../domain/farmerImport/planImport';
 import { formatNumber } from '../../../i18n/numberFormat';
 import type { ImportPreview } from '../../../services/farmerImport/loadImportPreview';
-import { shadows } from '../../../theme';
 import { Button } from '../../common/Button';
 import { Icon } from '../../common/Icon';
-import { ScreenFrame, useBottomInset } from '../../common/ScreenFrame';
+import { ListScreen } from '../../common/ListScreen';
 import { Text } from '../../common/Text';
 import { useBackHandler } from '../useBackHandler';
 import { FileSummaryCard } from './FileSummaryCard';
@@ -35,7 +34,7 @@ export function ImportPreviewPage({
   onBack,
 }: ImportPreviewPageProps): ReactNode {
   const { t } = useTranslation();
-  const bottomInset = useBottomInset();
+
   const groups = useMemo(() => groupPreviewRows(preview), [preview]);
   const [group, setGroup] = useState<GroupName>(groupNames.find((name) => groups[name].length > 0) ?? 'new');
   const [includesPossibleDuplicates, setIncludesPossibleDuplicates] = useState(false);
@@ -74,53 +73,49 @@ export function ImportPreviewPage({
     </View>
   );
 
-  return (
-    <ScreenFrame title={t('farmerImport.preview.title')}>
-      <View className="flex-1">
-        <FlashList
-          data={groups[group]}
-          keyExtractor={(row) => String(row.row_number)}
-          renderItem={({ item }) => <PreviewRowItem row={item} />}
-          ListHeaderComponent={header}
-          ListEmptyComponent={
-            <Text color="text-muted" className="py-10 text-center">
-              {t('farmerImport.preview.emptyGroup')}
-            </Text>
-          }
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
-          contentContainerStyle={CONTENT_STYLE}
+  const footer =
+    writes.length === 0 ? (
+      <>
+        <Text variant="label" className="text-center">
+          {t('farmerImport.preview.nothingToImport')}
+        </Text>
+        <Button variant="outline" label={t('farmerImport.chooseAnother')} onPress={onBack} />
+      </>
+    ) : (
+      <>
+        {omittedCount > 0 && (
+          <Text variant="secondary" className="text-center">
+            {t('farmerImport.preview.omittedCount', {
+              count: omittedCount,
+              total: formatNumber(omittedCount),
+            })}
+          </Text>
+        )}
+        <Button
+          label={t('farmerImport.preview.confirm', {
+            count: writes.length,
+            total: formatNumber(writes.length),
+          })}
+          onPress={() => onConfirm(writes)}
         />
-      </View>
-      <View className="rounded-t-3xl bg-white" style={[shadows.footer, { paddingBottom: bottomInset }]}>
-        <View className="gap-2 px-5 py-3">
-          {writes.length === 0 ? (
-            <>
-              <Text variant="label" className="text-center">
-                {t('farmerImport.preview.nothingToImport')}
-              </Text>
-              <Button variant="outline" label={t('farmerImport.chooseAnother')} onPress={onBack} />
-            </>
-          ) : (
-            <>
-              {omittedCount > 0 && (
-                <Text variant="secondary" className="text-center">
-                  {t('farmerImport.preview.omittedCount', {
-                    count: omittedCount,
-                    total: formatNumber(omittedCount),
-                  })}
-                </Text>
-              )}
-              <Button
-                label={t('farmerImport.preview.confirm', {
-                  count: writes.length,
-                  total: formatNumber(writes.length),
-                })}
-                onPress={() => onConfirm(writes)}
-              />
-            </>
-          )}
-        </View>
-      </View>
-    </ScreenFrame>
+      </>
+    );
+
+  return (
+    <ListScreen title={t('farmerImport.preview.title')} footer={footer}>
+      <FlashList
+        data={groups[group]}
+        keyExtractor={(row) => String(row.row_number)}
+        renderItem={({ item }) => <PreviewRowItem row={item} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Text color="text-muted" className="py-10 text-center">
+            {t('farmerImport.preview.emptyGroup')}
+          </Text>
+        }
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        contentContainerStyle={CONTENT_STYLE}
+      />
+    </ListScreen>
   );
 }

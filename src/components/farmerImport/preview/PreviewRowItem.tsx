@@ -31,7 +31,7 @@ export function PreviewRowItem({ row }: { row: PreviewRow }): ReactNode {
       <View className="flex-1">
         <Text variant="strong">{name || t('farmerImport.preview.noName')}</Text>
         {row.kind !== 'error' && (
-          <Text variant="secondary">{joinDetails(row.fields.village, row.fields.member_code)}</Text>
+          <Text variant="secondary">{joinDetails(row.fields.member_code, row.fields.village)}</Text>
         )}
         {listRowNotes(row).map((note) => (
           <Text key={note} variant="secondary" color={noteColors[row.kind]}>

@@ -196,7 +196,9 @@ export function BoundaryEditorPage({
         dispatch({ type: 'pointMoved', index, position: target });
       },
     });
-    const markers = [...location.markers, ...createEdgeLabels(outline.points, viewport), ...handles];
+    // A label at an edge's midpoint could cover the crossing.
+    const labels = outline.crossingEdges.length > 0 ? [] : createEdgeLabels(outline.points, viewport);
+    const markers = [...location.markers, ...labels, ...handles];
     return { polygons: [...neighbours, ...polygons], polylines, circles: location.circles, markers };
   }
 
