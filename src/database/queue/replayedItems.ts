@@ -1,5 +1,5 @@
 /** After the server is restored from a backup, each device replays its retained items. */
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { and, eq, gt, isNotNull, min, notInArray, or, sql } from 'drizzle-orm';
 
 import type { Db } from '../LocalDatabase';

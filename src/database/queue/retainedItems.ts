@@ -1,5 +1,5 @@
 /** Applied items are retained in a table of their own, so that they slow no query on the queue. */
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, lt, lte, sql } from 'drizzle-orm';
 
 import type { Db } from '../LocalDatabase';
