@@ -2,7 +2,7 @@ import { registerFarmer } from './steps/farmers';
 import { setAirplaneMode } from './steps/network';
 import { demoLogins, test } from './support/fixtures';
 
-test('farmer list and detail', async ({ app, page, t }) => {
+test('farmer list and detail', async ({ app, page, demo, t }) => {
   await app.signIn(demoLogins.admin);
   await app.captureQueryStates('farmers', '/farmers');
   await app.openPath('/farmers');
@@ -11,12 +11,17 @@ test('farmer list and detail', async ({ app, page, t }) => {
   await app.getText(t('common.noResults.title')).waitFor();
   await app.capture('farmers-no-results');
 
-  await page.getByRole('searchbox').fill('SFP-0002');
-  await app.pressButton('SFP-0002');
+  const [collection] = await demo.listServerRows('collections');
+  const farmerPath = `/farmers/${collection.farmer_id}`;
+  await app.openPath(farmerPath);
   await app.capture('farmer-filled');
-  const farmerPath = new URL(page.url()).pathname;
   await app.pressButton(t('farmers.edit'));
   await app.capture('farmer-form-filled');
+  await app.setDatabaseFault('failing');
+  await app.pressButton(t('farmers.save'));
+  await app.getText(t('common.notSaved')).waitFor();
+  await app.capture('farmer-form-failure');
+  await app.setDatabaseFault('none');
   await app.openPath(farmerPath);
   await app.pressButton(t('farmers.delete'));
   await app.capture('farmer-delete-dialog');
@@ -25,7 +30,7 @@ test('farmer list and detail', async ({ app, page, t }) => {
   await app.capture('farmer-deleted');
 });
 
-test('farmer form', async ({ app, t }) => {
+test('farmer form', async ({ app, page, t }) => {
   await app.signIn(demoLogins.field);
   await setAirplaneMode(app, true);
   await app.openPath('/farmers/form');
@@ -42,5 +47,8 @@ test('farmer form', async ({ app, t }) => {
   await registerFarmer(app, 'SFP-0500');
   await app.capture('farmer-pending');
   await app.pressButton(t('farmers.card'));
-  await app.capture('farmer-card-filled');
+  await app.capture('farmer-card-pending');
+  await app.openPath('/farmers');
+  await page.getByRole('searchbox').fill('Sunita');
+  await app.capture('farmers-pending');
 });

@@ -60,6 +60,16 @@ it('sums bag weights, including one that was typed but not added', async () => {
   expect(await listRows(collections)).toMatchObject([{ bags: 2, gross_kg: '99.75' }]);
 });
 
+it("clears a bag weight's error when the weight is corrected", async () => {
+  await openForm();
+  await pressControl('Weigh bag by bag');
+  await fillFields({ 'Weight of bag 1': '0' });
+  await pressControl('Add');
+  await expectText('Enter more than 0 and at most 20,000 kg');
+  await fillFields({ 'Weight of bag 1': '51' });
+  expect(screen.queryByText('Enter more than 0 and at most 20,000 kg')).toBeNull();
+});
+
 it('asks before removing a weighed bag', async () => {
   await openForm();
   await pressControl('Weigh bag by bag');

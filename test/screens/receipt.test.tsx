@@ -51,6 +51,17 @@ it('requires a reason to void', async () => {
   await expectText('Required');
 });
 
+it('confirms a void with a toast', async () => {
+  await openReceipt();
+  await voidReceipt('Scale fault');
+  await expectText('Receipt voided');
+});
+
+it('offers a sync for a receipt that is not on the phone', async () => {
+  await renderApp({ path: 'collections/unknown-id' });
+  await expectText('Sync now');
+});
+
 it('marks a void receipt on screen and in print', async () => {
   const { adapters } = await openReceipt();
   await voidReceipt('Scale fault');

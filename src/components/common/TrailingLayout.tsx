@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { Column } from './Column';
 
 /** Fits a long word, such as "Chandrashekhar", at a font scale of 1. */
 const MIN_TEXT_WIDTH = 128;
@@ -19,9 +20,7 @@ export function TrailingLayout({ children, trailing }: TrailingLayoutProps): Rea
 
   return (
     <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-0.5">
-      <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
-        {children}
-      </View>
+      <Column minWidth={MIN_TEXT_WIDTH}>{children}</Column>
       <View
         className={`max-w-full gap-y-0.5 ${isNarrow ? 'flex-row-reverse flex-wrap items-center gap-x-2' : 'items-end'}`}
       >

@@ -27,6 +27,7 @@ export function HomeScreen(): ReactNode {
   const { member, organisation } = useProfile();
   const refreshControl = useSyncRefreshControl();
   const canCollect = usePermission('recordCollections');
+  const canManageFarms = usePermission('manageFarms');
   const canManageStock = usePermission('manageStock');
   const canManageTrips = usePermission('manageTrips');
   const isAdmin = member.roles.includes('admin');
@@ -60,6 +61,13 @@ export function HomeScreen(): ReactNode {
         />
       )}
       <TileGrid />
+      {canManageFarms && !canCollect && (
+        <Button
+          icon="camera-outline"
+          label={t('observations.add')}
+          onPress={() => navigation.navigate('ObservationForm')}
+        />
+      )}
       {canCollect && !isAdmin && <RecentCollections agentId={member.id} />}
       {canManageStock && !isAdmin && <WarehouseShortcuts />}
       {canManageTrips && !isAdmin && <TripShortcuts />}

@@ -10,16 +10,28 @@ import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { useConfirmation } from '../common/ConfirmationProvider';
-import { DetailRow } from '../common/DetailRow';
 import { useAction } from '../common/hooks/useAction';
 import { useAdapters } from '../common/hooks/useAdapters';
 import { useMemberSession, useProfile, useSessionManager } from '../common/hooks/useSession';
+import { Icon, type IconName } from '../common/Icon';
 import { LanguageChips } from '../common/LanguageChips';
 import { ListRow } from '../common/ListRow';
 import { RoleBadges } from '../common/RoleBadges';
 import { Screen } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
 import { Text } from '../common/Text';
+
+function ProfileRow({ icon, label, value }: { icon: IconName; label: string; value: string }): ReactNode {
+  return (
+    <View accessible className="flex-row items-center gap-3">
+      <Icon name={icon} color="accent" />
+      <View className="flex-1">
+        <Text variant="secondary">{label}</Text>
+        <Text variant="strong">{value}</Text>
+      </View>
+    </View>
+  );
+}
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
@@ -53,11 +65,21 @@ export function ProfileScreen(): ReactNode {
           <RoleBadges roles={member.roles} />
         </View>
       </View>
-      <Card className="gap-1">
-        <DetailRow label={t('fields.phone')} value={formatPhoneNumber(member.phone)} />
-        {member.email ? <DetailRow label={t('fields.email')} value={member.email} /> : null}
-        <DetailRow label={t('profile.organisation')} value={organisation.name} />
-        <DetailRow label={t('fields.district')} value={`${organisation.district}, ${organisation.state}`} />
+      <Card className="gap-2">
+        <ProfileRow icon="phone-outline" label={t('fields.phone')} value={formatPhoneNumber(member.phone)} />
+        {member.email ? (
+          <ProfileRow icon="email-outline" label={t('fields.email')} value={member.email} />
+        ) : null}
+        <ProfileRow
+          icon="office-building-outline"
+          label={t('profile.organisation')}
+          value={organisation.name}
+        />
+        <ProfileRow
+          icon="map-marker-outline"
+          label={t('fields.district')}
+          value={`${organisation.district}, ${organisation.state}`}
+        />
       </Card>
       <View>
         <SectionHeader title={t('profile.language')} />

@@ -14,6 +14,7 @@ import { useConfirmation } from '../common/ConfirmationProvider';
 import { useAction } from '../common/hooks/useAction';
 import { useSaveFeedback } from '../common/hooks/useSaveFeedback';
 import { useMemberSession } from '../common/hooks/useSession';
+import { useToday } from '../common/hooks/useToday';
 import { Text } from '../common/Text';
 import { DecisionAdvice } from './DecisionAdvice';
 import type { DescribedRecord } from './listDescribedRecords';
@@ -23,6 +24,7 @@ export function RejectedRecordCard(describedRecord: DescribedRecord): ReactNode 
   const { record, description, authorName, decisionFailure, undecidedFarmerName, reversalPair } =
     describedRecord;
   const { t } = useTranslation();
+  const today = useToday();
   const session = useMemberSession();
   const requestConfirmation = useConfirmation();
   const showSaveFeedback = useSaveFeedback();
@@ -52,18 +54,20 @@ export function RejectedRecordCard(describedRecord: DescribedRecord): ReactNode 
         <ArtDisc name={description.art} />
         <View className="flex-1">
           <Text variant="strong">{description.title}</Text>
-          <Text variant="secondary">{joinDetails(authorName, formatDateTime(record.created_at))}</Text>
+          <Text variant="secondary">{joinDetails(authorName, formatDateTime(record.created_at, today))}</Text>
         </View>
       </View>
       <View>
         {description.summary ? <Text variant="strong">{description.summary}</Text> : null}
         {description.details ? <Text variant="secondary">{description.details}</Text> : null}
       </View>
-      <Text variant="label" color="danger">
-        {record.error.code === 'permission_denied'
-          ? t('review.permissionLost')
-          : getFailureMessage(record.error)}
-      </Text>
+      {!decisionFailure && undecidedFarmerName === undefined && (
+        <Text variant="label" color="danger">
+          {record.error.code === 'permission_denied'
+            ? t('review.permissionLost')
+            : getFailureMessage(record.error)}
+        </Text>
+      )}
       {reversalPair && (
         <Banner
           tone="info"

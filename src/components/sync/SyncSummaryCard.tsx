@@ -19,12 +19,11 @@ export function SyncSummaryCard(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { syncService } = useMemberSession();
-  const { isOnline, isSyncing, pulledRowCount, failure, waitingCount, lastSyncedAt } = useAppSelector(
-    (state) => state.sync,
-  );
+  const { isOnline, isSyncing, pulledRowCount, failure, waitingCount, rejectedCount, lastSyncedAt } =
+    useAppSelector((state) => state.sync);
 
-  const { color, backgroundClass } =
-    tones[isOnline && !failure && waitingCount === 0 ? 'success' : 'warning'];
+  const isSynced = isOnline && !failure && waitingCount + rejectedCount === 0;
+  const { color, backgroundClass } = tones[isSynced ? 'success' : 'warning'];
 
   function getProgressText(): string {
     if (isSyncing && pulledRowCount > 0)

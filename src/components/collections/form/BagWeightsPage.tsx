@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { type ReactNode, useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -63,10 +63,12 @@ interface BagWeightsPageProps {
 /** Takes one weight for each bag, with a running total. */
 export function BagWeightsPage({ weights, onChange, onClose }: BagWeightsPageProps): ReactNode {
   const { t } = useTranslation();
-  const { control, formState, getValues, reset, setError } = useForm({
+  const { clearErrors, control, formState, getValues, reset, setError } = useForm({
     resolver: zodResolver(bagSchema),
     defaultValues: { weight: '' },
   });
+  const typedWeight = useWatch({ control, name: 'weight' });
+  useEffect(() => clearErrors(), [typedWeight, clearErrors]);
 
   /** Synchronous, so that fast typing cannot run ahead of the cleared input. Returns whether the weight was valid. */
   function addBag(): boolean {

@@ -7,6 +7,7 @@ import { recordCollection } from '../../../database/repositories/collectionRepos
 import { findRate } from '../../../database/repositories/gradeRateRepository';
 import type { GpsFix } from '../../../device/deviceAdapters';
 import { useMainNavigation } from '../../../navigation/routeTypes';
+import { Column } from '../../common/Column';
 import { getCommodityArt } from '../../common/commodityArt';
 import { RestoredDraftBanner } from '../../common/form/RestoredDraftBanner';
 import { SaveFooter } from '../../common/form/SaveFooter';
@@ -98,24 +99,26 @@ export function CollectionEntry({ data, collectionId, farmerId }: CollectionEntr
           />
           {farmerCard}
           <View className="flex-row flex-wrap gap-3">
-            <SelectField
-              control={control}
-              name="commodity_id"
-              label={t('fields.commodity_id')}
-              options={data.commodities.map(({ id, name, icon }) => ({
-                value: id,
-                label: name,
-                art: getCommodityArt(icon),
-              }))}
-              className="grow basis-[150px]"
-            />
-            <SelectField
-              control={control}
-              name="collection_point_id"
-              label={t('fields.collection_point_id')}
-              options={data.points.map(({ id, name }) => ({ value: id, label: name }))}
-              className="grow basis-[150px]"
-            />
+            <Column minWidth={150}>
+              <SelectField
+                control={control}
+                name="commodity_id"
+                label={t('fields.commodity_id')}
+                options={data.commodities.map(({ id, name, icon }) => ({
+                  value: id,
+                  label: name,
+                  art: getCommodityArt(icon),
+                }))}
+              />
+            </Column>
+            <Column minWidth={150}>
+              <SelectField
+                control={control}
+                name="collection_point_id"
+                label={t('fields.collection_point_id')}
+                options={data.points.map(({ id, name }) => ({ value: id, label: name }))}
+              />
+            </Column>
           </View>
           <SeasonField form={form} commodities={data.commodities} />
           <WeightFields form={form} terms={terms} />

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTypes';
-import { useAppSelector } from '../../../store/store';
 import { EmptyState } from '../../common/EmptyState';
 import { useLocalQuery } from '../../common/hooks/useLocalQuery';
 import { useMemberSession, usePermission } from '../../common/hooks/useSession';
+import { useSyncAction } from '../../common/hooks/useSyncAction';
 import { QueryScreen } from '../../common/QueryScreen';
 import { Screen } from '../../common/Screen';
 import { CollectionEntry } from './CollectionEntry';
@@ -15,15 +15,8 @@ import { type CollectionFormData, loadCollectionFormData } from './loadCollectio
 function MissingSetupState({ data }: { data: CollectionFormData }): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
-  const { syncService } = useMemberSession();
   const canManageSettings = usePermission('manageSettings');
-  const { isOnline, isSyncing } = useAppSelector((state) => state.sync);
-  const syncAction = {
-    label: t('sync.syncNow'),
-    onPress: () => syncService.synchronize(),
-    isBusy: isSyncing,
-    isDisabled: !isOnline,
-  };
+  const syncAction = useSyncAction();
 
   if (!data.isReady) {
     return (

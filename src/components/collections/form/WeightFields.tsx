@@ -8,6 +8,7 @@ import type { DeductionTerms } from '../../../../domain/deductions';
 import { formatKg } from '../../../i18n/format';
 import { formatInputNumber } from '../../../i18n/numberFormat';
 import { Button } from '../../common/Button';
+import { Column } from '../../common/Column';
 import { FieldErrorText } from '../../common/form/FieldFrame';
 import { TextField } from '../../common/form/TextField';
 import { Text } from '../../common/Text';
@@ -35,38 +36,41 @@ export function WeightFields({ form, terms }: { form: CollectionForm; terms: Ded
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-end gap-2">
-        <TextField
-          control={control}
-          name="bags"
-          kind="integer"
-          label={t('fields.bags')}
-          onNext={() => setFocus('gross_kg')}
-          inputProps={{ autoFocus: !hasBagWeights, readOnly: hasBagWeights }}
-          hidesErrorText
-          className="grow basis-[80px]"
-        />
-        <TextField
-          control={control}
-          name="gross_kg"
-          kind="decimal"
-          label={t('fields.gross_kg')}
-          suffix={t('units.kgSymbol')}
-          onNext={() => setFocus('tare_kg')}
-          inputProps={{ readOnly: hasBagWeights }}
-          hidesErrorText
-          className="grow basis-[136px]"
-        />
-        <TextField
-          control={control}
-          name="tare_kg"
-          kind="decimal"
-          label={t('fields.tare_kg')}
-          suffix={t('units.kgSymbol')}
-          onNext={terms.moisture_limit_percent === null ? undefined : () => setFocus('moisture_percent')}
-          inputProps={{ placeholder: formatInputNumber(getStandardTare(bagsText, terms)) }}
-          hidesErrorText
-          className="grow basis-[104px]"
-        />
+        <Column minWidth={80}>
+          <TextField
+            control={control}
+            name="bags"
+            kind="integer"
+            label={t('fields.bags')}
+            onNext={() => setFocus('gross_kg')}
+            inputProps={{ autoFocus: !hasBagWeights, readOnly: hasBagWeights }}
+            hidesErrorText
+          />
+        </Column>
+        <Column minWidth={136}>
+          <TextField
+            control={control}
+            name="gross_kg"
+            kind="decimal"
+            label={t('fields.gross_kg')}
+            suffix={t('units.kgSymbol')}
+            onNext={() => setFocus('tare_kg')}
+            inputProps={{ readOnly: hasBagWeights }}
+            hidesErrorText
+          />
+        </Column>
+        <Column minWidth={104}>
+          <TextField
+            control={control}
+            name="tare_kg"
+            kind="decimal"
+            label={t('fields.tare_kg')}
+            suffix={t('units.kgSymbol')}
+            onNext={terms.moisture_limit_percent === null ? undefined : () => setFocus('moisture_percent')}
+            inputProps={{ placeholder: formatInputNumber(getStandardTare(bagsText, terms)) }}
+            hidesErrorText
+          />
+        </Column>
       </View>
       {fieldNames.map((name) => (
         <FieldErrorText key={name} error={errors[name]} label={t(`fields.${name}`)} />

@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Art, type ArtName } from '../../common/Art';
 import { Badge } from '../../common/Badge';
+import { Column } from '../../common/Column';
 import { DetailRow } from '../../common/DetailRow';
 import { Text } from '../../common/Text';
 import { AmountLineRow } from '../AmountLineRow';
 import type { ReceiptContent } from './getReceiptContent';
 
-const MIN_PARTY_WIDTH = 144;
-
 export function ReceiptCard({ content, art }: { content: ReceiptContent; art: ArtName }): ReactNode {
-  const { fontScale } = useWindowDimensions();
   const isVoid = content.voidNotice !== null;
   return (
     <View className="gap-3 rounded-2xl border border-border-strong p-4" testID="receipt">
@@ -36,16 +34,13 @@ export function ReceiptCard({ content, art }: { content: ReceiptContent; art: Ar
       </View>
       <View className="flex-row flex-wrap gap-2">
         {content.parties.map(({ label, name, details }) => (
-          <View
-            key={label}
-            accessible
-            className="grow rounded-xl border border-border-strong px-3 py-2"
-            style={{ flexBasis: MIN_PARTY_WIDTH * fontScale }}
-          >
-            <Text variant="secondary">{label}</Text>
-            <Text variant="strong">{name}</Text>
-            <Text variant="secondary">{details}</Text>
-          </View>
+          <Column key={label} minWidth={136}>
+            <View accessible className="grow rounded-xl border border-border-strong px-3 py-2">
+              <Text variant="secondary">{label}</Text>
+              <Text variant="strong">{name}</Text>
+              <Text variant="secondary">{details}</Text>
+            </View>
+          </Column>
         ))}
       </View>
       <View>

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getVoidError } from '../../../../domain/collection';
 import { hasPermission } from '../../../../domain/permissions';
@@ -9,6 +9,7 @@ import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTy
 import { HistoryButton } from '../../audit/HistoryButton';
 import { Button } from '../../common/Button';
 import { getCommodityArt } from '../../common/commodityArt';
+import { DetailRow } from '../../common/DetailRow';
 import { useAdapters } from '../../common/hooks/useAdapters';
 import { useLocalQuery } from '../../common/hooks/useLocalQuery';
 import { useProfile } from '../../common/hooks/useSession';
@@ -22,11 +23,15 @@ import { ReceiptCard } from './ReceiptCard';
 import { ReceiptStatusBanners } from './ReceiptStatusBanners';
 import { renderReceiptHtml } from './renderReceiptHtml';
 
+/** In a lower window the total is out of view, so the footer repeats it for the agent to read out. */
+const MIN_HEIGHT_FOR_WHOLE_RECEIPT = 800;
+
 function ReceiptPage({ receipt, isNewlyIssued }: { receipt: Receipt; isNewlyIssued: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const { documents } = useAdapters();
   const { member, organisation } = useProfile();
+  const { height, fontScale } = useWindowDimensions();
   const imageRef = useRef<View>(null);
   const { collection } = receipt;
   const content = getReceiptContent(receipt, organisation);
@@ -41,10 +46,15 @@ function ReceiptPage({ receipt, isNewlyIssued }: { receipt: Receipt; isNewlyIssu
       title={t('collections.receipt.title')}
       footer={
         isNewlyIssued && (
-          <Button
-            label={t('collections.receipt.nextFarmer')}
-            onPress={() => navigation.replace('CollectionForm')}
-          />
+          <>
+            {height / fontScale < MIN_HEIGHT_FOR_WHOLE_RECEIPT && collection.status !== 'void' && (
+              <DetailRow label={content.total.label} value={content.total.value} />
+            )}
+            <Button
+              label={t('collections.receipt.nextFarmer')}
+              onPress={() => navigation.replace('CollectionForm')}
+            />
+          </>
         )
       }
     >

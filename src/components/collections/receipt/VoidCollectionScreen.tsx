@@ -7,29 +7,32 @@ import { hasDeductionTerms } from '../../../../domain/deductions';
 import { findReceipt, type Receipt } from '../../../database/repositories/collectionQueries';
 import { voidCollection } from '../../../database/repositories/collectionRepository';
 import { formatRupees } from '../../../i18n/numberFormat';
-import type { ScreenProps } from '../../../navigation/routeTypes';
+import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTypes';
 import { Banner } from '../../common/Banner';
 import { Card } from '../../common/Card';
 import { Chip } from '../../common/Chips';
 import { DetailRow } from '../../common/DetailRow';
 import { SaveFooter } from '../../common/form/SaveFooter';
 import { TextField } from '../../common/form/TextField';
-import { useCloseAfterSave } from '../../common/form/useCloseAfterSave';
 import { useSaveForm } from '../../common/form/useSaveForm';
 import { useLocalQuery } from '../../common/hooks/useLocalQuery';
 import { QueryScreen } from '../../common/QueryScreen';
 import { Screen } from '../../common/Screen';
+import { showToast } from '../../common/ToastHost';
 
 const commonReasons = ['wrongWeight', 'wrongFarmer', 'wrongGrade', 'duplicate'] as const;
 
 function VoidForm({ receipt: { collection, farmer } }: { receipt: Receipt }): ReactNode {
   const { t } = useTranslation();
-  const closeAfterSave = useCloseAfterSave();
+  const navigation = useMainNavigation();
   const saveForm = useSaveForm({
     schema: voidFieldsSchema,
     defaultValues: { void_reason: '' },
     save: (context, fields) => voidCollection(context, collection.id, fields.void_reason),
-    onSaved: closeAfterSave,
+    onSaved() {
+      showToast('success', t('collections.void.done'));
+      navigation.goBack();
+    },
   });
   const { control, setValue } = saveForm.form;
 

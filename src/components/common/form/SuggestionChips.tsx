@@ -13,7 +13,7 @@ interface SuggestionChipsProps {
 export function SuggestionChips({ suggestions, typedText, onSelect }: SuggestionChipsProps): ReactNode {
   if (!suggestions?.length || suggestions.includes(typedText)) return null;
   return (
-    <View className="-my-2">
+    <View className="-mb-1 -mt-2">
       <ChipRow>
         {suggestions.map((suggestion) => (
           <Chip key={suggestion} label={suggestion} onPress={() => onSelect(suggestion)} />
