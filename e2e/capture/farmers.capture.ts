@@ -49,6 +49,7 @@ test('farmer form', async ({ app, page, t }) => {
   await app.pressButton(t('farmers.card'));
   await app.capture('farmer-card-pending');
   await app.openPath('/farmers');
-  await page.getByRole('searchbox').fill('Sunita');
+  await page.getByRole('searchbox').fill('SFP-0500');
+  await app.getButton(t('sync.states.pending')).waitFor();
   await app.capture('farmers-pending');
 });

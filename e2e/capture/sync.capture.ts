@@ -75,6 +75,7 @@ test('a receipt after a restore of the server', async ({ app, page, backend, dem
   await app.signIn(demoLogins.collector);
   await app.openTab(t('tabs.Sync'));
   await app.getText(t('sync.replayMessage')).waitFor();
+  await expect(app.getButton(t('sync.syncNow'))).toBeEnabled();
   await app.capture('sync-after-restore');
 });
 

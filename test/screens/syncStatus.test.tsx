@@ -59,7 +59,7 @@ it('says what to do with the receipts of a farmer whose member ID is taken', asy
   await renderRejectedFarmer(async (context, ids) =>
     addCollection(context, { ...ids, farmer_id: await queueFarmer(context) }),
   );
-  await expectText(/^Give this farmer a free member ID/);
+  await expectText(/^Give this farmer an unused member ID/);
 });
 
 it('opens a rejected farmer for correction', async () => {

@@ -32,8 +32,12 @@ function DayHeading({ date, filter }: { date: string; filter: CollectionFilter }
     ? joinDetails(t('collections.receiptCount', { count: totals.receiptCount }), formatKg(totals.netKg))
     : undefined;
   return (
-    <View className="pt-2">
-      <SectionHeader title={formatRelativeDate(date, today)} detail={detail} />
+    <View className={filter.farmerId ? '' : 'pt-2'}>
+      <SectionHeader
+        title={formatRelativeDate(date, today)}
+        detail={detail}
+        isMinor={filter.farmerId !== undefined}
+      />
     </View>
   );
 }

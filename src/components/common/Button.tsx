@@ -43,7 +43,11 @@ export function Button({
       onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-full py-1 active:opacity-70 ${classes} ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
-      {isBusy ? <ActivityIndicator color={colors[color]} /> : icon && <Icon name={icon} color={color} />}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
       <Text variant="strong" color={color} className="shrink text-center">
         {label}
       </Text>

@@ -141,14 +141,10 @@ function FarmerDetail({ farmer, ledgerTotals }: FarmerDetails): ReactNode {
             <IncompleteDataBanner />
             <SupplyTotalsCard farmer={farmer} ledgerTotals={ledgerTotals} />
             <FarmerFarms farmer={farmer} />
+            <SectionHeader title={t('collections.title')} />
           </>
         }
-        emptyState={
-          <View className="pt-3">
-            <SectionHeader title={t('collections.title')} />
-            <Text color="text-muted">{t('farmers.noCollections')}</Text>
-          </View>
-        }
+        emptyState={<Text color="text-muted">{t('farmers.noCollections')}</Text>}
       />
     </ListScreen>
   );

@@ -77,7 +77,7 @@ export function RejectedItemCard({ item, description }: DescribedItem): ReactNod
       {description.summary ? <Text>{description.summary}</Text> : null}
       {description.details ? <Text variant="secondary">{description.details}</Text> : null}
       {item.last_error && (
-        <Text variant="strong" color="danger">
+        <Text color="danger">
           {isPermissionDenied ? t('sync.permissionLost') : getFailureMessage(item.last_error)}
         </Text>
       )}
