@@ -97,7 +97,9 @@ export class CapturePage extends AppPage {
       .exclude('[aria-hidden="true"]')
       .withRules(AXE_RULES)
       .analyze();
-    return [...faults, ...violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))];
+    const axeFaults = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    // A picker is transparent, and lies over the pill that shows its value.
+    return [...faults, ...axeFaults.filter((fault) => !fault.startsWith('color-contrast: <select'))];
   }
 
   /** If the screen scrolls, saves it again in a viewport that is tall enough for its content. */
