@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { setAirplaneMode } from './steps/network';
-import { findMostPaidFarmerId, pauseDatabaseOnText } from './steps/payments';
+import { findMostPaidFarmerId, pauseDatabaseOnText, replaceInSyncRequests } from './steps/payments';
 import { capturePrintout } from './steps/printouts';
 import { findRowId, selectChip } from './steps/stock';
 import { demoLogins, expect, test } from './support/fixtures';
@@ -105,7 +105,7 @@ test('payments of a new organisation', async ({ app, organisation, page, t }) =>
   await app.capture('advance-form-offline');
 });
 
-test('rejected advance', async ({ app, organisation, page, t }) => {
+test('rejected advance', async ({ app, organisation, t }) => {
   const { farmer_id: farmerId } = await organisation.addReferenceData();
   await app.signIn(await organisation.addMember(['admin']));
   await setAirplaneMode(app, true);
@@ -116,9 +116,7 @@ test('rejected advance', async ({ app, organisation, page, t }) => {
   await app.pressButton(t('sync.states.pending'));
   await app.capture('ledger-entry-pending');
   // The server rejects an entry for a farmer whom it does not know.
-  await page.route('**/api/sync', (route) =>
-    route.continue({ postData: route.request().postData().replace(farmerId, randomUUID()) }),
-  );
+  await replaceInSyncRequests(app, farmerId, randomUUID());
   await setAirplaneMode(app, false);
   await expect(app.getButton(t('sync.states.rejected'))).toBeVisible();
   await app.capture('ledger-entry-rejected');

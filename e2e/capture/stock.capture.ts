@@ -52,12 +52,12 @@ test('receiving collections', async ({ app, demo, page, t }) => {
   await app.capture('receive-stock-confirmation');
 });
 
-test('dispatching and adjusting stock', async ({ app, demo, t }) => {
+test('dispatching and adjusting stock', async ({ app, demo, page, t }) => {
   const warehousePath = await getShirurPath(app, demo);
   await app.signIn(demoLogins.warehouse);
   await setAirplaneMode(app, true);
   await app.openPath(warehousePath);
-  await app.pressButton(t('stock.dispatch.action'));
+  await page.getByRole('button', { name: t('stock.dispatch.action'), exact: true }).click();
   await selectOption(app, t('fields.stock_key'), app.getName('Onion'));
   await selectOption(app, t('fields.buyer_id'), app.getName('Bhima Agro Foods'));
   await app.fillFields({ [t('fields.qty_kg')]: '9000000', [t('fields.sale_rate_per_kg')]: '19.75' });

@@ -1,3 +1,5 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+
 /** Pauses the database as soon as the page shows `text`, which keeps a short-lived state on screen. */
 export function pauseDatabaseOnText(app, text) {
   return app.page.evaluate((expectedText) => {
@@ -17,4 +19,12 @@ export async function findMostPaidFarmerId(organisation) {
      GROUP BY farmer_id ORDER BY count(*) DESC, sum(amount) DESC LIMIT 1`,
   );
   return row.farmer_id;
+}
+
+/** Replaces `text` in the body of each later push. */
+export function replaceInSyncRequests(app, text, replacement) {
+  return app.page.route('**/api/sync', (route) => {
+    const body = gunzipSync(route.request().postDataBuffer()).toString();
+    return route.continue({ postData: gzipSync(body.replaceAll(text, replacement)) });
+  });
 }

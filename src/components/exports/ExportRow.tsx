@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { View } from 'react-native';
 import { type ExportName, MAX_EXPORT_ROW_COUNT } from '../../../domain/exports';
 import { formatNumber } from '../../i18n/numberFormat';
 import { ArtDisc, type ArtName } from '../common/Art';
@@ -40,19 +41,18 @@ export function ExportRow({ name, rowCount, onShare }: ExportRowProps): ReactNod
   if (rowCount > MAX_EXPORT_ROW_COUNT) {
     return <ListRow {...rowProps} trailing={<Badge tone="warning" label={t('exports.tooLarge')} />} />;
   }
+  const countText = t(name === 'farms' ? 'exports.farmCount' : 'exports.rowCount', {
+    count: rowCount,
+    formattedCount: formatNumber(rowCount),
+  });
   return (
     <ListRow
       {...rowProps}
       trailing={
-        <>
+        <View className="items-end">
           <Icon name="share-variant-outline" color="accent" />
-          <Text variant="secondary">
-            {t(name === 'farms' ? 'exports.farmCount' : 'exports.rowCount', {
-              count: rowCount,
-              formattedCount: formatNumber(rowCount),
-            })}
-          </Text>
-        </>
+          <Text variant="secondary">{countText}</Text>
+        </View>
       }
       onPress={() => onShare(name)}
     />

@@ -32,7 +32,7 @@ export function ExportTaskFooter({ task, onRetry, onCancel }: ExportTaskFooterPr
   return (
     <View className="gap-2 py-1">
       <View className="flex-row items-center gap-3">
-        <ActivityIndicator color={colors.accent} />
+        <ActivityIndicator aria-hidden color={colors.accent} />
         <View accessible aria-live="polite" className="flex-1">
           <Text variant="strong">{title}</Text>
           <Text variant="secondary">

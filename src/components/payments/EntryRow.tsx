@@ -6,9 +6,8 @@ import { joinDetails } from '../../i18n/format';
 import { formatRupees } from '../../i18n/numberFormat';
 import { useMainNavigation } from '../../navigation/routeTypes';
 import { Badge } from '../common/Badge';
-import { ListRow } from '../common/ListRow';
 import { SyncBadge } from '../common/SyncBadge';
-import { Text } from '../common/Text';
+import { FigureRow } from '../stock/FigureRow';
 import { EntryIcon } from './EntryIcon';
 import { formatBalanceChange, formatEntryDetails } from './paymentFormat';
 
@@ -16,23 +15,18 @@ import { formatBalanceChange, formatEntryDetails } from './paymentFormat';
 export function EntryRow({ entry, farmerName, isReversed }: EntryListItem): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
-  const isCounted = !isReversed && entry.sync_state !== 'rejected';
+
   return (
-    <ListRow
-      leading={<EntryIcon kind={entry.kind} />}
+    <FigureRow
+      icon={<EntryIcon kind={entry.kind} />}
       title={farmerName ?? t('collections.unknownFarmer')}
+      figure={
+        entry.kind === 'correction' ? formatBalanceChange(entry.balance_change) : formatRupees(entry.amount)
+      }
+      isFigureVoid={isReversed || entry.sync_state === 'rejected'}
       subtitle={joinDetails(t(`payments.kinds.${entry.kind}`), formatEntryDetails(entry))}
-      trailing={
+      badge={
         <>
-          <Text
-            variant="strong"
-            color={isCounted ? 'text' : 'text-muted'}
-            className={isCounted ? '' : 'line-through'}
-          >
-            {entry.kind === 'correction'
-              ? formatBalanceChange(entry.balance_change)
-              : formatRupees(entry.amount)}
-          </Text>
           {isReversed && <Badge tone="neutral" label={t('payments.reversed')} />}
           <SyncBadge state={entry.sync_state} />
         </>

@@ -7,7 +7,7 @@ import { formatRelativeDate } from '../../i18n/format';
 import { useMainNavigation } from '../../navigation/routeTypes';
 import { Badge } from '../common/Badge';
 import { SyncBadge } from '../common/SyncBadge';
-import { LedgerRow } from '../stock/LedgerRow';
+import { FigureRow } from '../stock/FigureRow';
 import { EntryIcon } from './EntryIcon';
 import { describeStatementLine, formatBalance, formatBalanceChange } from './paymentFormat';
 
@@ -24,13 +24,13 @@ export function StatementLineRow({ line, today }: { line: StatementLine; today: 
   }
 
   return (
-    <LedgerRow
+    <FigureRow
       icon={<EntryIcon kind={line.source === 'entry' ? line.entry.kind : 'collection'} />}
       title={title}
-      change={formatBalanceChange(line.balanceChange)}
-      changeColor={new Big(line.balanceChange).gt(0) ? 'accent' : 'text'}
-      time={formatRelativeDate(line.date, today)}
-      balance={formatBalance(line.balance)}
+      figure={formatBalanceChange(line.balanceChange)}
+      figureColor={new Big(line.balanceChange).gt(0) ? 'accent' : 'text'}
+      subtitle={formatRelativeDate(line.date, today)}
+      secondaryFigure={formatBalance(line.balance)}
       details={details}
       badge={statusLabel ? <Badge tone="neutral" label={statusLabel} /> : <SyncBadge state={syncState} />}
       onPress={openRecord}

@@ -17,15 +17,21 @@ import { StaleAgentsBanner } from './StaleSyncBanners';
 const MIN_WIDTH_FOR_DISPLAY_TEXT = 380;
 const BAR_HEIGHT = { minimum: 6, maximum: 54 };
 
-function WeightBars({ dailyTotals }: { dailyTotals: CollectionTotals[] }): ReactNode {
+function WeightBars({
+  dailyTotals,
+  isNarrow,
+}: {
+  dailyTotals: CollectionTotals[];
+  isNarrow: boolean;
+}): ReactNode {
   const weights = dailyTotals.map((totals) => Number(totals.netKg));
   const maximumWeight = Math.max(1, ...weights);
   return (
-    <View aria-hidden className="flex-row items-end gap-1.5 self-end pb-1">
+    <View aria-hidden className={`flex-row items-end self-end pb-1 ${isNarrow ? 'gap-0.5' : 'gap-1.5'}`}>
       {weights.map((weight, index) => (
         <View
           key={index}
-          className={`w-2 rounded-full ${index === weights.length - 1 ? 'bg-highlight' : 'bg-white opacity-40'}`}
+          className={`rounded-full ${isNarrow ? 'w-1.5' : 'w-2'} ${index === weights.length - 1 ? 'bg-highlight' : 'bg-white opacity-40'}`}
           style={{ height: Math.max(BAR_HEIGHT.minimum, (weight / maximumWeight) * BAR_HEIGHT.maximum) }}
         />
       ))}
@@ -44,6 +50,7 @@ interface SummaryCardProps {
 /** Today's collections, beside the weights of the last 7 days. */
 function SummaryCard({ agentId, title, linkLabel, onPress }: SummaryCardProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_DISPLAY_TEXT;
   const filter = { agentId, dateRange: getPeriodRange('week', useToday()) };
   const { data: dailyTotals } = useLocalQuery(['dailyTotals', filter], (db) =>
     listIntervalTotals(db, filter, 'day'),
@@ -70,17 +77,14 @@ function SummaryCard({ agentId, title, linkLabel, onPress }: SummaryCardProps): 
       {dailyTotals && totals && (
         <View className="flex-row gap-2">
           <View className="flex-1">
-            <Text
-              variant={width / fontScale < MIN_WIDTH_FOR_DISPLAY_TEXT ? 'figure' : 'display'}
-              color="white"
-            >
+            <Text variant={isNarrow ? 'figure' : 'display'} color="white">
               {formatQuintals(totals.netKg)}
             </Text>
             <Text variant="label" color="white">
               {formatOtherTotals(totals, 'netKg')}
             </Text>
           </View>
-          <WeightBars dailyTotals={dailyTotals} />
+          <WeightBars dailyTotals={dailyTotals} isNarrow={isNarrow} />
         </View>
       )}
     </Pressable>

@@ -27,12 +27,12 @@ export function CapacityStatus({ stockKg, capacityKg }: { stockKg: string; capac
       className="flex-row items-center gap-2.5 rounded-xl bg-warning-background px-3 py-1.5"
     >
       <Icon name="alert-outline" size={20} color="warning" />
-      <Text color="warning" className="flex-1">
-        <Text variant="strong" color="warning">
-          {usage}
-        </Text>{' '}
-        {space}
-      </Text>
+      <View accessible className="flex-1 flex-row flex-wrap">
+        <Text variant="strong" color="warning">{`${usage} `}</Text>
+        <Text color="warning" className="shrink">
+          {space}
+        </Text>
+      </View>
     </View>
   );
 }

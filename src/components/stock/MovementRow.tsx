@@ -8,8 +8,8 @@ import { formatNumber } from '../../i18n/numberFormat';
 import { useMainNavigation } from '../../navigation/routeTypes';
 import { useToday } from '../common/hooks/useToday';
 import { SyncBadge } from '../common/SyncBadge';
+import { FigureRow } from './FigureRow';
 import { IconDisc, type IconDiscProps } from './IconDisc';
-import { LedgerRow } from './LedgerRow';
 import { describeMovement, formatSignedKg, formatStockName } from './stockFormat';
 
 const appearances: Record<MovementKind, IconDiscProps> = {
@@ -38,12 +38,12 @@ export function MovementRow({
   const { movement, authorName } = entry;
   const time = showsDate ? formatShortDateTime(movement.created_at, today) : formatTime(movement.created_at);
   return (
-    <LedgerRow
+    <FigureRow
       icon={<MovementIcon kind={movement.kind} />}
       title={joinDetails(t(`stock.kinds.${movement.kind}`), formatStockName(movement))}
-      change={formatSignedKg(movement.qty_kg)}
-      time={time}
-      balance={t('stock.ledger.left', { quantity: formatNumber(movement.balance_kg) })}
+      figure={formatSignedKg(movement.qty_kg)}
+      subtitle={time}
+      secondaryFigure={t('stock.ledger.left', { quantity: formatNumber(movement.balance_kg) })}
       details={joinDetails(describeMovement(entry), authorName)}
       badge={<SyncBadge state={movement.sync_state} />}
       onPress={() => navigation.push('StockMovement', { movementId: movement.id })}

@@ -6,8 +6,7 @@ import { formatKg, joinDetails } from '../../i18n/format';
 import { useMainNavigation } from '../../navigation/routeTypes';
 import { ArtDisc } from '../common/Art';
 import { Avatar } from '../common/Avatar';
-import { ListRow } from '../common/ListRow';
-import { Text } from '../common/Text';
+import { FigureRow } from './FigureRow';
 import { formatStockName } from './stockFormat';
 
 export function getSourceKey({ collection }: ProduceSource): string {
@@ -18,23 +17,25 @@ export function getSourceKey({ collection }: ProduceSource): string {
 export function SourceRow({ collection, farmerName, village, qtyKg }: ProduceSource): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
-  const quantity = <Text variant="strong">{formatKg(qtyKg)}</Text>;
+  const figure = formatKg(qtyKg);
   if (!collection)
     return (
-      <ListRow
-        leading={<ArtDisc name="sack" />}
-        title={t('stock.trace.fromAdjustment')}
-        trailing={quantity}
+      <FigureRow
+        icon={<ArtDisc name="sack" />}
+        title={t('stock.kinds.adjustment')}
+        figure={figure}
+        subtitle={t('stock.trace.fromAdjustment')}
       />
     );
 
   const name = farmerName ?? t('collections.unknownFarmer');
   return (
-    <ListRow
-      leading={<Avatar name={name} />}
+    <FigureRow
+      icon={<Avatar name={name} />}
       title={name}
-      subtitle={`${joinDetails(village, formatStockName(collection))}\n${collection.receipt_no}`}
-      trailing={quantity}
+      figure={figure}
+      subtitle={joinDetails(village, formatStockName(collection))}
+      details={collection.receipt_no}
       onPress={() => navigation.push('Receipt', { collectionId: collection.id })}
     />
   );

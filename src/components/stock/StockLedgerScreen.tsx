@@ -63,7 +63,7 @@ export function StockLedgerScreen({ route }: ScreenProps<'StockLedger'>): ReactN
         onPress: () => setIsDateFiltered(!isDateFiltered),
       }}
       toolbar={
-        <View>
+        <View className="gap-0.5">
           <FilterChips
             options={[
               { value: undefined, label: t('stock.ledger.allCommodities') },

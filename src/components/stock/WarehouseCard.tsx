@@ -43,14 +43,18 @@ export function WarehouseCard(stock: WarehouseStock): ReactNode {
       <View className="flex-row items-center gap-3">
         <ArtDisc name="warehouse" size={56} variant="tile" />
         <View className="flex-1 items-start">
-          <Text variant="strong">{warehouse.name}</Text>
+          <View className="flex-row self-stretch">
+            <Text variant="strong" className="flex-1">
+              {warehouse.name}
+            </Text>
+            <Icon name="chevron-right" color="text-muted" />
+          </View>
           <Text variant="figure">{formatKg(totalKg)}</Text>
           {warehouse.archived && (
             <Badge tone="neutral" icon="archive-outline" label={t('settings.archived')} />
           )}
           <SyncBadge state={warehouse.sync_state} />
         </View>
-        <Icon name="chevron-right" color="text-muted" />
       </View>
       <CapacityMeter {...stock} />
       {groupByCommodity(balances).map((commodityStock) => (

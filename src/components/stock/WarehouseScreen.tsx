@@ -20,13 +20,13 @@ import { EmptyState } from '../common/EmptyState';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { useSyncRefreshControl } from '../common/hooks/useSyncRefreshControl';
 import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
-import { ListRow } from '../common/ListRow';
 import { QueryScreen } from '../common/QueryScreen';
 import { Screen } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
 import { Text } from '../common/Text';
 import { CapacityMeter } from './CapacityMeter';
 import { type CommodityStock, groupByCommodity } from './commodityStocks';
+import { FigureRow } from './FigureRow';
 import { MovementRow } from './MovementRow';
 import { formatGradeBalances } from './stockFormat';
 
@@ -50,19 +50,17 @@ async function loadOverview(db: Db, warehouseId: string): Promise<WarehouseOverv
 
 function CommodityRow({ stock, onPress }: { stock: CommodityStock; onPress: () => void }): ReactNode {
   return (
-    <ListRow
-      leading={<ArtDisc name={getCommodityArt(stock.icon)} />}
-      title={stock.name}
-      subtitle={formatGradeBalances(stock.balances)}
-      trailing={
-        <>
-          <Text variant="strong">{formatKg(stock.totalKg)}</Text>
-          <View className="flex-row items-center gap-1.5">
-            <View className="h-2 w-2 rounded-full" style={{ backgroundColor: stock.color }} />
-            <Text variant="secondary">{formatQuintals(stock.totalKg)}</Text>
-          </View>
-        </>
+    <FigureRow
+      icon={
+        <View className="flex-row gap-1.5">
+          <View className="my-1 w-1 rounded-full" style={{ backgroundColor: stock.color }} />
+          <ArtDisc name={getCommodityArt(stock.icon)} size={44} />
+        </View>
       }
+      title={stock.name}
+      figure={formatKg(stock.totalKg)}
+      subtitle={formatGradeBalances(stock.balances)}
+      secondaryFigure={formatQuintals(stock.totalKg)}
       onPress={onPress}
     />
   );

@@ -12,9 +12,8 @@ import { ArtDisc } from '../common/Art';
 import { Banner } from '../common/Banner';
 import { getCommodityArt } from '../common/commodityArt';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
-import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
-import { Text } from '../common/Text';
+import { FigureRow } from '../stock/FigureRow';
 import { getSourceKey, SourceRow } from '../stock/SourceRow';
 import { formatSignedKg } from '../stock/stockFormat';
 
@@ -34,12 +33,13 @@ export function LoadRows({ load, weighedLoad = [], iconsByCommodityId }: LoadRow
       weighedKg &&
       `${t('stock.weighing.weighed')} ${formatKg(weighedKg)} (${formatSignedKg(getWeighingDifference(weighedKg, line.qty_kg))})`;
     return (
-      <ListRow
+      <FigureRow
         key={formatStockKey(line)}
-        leading={<ArtDisc name={getCommodityArt(iconsByCommodityId[line.commodity_id])} />}
+        icon={<ArtDisc name={getCommodityArt(iconsByCommodityId[line.commodity_id])} />}
         title={line.commodity}
-        subtitle={[t('common.gradeName', { grade: line.grade }), weighing].filter(Boolean).join('\n')}
-        trailing={<Text variant="strong">{formatKg(line.qty_kg)}</Text>}
+        figure={formatKg(line.qty_kg)}
+        subtitle={t('common.gradeName', { grade: line.grade })}
+        details={weighing}
       />
     );
   });

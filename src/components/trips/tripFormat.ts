@@ -9,11 +9,11 @@ export function formatRoute({ origin, destination }: Pick<Trip, 'origin' | 'dest
   return `${origin} → ${destination}`;
 }
 
-/** Names the commodities of a load, and its total. */
+/** States the total of a load, and its commodities. */
 export function summarizeLoad(load: StockLine[]): string {
   return joinDetails(
-    [...new Set(load.map((line) => line.commodity))].join(', '),
     formatKg(sumQuantities(load)),
+    [...new Set(load.map((line) => line.commodity))].join(', '),
   );
 }
 

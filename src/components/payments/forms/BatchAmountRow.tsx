@@ -55,14 +55,18 @@ export function BatchAmountRow<Output>({
         )}
       </View>
       <FieldErrorText error={fieldState.error} />
-      <Text variant="secondary">
-        {joinDetails(
-          formatBalance(totals.balance),
-          farmer.village,
-          farmer.member_code,
-          farmer.bank_last4 && `••••\u00a0${farmer.bank_last4}`,
-        )}
-      </Text>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="secondary" color="text">
+          {formatBalance(totals.balance)}
+        </Text>
+        <Text variant="secondary" className="shrink">
+          {joinDetails(
+            farmer.village,
+            farmer.member_code,
+            farmer.bank_last4 && `••••\u00a0${farmer.bank_last4}`,
+          )}
+        </Text>
+      </View>
       {excess ? (
         <Text variant="label" color="warning">
           {t('payments.warnings.excessShort', { amount: formatRupees(excess) })}

@@ -30,7 +30,7 @@ function WarehouseChips(props: {
   );
   if (!options || options.length < 2) return null;
   return (
-    <View className="-mb-1 -mt-2">
+    <View className="-my-1">
       <FilterChips
         options={[{ value: undefined, label: t('reports.stock.allWarehouses') }, ...options]}
         {...props}

@@ -12,7 +12,7 @@ import { useToday } from '../../common/hooks/useToday';
 import { IncompleteDataBanner } from '../../common/IncompleteDataBanner';
 import { ListScreen } from '../../common/ListScreen';
 import { PagedList } from '../../common/PagedList';
-import { LedgerRow } from '../../stock/LedgerRow';
+import { FigureRow } from '../../stock/FigureRow';
 import { formatSignedKg, formatStockName } from '../../stock/stockFormat';
 import { type TransitLossParams, transitLossParamsSchema } from '../reportParams';
 import { ValidParams } from '../ValidParams';
@@ -24,11 +24,11 @@ function TransitLossRow({ trip, deliveredAt, differences }: TransitLossItem): Re
   const navigation = useMainNavigation();
   const today = useToday();
   return (
-    <LedgerRow
+    <FigureRow
       icon={<ArtDisc name="truck" size={40} />}
       title={trip.destination}
-      change={formatSignedKg(sumQuantities(differences))}
-      time={joinDetails(formatDateTime(deliveredAt, today), trip.vehicle_no)}
+      figure={formatSignedKg(sumQuantities(differences))}
+      subtitle={joinDetails(formatDateTime(deliveredAt, today), trip.vehicle_no)}
       details={[
         t('stock.tripFrom', { name: trip.origin }),
         ...differences.map((line) =>
