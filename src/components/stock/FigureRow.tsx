@@ -21,7 +21,7 @@ interface FigureRowProps {
   onPress?: () => void;
 }
 
-/** A row with a weight or an amount. Unlike in a `ListRow`, the figure narrows only the title, not the lines below. */
+/** A row with a weight or an amount. The figure shares only the line of the title, and moves below a long one. */
 export function FigureRow({
   icon,
   title,
@@ -39,7 +39,7 @@ export function FigureRow({
       <View className="min-h-touch justify-center">{icon}</View>
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-end gap-x-2">
-          <Text variant="strong" className="shrink grow basis-32">
+          <Text variant="strong" className="shrink grow">
             {title}
           </Text>
           <Text
