@@ -52,7 +52,7 @@ export const headers = {
   payments: { en: 'Payments (₹)', hi: 'भुगतान (₹)', mr: 'पेमेंट (₹)' },
   due: { en: 'Due (₹)', hi: 'बकाया (₹)', mr: 'देणे (₹)' },
   warehouse: { en: 'Warehouse', hi: 'गोदाम', mr: 'गोदाम' },
-  quantity: { en: 'Quantity (kg)', hi: 'मात्रा (किलो)', mr: 'प्रमाण (किलो)' },
+  quantity: { en: 'Quantity (kg)', hi: 'मात्रा (किलो)', mr: 'वजन (किलो)' },
   stockBalance: { en: 'Balance after (kg)', hi: 'इसके बाद स्टॉक (किलो)', mr: 'यानंतरचा साठा (किलो)' },
   vehicleNumber: { en: 'Vehicle number', hi: 'गाड़ी नंबर', mr: 'वाहन क्रमांक' },
   buyer: { en: 'Buyer', hi: 'खरीदार', mr: 'खरेदीदार' },
