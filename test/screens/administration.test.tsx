@@ -55,7 +55,7 @@ describe('members', () => {
     });
     for (const name of [/^Admin/, /^Field officer/]) await pressControl(name, 'checkbox');
     await pressControl('Save');
-    await pressControl('Continue');
+    await pressControl('Give up the role');
     await expectText(/^Your organisation needs at least one active admin/);
   });
 

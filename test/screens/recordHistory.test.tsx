@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { expectText, pressControl, renderApp } from '../support/renderApp';
 
-/** Opens the history of a row that was created with `newValues`. */
-async function openHistory(tableName, newValues) {
+/** Opens an audit log whose only entry is a row that was created with `newValues`. */
+async function openLog(tableName, newValues) {
   const { server } = await renderApp({ path: 'audit' });
   await expectText('This needs a network');
   const entry = {
@@ -18,8 +18,17 @@ async function openHistory(tableName, newValues) {
   };
   server.handlers['/audit'] = () => ({ data: { entries: [entry], has_more: false } });
   await pressControl('Try again');
+}
+
+async function openHistory(tableName, newValues) {
+  await openLog(tableName, newValues);
   await pressControl(/Sagar Bhosale/);
 }
+
+it('summarises a new row that has no label', async () => {
+  await openLog('ledger_entries', { amount: '2000.00', kind: 'advance' });
+  await expectText('₹2,000.00 · Advance');
+});
 
 it("shows a ledger entry in the user's words", async () => {
   await openHistory('ledger_entries', { kind: 'advance', mode: 'bank_transfer', balance_change: '-2000.00' });

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { GeoPoint } from '../../../domain/boundary';
 import { shadows } from '../../theme';
 import { Text } from '../common/Text';
-import { TrailingLayout } from '../common/TrailingLayout';
 import { formatAcres, formatHectares } from '../maps/formatArea';
 import { MapPanel } from '../maps/MapPanel';
 
@@ -21,17 +20,12 @@ export function FarmMapCard({ boundary, areaHa, children }: FarmMapCardProps): R
   return (
     <View className="overflow-hidden rounded-2xl border border-border bg-white" style={shadows.card}>
       <MapPanel polygons={[{ id: 'farm', points: boundary }]} height={MAP_HEIGHT} isInteractive={false} />
-      <View className="flex-row px-4 py-2">
-        <TrailingLayout
-          trailing={
-            <>
-              <Text variant="title">{formatHectares(areaHa)}</Text>
-              <Text variant="secondary">{formatAcres(areaHa)}</Text>
-            </>
-          }
-        >
-          <View className="items-start">{children}</View>
-        </TrailingLayout>
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3 px-4 py-2">
+        <View className="grow basis-[136px] items-start">{children}</View>
+        <View accessible className="items-end">
+          <Text variant="title">{formatHectares(areaHa)}</Text>
+          <Text variant="secondary">{formatAcres(areaHa)}</Text>
+        </View>
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import { getFarmTotals } from '../../database/repositories/farmRepository';
 import { countRecentSevereObservations } from '../../database/repositories/observationRepository';
 import { formatNumber } from '../../i18n/numberFormat';
 import type { HomeTile } from '../home/homeTile';
-import { formatHectares } from '../maps/formatArea';
+import { formatRoundedHectares } from '../maps/formatArea';
 
 export const farmsTile: HomeTile = {
   titleKey: 'farms.title',
@@ -12,7 +12,7 @@ export const farmsTile: HomeTile = {
   permission: 'manageFarms',
   open: (navigation) => navigation.navigate('FarmList'),
   loadCaption: async (db, _today, member) =>
-    t('farms.mappedArea', { area: formatHectares((await getFarmTotals(db, { member })).areaHa) }),
+    t('farms.mappedArea', { area: formatRoundedHectares((await getFarmTotals(db, { member })).areaHa) }),
 };
 
 export const observationsTile: HomeTile = {

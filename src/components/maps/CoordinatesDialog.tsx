@@ -46,7 +46,11 @@ export function CoordinatesDialog({ kind, points, onSubmit, onClose }: Coordinat
       actions={
         <>
           <Button label={t('maps.coordinates.submit')} onPress={submitText} />
-          <Button variant="link" label={t(isDirty ? 'common.discard' : 'common.cancel')} onPress={onClose} />
+          <Button
+            variant={isDirty ? 'dangerLink' : 'link'}
+            label={t(isDirty ? 'common.discard' : 'common.cancel')}
+            onPress={onClose}
+          />
         </>
       }
     >

@@ -33,7 +33,7 @@ export interface MapPanelProps {
 }
 
 const SHAPE_INSETS = { ...createUniformInsets(16), bottom: 34 };
-const MARKER_INSETS: Insets = { top: 50, right: 68, bottom: 40, left: 68 };
+const MARKER_INSETS: Insets = { top: 50, right: 68, bottom: 50, left: 68 };
 const CONTROL_INSETS: Insets = { top: 56, right: 76, bottom: 72, left: 40 };
 /** Shows the village around a lone marker. */
 const SINGLE_MARKER_ZOOM = 15;

@@ -10,3 +10,8 @@ export function formatHectares(areaHa: string): string {
 export function formatAcres(areaHa: string): string {
   return t('units.acres', { value: formatNumber(convertHectaresToAcres(areaHa), 2) });
 }
+
+/** For a total, where thousandths say nothing. */
+export function formatRoundedHectares(areaHa: string): string {
+  return t('units.hectares', { value: formatNumber(Number(areaHa).toFixed(1)) });
+}

@@ -33,13 +33,10 @@ export function createLabeledMarker({ id, position, label, art, color = 'accent'
           </Text>
         </View>
       ) : null}
-      {art ? (
-        <View className="h-10 w-10 items-center justify-center rounded-full bg-white">
-          <Art name={art} size={26} />
-        </View>
-      ) : (
-        renderDot(colors[color])
-      )}
+      {/* A dot takes the room of an illustration, so that one at the same position leaves its label visible. */}
+      <View className={`h-10 w-10 items-center justify-center rounded-full ${art ? 'bg-white' : ''}`}>
+        {art ? <Art name={art} size={26} /> : renderDot(colors[color])}
+      </View>
     </View>
   );
   return { id, position, content, contentKey: [label, art, color].join() };

@@ -15,7 +15,9 @@ function ContactLine({ icon, label, value }: { icon: IconName; label: string; va
   return (
     <View accessible aria-label={`${label}: ${value}`} className="flex-row items-center gap-2">
       <Icon name={icon} size={20} color="text-muted" />
-      <Text className="min-w-0 flex-1">{value}</Text>
+      <Text numberOfLines={1} ellipsizeMode="middle" className="flex-1">
+        {value}
+      </Text>
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { type Member, members } from '../../database/tables/organisationTables';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
 import { useConfirmation } from '../common/ConfirmationProvider';
 import { FailureBanner } from '../common/FailureBanner';
-import { FieldFrame } from '../common/form/FieldFrame';
+import { FieldErrorText, FieldFrame } from '../common/form/FieldFrame';
 import { SaveFooter } from '../common/form/SaveFooter';
 import { TextField } from '../common/form/TextField';
 import { type EditedRow, useEditedRow } from '../common/form/useEditedRow';
@@ -43,7 +43,7 @@ function MemberForm({ title, id, row: member, rejection }: EditedRow<Member> & {
       requestConfirmation({
         title: t('members.leaveAdminTitle'),
         message: t('members.leaveAdminMessage'),
-        confirmLabel: t('common.continue'),
+        confirmLabel: t('members.leaveAdminConfirm'),
         isDestructive: true,
       }),
     save: (context, fields) => saveMember(context, id, fields, shownRoles),
@@ -93,7 +93,9 @@ function MemberForm({ title, id, row: member, rejection }: EditedRow<Member> & {
         isOptional
         hint={t('members.emailHint')}
       />
-      <FieldFrame label={t('fields.roles')} error={formState.errors.roles as FieldError | undefined}>
+      <FieldFrame label={t('fields.roles')}>
+        {/* Below the list, the error would be off a small screen. */}
+        <FieldErrorText error={formState.errors.roles as FieldError | undefined} />
         <View>
           {roles.map((role) => (
             <ListRow

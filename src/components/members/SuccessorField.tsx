@@ -49,18 +49,18 @@ export function SuccessorField({ control, member, assignedFarms }: SuccessorFiel
 
   return (
     <View>
-      <SectionHeader title={t('members.farmsToReassign', { count: assignedFarms.farmCount })} />
       <SelectField
         control={control}
         name="successorId"
         label={t('members.successor')}
-        className="pb-2"
+        className="pb-3"
         options={[
           { value: member.id, label: t('members.keepFarms', { name: member.name }) },
           ...otherOfficers.map(({ id, name }) => ({ value: id, label: name })),
           { value: '', label: t('farms.unassigned') },
         ]}
       />
+      <SectionHeader title={t('members.farmsToReassign', { count: assignedFarms.farmCount })} />
       {data?.sampleFarms.map((item) => (
         <FarmRow
           key={item.farm.id}

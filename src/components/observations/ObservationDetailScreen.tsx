@@ -34,7 +34,7 @@ import { observationArt } from './observationArt';
 import { PhotoGallery } from './PhotoGallery';
 import { SeverityBadge } from './SeverityBadge';
 
-const MAP_HEIGHT = 170;
+const MAP_HEIGHT = 200;
 
 interface ObservationDetails {
   observation: Observation;

@@ -51,6 +51,7 @@ export function ArchiveButton({
       tone="neutral"
       icon="archive-outline"
       title={t('settings.archived')}
+      message={t('settings.archivedMessage')}
       trailing={<Button variant="link" label={t('settings.restore')} onPress={toggle.run} />}
     />
   );

@@ -137,7 +137,7 @@ export function BoundaryEditorPage({
         title: t('maps.editor.discardTitle'),
         message: t('common.discardInput.message'),
         confirmLabel: t('common.discard'),
-        cancelLabel: t('common.discardInput.keepEditing'),
+        cancelLabel: t('maps.editor.keepEditing'),
         isDestructive: true,
       }));
     if (!isConfirmed) return;
