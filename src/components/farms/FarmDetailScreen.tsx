@@ -30,6 +30,7 @@ import { Text } from '../common/Text';
 import { ObservationRow } from '../observations/ObservationRow';
 import { SeasonCard } from '../seasons/SeasonCard';
 import { WeatherCard } from '../weather/WeatherCard';
+import { EmptySection } from './EmptySection';
 import { FarmMapCard } from './FarmMapCard';
 import { FarmOfficerRow } from './FarmOfficerRow';
 
@@ -117,7 +118,7 @@ function FarmDetail({ farm, farmerName, village, seasons, observations, rejectio
             />
           ))}
         </View>
-        {seasons.length === 0 && <Text color="text-muted">{t('seasons.none')}</Text>}
+        {seasons.length === 0 && <EmptySection art="seedling" message={t('seasons.none')} />}
       </View>
 
       <View>
@@ -132,7 +133,9 @@ function FarmDetail({ farm, farmerName, village, seasons, observations, rejectio
         {observations.map(({ observation }) => (
           <ObservationRow key={observation.id} observation={observation} showsDate />
         ))}
-        {observations.length === 0 && <Text color="text-muted">{t('observations.noneForFarm')}</Text>}
+        {observations.length === 0 && (
+          <EmptySection art="ladyBeetle" message={t('observations.noneForFarm')} />
+        )}
       </View>
 
       <FarmOfficerRow farm={farm} />

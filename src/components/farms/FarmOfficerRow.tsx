@@ -14,7 +14,7 @@ import { useSaveFeedback } from '../common/hooks/useSaveFeedback';
 import { useMemberSession, usePermission } from '../common/hooks/useSession';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
-import { Text } from '../common/Text';
+import { EmptySection } from './EmptySection';
 
 const UNASSIGNED = '';
 
@@ -48,7 +48,7 @@ export function FarmOfficerRow({ farm }: { farm: Farm }): ReactNode {
       {officerName ? (
         <ListRow leading={<Avatar name={officerName} />} title={officerName} />
       ) : (
-        <Text color="text-muted">{t('farms.unassigned')}</Text>
+        <EmptySection art="idCard" message={t('farms.unassigned')} />
       )}
       {isChoosing && (
         <FullScreenModal onClose={closeList}>

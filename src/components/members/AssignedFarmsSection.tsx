@@ -8,7 +8,7 @@ import { ArtDisc } from '../common/Art';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
-import { Text } from '../common/Text';
+import { EmptySection } from '../farms/EmptySection';
 import { formatAcres, formatHectares } from '../maps/formatArea';
 import type { MemberDetails } from './MemberScreenLoader';
 
@@ -37,7 +37,7 @@ export function AssignedFarmsSection({
         }
       />
       {farmCount === 0 ? (
-        <Text color="text-muted">{t('members.noAssignedFarms')}</Text>
+        <EmptySection art="seedling" message={t('members.noAssignedFarms')} />
       ) : (
         <ListRow
           leading={<ArtDisc name="seedling" />}

@@ -19,7 +19,7 @@ import { useToday } from '../common/hooks/useToday';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { Skeleton } from '../common/Skeleton';
-import { Text } from '../common/Text';
+import { EmptySection } from '../farms/EmptySection';
 
 type Device = Schemas['Device'];
 
@@ -65,7 +65,7 @@ export function DeviceList({ memberId }: { memberId: string }): ReactNode {
           trailing={<Button variant="link" label={t('common.retry')} onPress={query.refetch} />}
         />
       )}
-      {query.data?.devices.length === 0 && <Text color="text-muted">{t('devices.none')}</Text>}
+      {query.data?.devices.length === 0 && <EmptySection art="mobilePhone" message={t('devices.none')} />}
       {query.data?.devices.map((device) => (
         <ListRow
           key={device.id}

@@ -10,7 +10,7 @@ import { findRejectedItem } from '../../database/queue/rejectedItems';
 import { getCollectionTotals } from '../../database/repositories/collectionQueries';
 import { findRow } from '../../database/rows';
 import { type CropSeason, cropSeasons, type Farm, farms } from '../../database/tables/farmTables';
-import { formatDate, formatKg } from '../../i18n/format';
+import { formatQuintals, formatDate, formatKg } from '../../i18n/format';
 import { type ScreenProps, useMainNavigation } from '../../navigation/routeTypes';
 import { type Failure } from '../../services/api/apiTypes';
 import { CollectionList, useCollectionListQuery } from '../collections/CollectionList';
@@ -26,6 +26,7 @@ import { ListScreen } from '../common/ListScreen';
 import { ProgressBar } from '../common/ProgressBar';
 import { QueryScreen } from '../common/QueryScreen';
 import { Text } from '../common/Text';
+import { EmptySection } from '../farms/EmptySection';
 import { SeasonCard } from './SeasonCard';
 import { useSeasonStatusChange } from './useSeasonStatusChange';
 
@@ -57,7 +58,12 @@ function YieldCard({ season, collectedKg }: Pick<SeasonDetails, 'season' | 'coll
     <Card className="gap-1">
       <Figure label={t('seasons.collected')} value={formatKg(collectedKg)} color="accent" />
       <ProgressBar fraction={fraction} />
-      <Text variant="secondary">{t('seasons.collectedShare', { percent: Math.round(fraction * 100) })}</Text>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="secondary">{formatQuintals(collectedKg)}</Text>
+        <Text variant="secondary">
+          {t('seasons.collectedShare', { percent: Math.round(fraction * 100) })}
+        </Text>
+      </View>
     </Card>
   );
 }
@@ -94,6 +100,8 @@ function SeasonDetail({ season, farm, collectedKg, rejection }: SeasonDetails): 
               <DetailRow label={t('fields.sowing_date')} value={formatDate(season.sowing_date)} />
               <DetailRow label={t('fields.expected_harvest')} value={formatDate(season.expected_harvest)} />
             </Card>
+            <IncompleteDataBanner />
+            <YieldCard season={season} collectedKg={collectedKg} />
             {nextStatus && (
               <View className="flex-row flex-wrap justify-between gap-x-4">
                 {season.status === 'sown' && (
@@ -112,14 +120,12 @@ function SeasonDetail({ season, farm, collectedKg, rejection }: SeasonDetails): 
                 />
               </View>
             )}
-            <IncompleteDataBanner />
-            <YieldCard season={season} collectedKg={collectedKg} />
           </>
         }
         emptyState={
-          <Text color="text-muted" className="py-4 text-center">
-            {t('seasons.noCollections')}
-          </Text>
+          <View className="pt-3">
+            <EmptySection art="scale" message={t('seasons.noCollections')} />
+          </View>
         }
       />
     </ListScreen>
