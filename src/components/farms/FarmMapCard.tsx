@@ -21,7 +21,7 @@ export function FarmMapCard({ boundary, areaHa, children }: FarmMapCardProps): R
     <View className="overflow-hidden rounded-2xl border border-border bg-white" style={shadows.card}>
       <MapPanel polygons={[{ id: 'farm', points: boundary }]} height={MAP_HEIGHT} isInteractive={false} />
       <View className="flex-row flex-wrap items-center justify-end gap-x-3 px-4 py-2">
-        <View className="grow basis-[136px] items-start">{children}</View>
+        <View className="grow basis-[136px] items-start gap-1">{children}</View>
         <View accessible className="items-end">
           <Text variant="title">{formatHectares(areaHa)}</Text>
           <Text variant="secondary">{formatAcres(areaHa)}</Text>
