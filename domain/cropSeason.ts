@@ -64,6 +64,8 @@ export const seasonFieldsSchema = z
   .refine((season) => countDaysBetween(season.sowing_date, season.expected_harvest) <= MAX_SEASON_DAY_COUNT, {
     path: ['expected_harvest'],
     error: 'season_too_long',
+    // An empty or invalid date gives no day count.
+    when: ({ issues }) => issues.length === 0,
   });
 export type SeasonFields = z.output<typeof seasonFieldsSchema>;
 
