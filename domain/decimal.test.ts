@@ -11,11 +11,11 @@ it.each([
   ['520.', '520'],
   ['₹ 25.50', '25.5'],
 ])('parses "%s" as %s', (text, expected) => {
-  expect(parseDecimalInput(text)).toBe(expected);
+  expect(parseDecimalInput(text, 'rupees')).toBe(expected);
 });
 
 it.each(['25,5', '25,50', '0,500', '1.250,5', '5 20', '1e3', '-5', '.', ''])('refuses "%s"', (text) => {
-  expect(parseDecimalInput(text)).toBeNull();
+  expect(parseDecimalInput(text, 'rupees')).toBeNull();
 });
 
 it.each([

@@ -28,7 +28,7 @@ export type NumberUnit = keyof typeof affixesByUnit;
  * Parses a typed non-negative number, which may be written with its `unit`, into a decimal string.
  * Returns null when `text` is invalid, ambiguous or in another unit: a comma is accepted only as a group separator.
  */
-export function parseDecimalInput(text: string, unit: NumberUnit = 'rupees'): string | null {
+export function parseDecimalInput(text: string, unit: NumberUnit): string | null {
   let numberText = convertToAsciiDigits(normalizeText(text));
   for (const affix of affixesByUnit[unit]) numberText = numberText.replace(affix, '');
   const patterns = [UNGROUPED_NUMBER, INDIAN_GROUPED_NUMBER, WESTERN_GROUPED_NUMBER];
