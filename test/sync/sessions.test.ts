@@ -1,5 +1,6 @@
 import { collections } from '../../src/database/tables/collections';
 import { farmers } from '../../src/database/tables/farmers';
+import { gradeRates } from '../../src/database/tables/referenceTables';
 import { loadStoredSession } from '../../src/services/session/storedSession';
 import { invalidateTokens, listLocalRows, listQueue, synchronizeWithTimeout } from '../support/devices';
 import { addCollection, addCollections } from '../support/records';
@@ -86,12 +87,38 @@ describe('sign-out with 40 unsynced receipts', () => {
   });
 });
 
-it('signs out although the pulled rows cannot be deleted', async () => {
-  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  jest.spyOn(device.session.database, 'write').mockRejectedValue(new Error('database or disk is full'));
-  await device.sessionManager.signOut();
-  logError.mockRestore();
-  expect(device.state).toEqual({ status: 'signedOut' });
+describe('sign-out when the pulled rows cannot be deleted', () => {
+  let photoFiles;
+
+  beforeEach(async () => {
+    ({ photoFiles } = device.session);
+    await photoFiles.moveToCache('photo', new Uint8Array(1));
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    jest.spyOn(device.session.database, 'write').mockRejectedValue(new Error('database or disk is full'));
+    await device.sessionManager.signOut();
+    logError.mockRestore();
+  });
+
+  it('ends the session', () => {
+    expect(device.state).toEqual({ status: 'signedOut' });
+  });
+
+  it('deletes the cached photos', async () => {
+    expect(await photoFiles.findLocalUri('photo')).toBeNull();
+  });
+
+  it('shows the rows to no other member', async () => {
+    await device.signIn(await organisation.addMember(['collector']));
+    expect(await listLocalRows(device, farmers)).toEqual([]);
+  });
+
+  it("deletes the rows of a lost role at the member's next sync", async () => {
+    await organisation.setMemberRoles(collector, ['logistics']);
+    await device.signIn(collector);
+    expect(await listLocalRows(device, gradeRates)).not.toEqual([]);
+    await device.synchronize();
+    expect(await listLocalRows(device, gradeRates)).toEqual([]);
+  });
 });
 
 describe('deactivation', () => {

@@ -37,11 +37,15 @@ interface ActiveSession {
 }
 
 async function deletePulledData({ database, clock, photoFiles }: MemberSession): Promise<void> {
-  await database.write('silent', async (db) => {
-    await retainAppliedItems(db, clock.getTime());
-    await clearPulledRows(db, []);
-  });
-  await photoFiles.clearCache();
+  // Deleting rows needs free space for SQLite's journal, and deleting the photos first provides some.
+  try {
+    await photoFiles.clearCache();
+  } finally {
+    await database.write('silent', async (db) => {
+      await retainAppliedItems(db, clock.getTime());
+      await clearPulledRows(db, []);
+    });
+  }
 }
 
 /** Starts, restores and ends the one session of this device. */
