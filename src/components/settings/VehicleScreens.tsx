@@ -58,7 +58,8 @@ export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>): ReactN
             name="name"
             kind="code"
             label={t('fields.vehicle_no')}
-            inputProps={{ autoFocus: !rowId, placeholder: 'MH 12 AB 4321' }}
+            hint={t('settings.vehicleNumberHint')}
+            inputProps={{ autoFocus: !rowId }}
             onNext={() => setFocus('driver_name')}
           />
           <TextField

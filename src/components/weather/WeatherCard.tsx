@@ -25,14 +25,14 @@ function WeatherSkeleton(): ReactNode {
   return (
     <View accessible role="progressbar" aria-label={t('weather.loading')}>
       <View className="h-12 flex-row items-center gap-3">
-        <View className="h-12 w-12 rounded-full bg-input-background" />
-        <View className="h-7 w-12 rounded-lg bg-input-background" />
+        <View className="h-12 w-12 rounded-full bg-border-strong" />
+        <View className="h-7 w-12 rounded-lg bg-border-strong" />
         <View className="flex-1 items-end gap-2">
-          <View className="h-4 w-3/5 rounded-full bg-input-background" />
-          <View className="h-3 w-4/5 rounded-full bg-input-background" />
+          <View className="h-4 w-3/5 rounded-full bg-border-strong" />
+          <View className="h-3 w-4/5 rounded-full bg-border-strong" />
         </View>
       </View>
-      <View className="mt-1 rounded-xl bg-input-background" style={{ height: PLOT_HEIGHT }} />
+      <View className="mt-1 rounded-xl bg-border-strong" style={{ height: PLOT_HEIGHT }} />
     </View>
   );
 }
