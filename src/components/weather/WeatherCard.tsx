@@ -23,7 +23,7 @@ interface WeatherCardProps {
 function WeatherSkeleton(): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('weather.loading')}>
+    <View accessible role="progressbar" aria-label={t('weather.loading')} className="opacity-50">
       <View className="h-12 flex-row items-center gap-3">
         <View className="h-12 w-12 rounded-full bg-border-strong" />
         <View className="h-7 w-12 rounded-lg bg-border-strong" />
