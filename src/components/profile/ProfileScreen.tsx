@@ -21,6 +21,11 @@ import { Screen } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
 import { Text } from '../common/Text';
 
+/** With a zero-width space, a long address wraps after its @ and not inside a word. */
+function allowBreakInEmail(email: string): string {
+  return email.replace('@', '@\u200B');
+}
+
 function ProfileRow({ icon, label, value }: { icon: IconName; label: string; value: string }): ReactNode {
   return (
     <View accessible className="flex-row items-center gap-3">
@@ -68,7 +73,11 @@ export function ProfileScreen(): ReactNode {
       <Card className="gap-2">
         <ProfileRow icon="phone-outline" label={t('fields.phone')} value={formatPhoneNumber(member.phone)} />
         {member.email ? (
-          <ProfileRow icon="email-outline" label={t('fields.email')} value={member.email} />
+          <ProfileRow
+            icon="email-outline"
+            label={t('fields.email')}
+            value={allowBreakInEmail(member.email)}
+          />
         ) : null}
         <ProfileRow
           icon="office-building-outline"
