@@ -78,6 +78,7 @@ test('a payment and a correction', async ({ app, page, t }) => {
   await app.capture('payment-form-excess');
   await app.pressButton(t('payments.form.save.payment'));
   await app.pressButton(t('payments.form.saveAnyway'));
+  await expect(app.getButton(t('sync.states.pending'))).toBeVisible();
   await app.capture('farmer-account-pending');
   await app.pressButton(t('payments.correction.add'));
   await app.pressButton(t('payments.correction.save'));

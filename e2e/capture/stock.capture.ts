@@ -66,6 +66,7 @@ test('dispatching and adjusting stock', async ({ app, demo, page, t }) => {
   await app.fillFields({ [t('fields.qty_kg')]: '250' });
   await app.capture('dispatch-stock-filled');
   await app.pressButton(t('stock.dispatch.save'));
+  await expect(app.getButton(t('sync.states.pending'))).toBeVisible();
   await app.capture('warehouse-pending');
   await app.getButton(t('sync.states.pending')).click();
   await app.capture('stock-movement-pending');

@@ -23,6 +23,8 @@ export interface StatementDocument {
 const STYLES = new Markup(`<style>
   .figure, .date { white-space: nowrap }
   .figure { text-align: right }
+  .ruled .figure { padding-left: 12px }
+  th.figure { white-space: normal; overflow-wrap: normal }
   .note { font-size: 12px }
   .sum td { font-weight: 700 }
   .signatures td { width: 50%; padding-top: 56px }
