@@ -11,8 +11,8 @@ export function renderUnsyncedRecordsHtml({ member, organisation }: Profile, ite
   const rows = items.map(
     ({ item, description }) =>
       html`<tr>
-        <td>${formatDateTime(item.created_at)}</td>
-        <td>${description.title}</td>
+        <td style="white-space: nowrap">${formatDateTime(item.created_at)}</td>
+        <td style="white-space: nowrap">${description.title}</td>
         <td>${joinDetails(description.summary, description.details)}</td>
       </tr>`,
   );

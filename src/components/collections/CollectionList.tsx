@@ -32,7 +32,7 @@ function DayHeading({ date, filter }: { date: string; filter: CollectionFilter }
     ? joinDetails(t('collections.receiptCount', { count: totals.receiptCount }), formatKg(totals.netKg))
     : undefined;
   return (
-    <View className={filter.farmerId ? '' : 'pt-2'}>
+    <View className="pt-2">
       <SectionHeader
         title={formatRelativeDate(date, today)}
         detail={detail}
