@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { EntryDetails } from '../../database/repositories/paymentQueries';
 import { formatDate, formatDateTime } from '../../i18n/format';
 import { formatRupees } from '../../i18n/numberFormat';
-import { LedgerCard } from '../stock/LedgerCard';
+import { LedgerCard } from '../common/LedgerCard';
 import { EntryIcon } from './EntryIcon';
 import { formatBalanceChange } from './paymentFormat';
 

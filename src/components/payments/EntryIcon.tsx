@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { LedgerEntryKind } from '../../../domain/ledger/ledgerEntry';
-import { IconDisc, type IconDiscProps } from '../stock/IconDisc';
+import { IconDisc, type IconDiscProps } from '../common/IconDisc';
 
 const appearances: Record<LedgerEntryKind | 'collection', IconDiscProps> = {
   collection: { icon: 'scale-balance', tone: 'success' },

@@ -6,8 +6,8 @@ import { joinDetails } from '../../i18n/format';
 import { formatRupees } from '../../i18n/numberFormat';
 import { useMainNavigation } from '../../navigation/routeTypes';
 import { Badge } from '../common/Badge';
+import { FigureRow } from '../common/FigureRow';
 import { SyncBadge } from '../common/SyncBadge';
-import { FigureRow } from '../stock/FigureRow';
 import { EntryIcon } from './EntryIcon';
 import { formatBalanceChange, formatEntryDetails } from './paymentFormat';
 

@@ -6,8 +6,8 @@ import type { StatementLine } from '../../database/repositories/statementQueries
 import { formatRelativeDate } from '../../i18n/format';
 import { useMainNavigation } from '../../navigation/routeTypes';
 import { Badge } from '../common/Badge';
+import { FigureRow } from '../common/FigureRow';
 import { SyncBadge } from '../common/SyncBadge';
-import { FigureRow } from '../stock/FigureRow';
 import { EntryIcon } from './EntryIcon';
 import { describeStatementLine, formatBalance, formatBalanceChange } from './paymentFormat';
 

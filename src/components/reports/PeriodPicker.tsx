@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { DateRange } from '../../../domain/date';
 import { type Period, periods } from '../../../domain/reports/period';
 import { FilterChips } from '../common/Chips';
-import { DateRangeFields } from './DateRangeFields';
+import { DateRangeFields } from '../common/form/DateRangeFields';
 
 export const periodChoices = [...periods, 'custom'] as const;
 

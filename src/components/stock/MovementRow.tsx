@@ -6,10 +6,10 @@ import type { StockLedgerEntry } from '../../database/repositories/ledgerQueries
 import { formatShortDateTime, formatTime, joinDetails } from '../../i18n/format';
 import { formatNumber } from '../../i18n/numberFormat';
 import { useMainNavigation } from '../../navigation/routeTypes';
+import { FigureRow } from '../common/FigureRow';
 import { useToday } from '../common/hooks/useToday';
+import { IconDisc, type IconDiscProps } from '../common/IconDisc';
 import { SyncBadge } from '../common/SyncBadge';
-import { FigureRow } from './FigureRow';
-import { IconDisc, type IconDiscProps } from './IconDisc';
 import { describeMovement, formatSignedKg, formatStockName } from './stockFormat';
 
 const appearances: Record<MovementKind, IconDiscProps> = {

@@ -6,7 +6,7 @@ import { formatKg, joinDetails } from '../../i18n/format';
 import { useMainNavigation } from '../../navigation/routeTypes';
 import { ArtDisc } from '../common/Art';
 import { Avatar } from '../common/Avatar';
-import { FigureRow } from './FigureRow';
+import { FigureRow } from '../common/FigureRow';
 import { formatStockName } from './stockFormat';
 
 export function getSourceKey({ collection }: ProduceSource): string {

@@ -11,6 +11,7 @@ import { formatRelativeDate } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { FilterChips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
+import { DateRangeFields } from '../common/form/DateRangeFields';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { usePagedQuery } from '../common/hooks/usePagedQuery';
 import { useToday } from '../common/hooks/useToday';
@@ -18,7 +19,6 @@ import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
 import { ListScreen } from '../common/ListScreen';
 import { PagedList } from '../common/PagedList';
 import { SectionHeader } from '../common/SectionHeader';
-import { DateRangeFields } from '../reports/DateRangeFields';
 import { MovementRow } from './MovementRow';
 
 const DEFAULT_RANGE_DAY_COUNT = 7;

@@ -17,6 +17,7 @@ import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { getCommodityArt } from '../common/commodityArt';
 import { EmptyState } from '../common/EmptyState';
+import { FigureRow } from '../common/FigureRow';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { useSyncRefreshControl } from '../common/hooks/useSyncRefreshControl';
 import { IncompleteDataBanner } from '../common/IncompleteDataBanner';
@@ -26,7 +27,6 @@ import { SectionHeader } from '../common/SectionHeader';
 import { Text } from '../common/Text';
 import { CapacityMeter } from './CapacityMeter';
 import { type CommodityStock, groupByCommodity } from './commodityStocks';
-import { FigureRow } from './FigureRow';
 import { MovementRow } from './MovementRow';
 import { formatGradeBalances } from './stockFormat';
 

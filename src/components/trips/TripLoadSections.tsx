@@ -11,9 +11,9 @@ import { useMainNavigation } from '../../navigation/routeTypes';
 import { ArtDisc } from '../common/Art';
 import { Banner } from '../common/Banner';
 import { getCommodityArt } from '../common/commodityArt';
+import { FigureRow } from '../common/FigureRow';
 import { useLocalQuery } from '../common/hooks/useLocalQuery';
 import { SectionHeader } from '../common/SectionHeader';
-import { FigureRow } from '../stock/FigureRow';
 import { getSourceKey, SourceRow } from '../stock/SourceRow';
 import { formatSignedKg } from '../stock/stockFormat';
 

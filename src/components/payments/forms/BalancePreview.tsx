@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { sumDecimals } from '../../../../domain/decimal';
 import { getBalanceStatus } from '../../../../domain/ledger/balance';
-import { FigurePair } from '../../stock/forms/FigurePair';
+import { FigurePair } from '../../common/FigurePair';
 import { describeBalance } from '../paymentFormat';
 
 /** A farmer's balance before and after an entry. `change` is undefined until the amount is valid. */

@@ -7,6 +7,7 @@ import { deriveId } from '../../../../domain/stock/movement';
 import { type PaymentInput, recordPayments } from '../../../database/repositories/paymentRepository';
 import { formatRupees } from '../../../i18n/numberFormat';
 import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTypes';
+import { FigurePair } from '../../common/FigurePair';
 import { SaveFooter } from '../../common/form/SaveFooter';
 import { useSaveForm } from '../../common/form/useSaveForm';
 import { useMemberSession } from '../../common/hooks/useSession';
@@ -16,7 +17,6 @@ import { Screen } from '../../common/Screen';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Text } from '../../common/Text';
 import { showToast } from '../../common/ToastHost';
-import { FigurePair } from '../../stock/forms/FigurePair';
 import { OutdatedDuesBanner } from '../OutdatedDuesBanner';
 import { BatchAmountRow } from './BatchAmountRow';
 import {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { sumDecimals } from '../../../../domain/decimal';
 import { isOutgoing } from '../../../../domain/stock/movement';
 import { formatKg } from '../../../i18n/format';
-import { FigurePair } from './FigurePair';
+import { FigurePair } from '../../common/FigurePair';
 
 const NO_VALUE = '–';
 

@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../common/Card';
-import { DetailRow } from '../common/DetailRow';
-import { SyncBadge } from '../common/SyncBadge';
-import { Text } from '../common/Text';
+import { Card } from './Card';
+import { DetailRow } from './DetailRow';
+import { SyncBadge } from './SyncBadge';
+import { Text } from './Text';
 
 interface LedgerCardProps {
   icon: ReactNode;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '../common/Icon';
-import { type Tone, tones } from '../common/tones';
+import { Icon, type IconName } from './Icon';
+import { type Tone, tones } from './tones';
 
 export interface IconDiscProps {
   icon: IconName;

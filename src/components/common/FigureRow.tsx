@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { ColorName } from '../../theme';
-import { Text } from '../common/Text';
+import { Text } from './Text';
 
 const ROW_CLASSES = 'flex-row items-start gap-3 border-b border-border py-2.5';
 

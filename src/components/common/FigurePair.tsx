@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { ColorName } from '../../../theme';
-import { Text } from '../../common/Text';
+import type { ColorName } from '../../theme';
+import { Text } from './Text';
 
 const MIN_WIDTH_FOR_FIGURE_TEXT = 360;
 

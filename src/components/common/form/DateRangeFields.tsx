@@ -3,8 +3,8 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { DateRange } from '../../../domain/date';
-import { DateField } from '../common/form/DateField';
+import type { DateRange } from '../../../../domain/date';
+import { DateField } from './DateField';
 
 const MIN_WIDTH_FOR_ROW = 360;
 
