@@ -19,11 +19,22 @@ import { SmtpInbox } from './SmtpInbox';
 
 const runFile = promisify(execFile);
 
+/** Paths are relative to `SERVER_DIRECTORY`. */
+const WATCH_ARGUMENTS = [
+  'node_modules/tsx/dist/cli.mjs',
+  'watch',
+  '--clear-screen=false',
+  '--include=src',
+  '--include=../domain',
+  '--exclude=dist/**',
+  '../dev/backend/runServerBuild.ts',
+];
+
 interface BackendOptions {
   databaseUrl: string;
   host: string;
   port: number;
-  /** Runs the server from its source and restarts it on a change, instead of running its build. */
+  /** Rebuilds and restarts the server when its source changes. */
   watchesSource: boolean;
 }
 
@@ -102,9 +113,7 @@ export class Backend {
   /** Starts one more server process on the same database and photo directory. */
   async startInstance(port?: number): Promise<ServerInstance> {
     const { host, watchesSource } = this.options;
-    const nodeArguments = watchesSource
-      ? ['node_modules/tsx/dist/cli.mjs', 'watch', '--clear-screen=false', 'src/main.ts']
-      : ['dist/main.js'];
+    const nodeArguments = watchesSource ? WATCH_ARGUMENTS : ['dist/main.js'];
     const environment = {
       ...process.env,
       DATABASE_URL: this.databaseUrl,
