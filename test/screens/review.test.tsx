@@ -36,6 +36,15 @@ function addRejectedPayment(context, farmerId) {
   });
 }
 
+function addRejectedReversal(context, payment) {
+  return addRejectedRecord(context, {
+    table_name: 'ledger_entries',
+    action: 'reverse',
+    position: 2,
+    fields: { reversed_entry_id: payment.row_id, reason: 'Wrong farmer', entry_date: '2027-01-10' },
+  });
+}
+
 /** Opens Review after the server rejected the acceptance of the record that `seed` returns. */
 function openAfterFailedAcceptance(seed, errorCode) {
   return renderApp({
@@ -54,12 +63,7 @@ function openAfterFailedAcceptance(seed, errorCode) {
 describe('a rejected payment with its reversal', () => {
   async function seedPair(context) {
     const payment = await addRejectedPayment(context, (await addReferenceData(context)).farmer_id);
-    await addRejectedRecord(context, {
-      table_name: 'ledger_entries',
-      action: 'reverse',
-      position: 2,
-      fields: { reversed_entry_id: payment.row_id, reason: 'Wrong farmer', entry_date: '2027-01-10' },
-    });
+    await addRejectedReversal(context, payment);
   }
 
   it('is marked as reversed', async () => {
@@ -79,6 +83,22 @@ describe('a rejected payment with its reversal', () => {
     await pressControl('Accept');
     await waitFor(() => expect(adapters.playSuccessHaptic).toHaveBeenCalledTimes(1));
   });
+});
+
+it('disables the acceptance of a reversal while the farmer of its entry is undecided', async () => {
+  async function seed(context) {
+    const fields = buildFarmerFields();
+    const farmer = await addRejectedRecord(context, {
+      table_name: 'farmers',
+      action: 'save',
+      position: 0,
+      fields,
+    });
+    await addRejectedReversal(context, await addRejectedPayment(context, farmer.row_id));
+  }
+  await renderApp({ seed, path: 'review' });
+  await expectText(/^This reverses another entry/);
+  expect(screen.getAllByRole('button', { name: 'Accept' }).at(-1)).toBeDisabled();
 });
 
 describe('a rejected farmer whose member ID is taken', () => {

@@ -51,15 +51,19 @@ export async function listDescribedRecords(db: Db, page: Page): Promise<Describe
   const items: DescribedRecord[] = [];
   for (const record of await listOpenRejectedRecords(db, page)) {
     const { farmer_id: farmerId, member_code: memberCode } = record.payload;
+    const reversalPair = reversalPairs.find(({ entry, reversal }) =>
+      [entry.id, reversal.id].includes(record.id),
+    );
     items.push({
       record,
       description: await describeItem(db, { ...record, table: record.table_name }),
       authorName: (await findRow(db, members, record.member_id))?.name,
       decisionFailure: (await findRejectedItem(db, decideRejectedRecordOperation, record.id))?.last_error,
-      undecidedFarmerName: await findUndecidedFarmerName(db, record),
+      // A reversal names no farmer, and its acceptance includes that of its entry.
+      undecidedFarmerName: await findUndecidedFarmerName(db, reversalPair?.entry ?? record),
       isFarmerMissing: typeof farmerId === 'string' && !(await findRow(db, farmers, farmerId)),
       memberCodeHolder: typeof memberCode === 'string' ? await findFarmerByCode(db, memberCode) : undefined,
-      reversalPair: reversalPairs.find(({ entry, reversal }) => [entry.id, reversal.id].includes(record.id)),
+      reversalPair,
     });
   }
   return items;
