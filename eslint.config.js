@@ -24,8 +24,10 @@ const HERMES_MESSAGE = 'Hermes lacks this built-in, although Node and Chromium h
 const restrictProperties = (object, properties) =>
   properties.map((property) => ({ object, property, message: HERMES_MESSAGE }));
 
-/** Tests and the preview run on V8, so only these rules show what would fail on a phone. */
-const hermesRules = {
+const VIEW_ELEMENT = 'JSXElement[openingElement.name.name=/^(Card|Pressable|Screen|ScrollView|View)$/]';
+
+/** Tests and the preview run without Hermes and Yoga, so only these rules show what would fail on a phone. */
+const phoneRules = {
   'no-restricted-globals': [
     'error',
     ...[
@@ -57,6 +59,16 @@ const hermesRules = {
       selector:
         'MemberExpression[object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!="Object"][property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]',
       message: 'Hermes lacks iterator helpers. Spread the iterator into an array first.',
+    },
+    {
+      selector: `${VIEW_ELEMENT} > JSXText[value=/\\S|^ +$/], ${VIEW_ELEMENT} > JSXExpressionContainer > Literal`,
+      message: 'React Native renders a string only inside <Text>.',
+    },
+    {
+      selector:
+        'JSXAttribute[name.name="className"] :matches(Literal[value=/shrink.*grow|grow.*shrink/], TemplateElement[value.raw=/shrink.*grow|grow.*shrink/])',
+      message:
+        'Yoga gives the only flexible child of a row a flex basis of 0 if it has `shrink grow`, so the row does not wrap. Use `max-w-full grow`.',
     },
   ],
 };
@@ -101,7 +113,7 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones: importZones }],
     },
   },
-  { files: ['index.ts', '{domain,src}/**'], ignores: TEST_FILES, rules: hermesRules },
+  { files: ['index.ts', '{domain,src}/**'], ignores: TEST_FILES, rules: phoneRules },
   {
     files: ['domain/**'],
     ignores: TEST_FILES,

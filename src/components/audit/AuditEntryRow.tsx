@@ -39,7 +39,7 @@ export function AuditEntryRow({ entry, memberName, changes, onPress }: AuditEntr
       <ArtDisc name={art} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="strong" className="shrink grow">
+          <Text variant="strong" className="max-w-full grow">
             {entry.row_label ?? label}
           </Text>
           <Badge tone={actionTones[entry.action]} label={t(`audit.actions.${entry.action}`)} />

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 export function Column({ minWidth, children }: { minWidth: number; children: ReactNode }): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
-    <View className="shrink grow" style={{ flexBasis: minWidth * fontScale }}>
+    <View className="max-w-full grow" style={{ flexBasis: minWidth * fontScale }}>
       {children}
     </View>
   );

@@ -10,7 +10,7 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
       <Text color="text-muted" className="shrink">
         {label}
       </Text>
-      <Text variant="strong" className="shrink grow text-right">
+      <Text variant="strong" className="max-w-full grow text-right">
         {value}
       </Text>
     </View>

@@ -39,7 +39,7 @@ export function FigureRow({
       <View className="min-h-touch justify-center">{icon}</View>
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-end gap-x-2">
-          <Text variant="strong" className="shrink grow">
+          <Text variant="strong" className="max-w-full grow">
             {title}
           </Text>
           <Text
@@ -51,14 +51,14 @@ export function FigureRow({
           </Text>
         </View>
         <View className="flex-row flex-wrap justify-end gap-x-2">
-          <Text variant="secondary" className="shrink grow">
+          <Text variant="secondary" className="max-w-full grow">
             {subtitle}
           </Text>
           {secondaryFigure ? <Text variant="secondary">{secondaryFigure}</Text> : null}
         </View>
         <View className="flex-row flex-wrap items-center justify-end gap-x-2">
           {details ? (
-            <Text variant="secondary" className="shrink grow">
+            <Text variant="secondary" className="max-w-full grow">
               {details}
             </Text>
           ) : null}

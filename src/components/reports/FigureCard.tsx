@@ -19,7 +19,7 @@ interface FigureCardProps {
 export function FigureCard({ label, value, caption, color, onPress }: FigureCardProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   return (
-    <Card className="min-w-[45%] shrink grow px-3 py-3" onPress={onPress}>
+    <Card className="min-w-[45%] max-w-full grow px-3 py-3" onPress={onPress}>
       <Text variant="secondary">{label}</Text>
       <Text variant={width / fontScale < MIN_WIDTH_FOR_FIGURE_TEXT ? 'title' : 'figure'} color={color}>
         {value}

@@ -22,6 +22,7 @@ export function SectionTabs({ value, onChange }: SectionTabsProps): ReactNode {
           role="tab"
           aria-selected={section === value}
           onPress={() => onChange(section)}
+          // eslint-disable-next-line no-restricted-syntax -- the row does not wrap, and each tab is flexible
           className={`min-h-touch shrink grow justify-center border-b-[3px] px-1 active:opacity-70 ${section === value ? 'border-accent' : 'border-transparent'}`}
         >
           <Text variant="strong" color={section === value ? 'accent' : 'text-muted'} className="text-center">

@@ -32,7 +32,7 @@ export function SeasonCard({ season, onPress }: { season: CropSeason; onPress?: 
       <ArtDisc name={suggestCommodityArt(season.crop)} />
       <View className="flex-1 gap-1.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="strong" className="shrink grow">
+          <Text variant="strong" className="max-w-full grow">
             {formatSeasonName(season)}
           </Text>
           <Badge tone={statusTones[season.status]} label={t(`seasons.statuses.${season.status}`)} />

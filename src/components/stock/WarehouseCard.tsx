@@ -23,7 +23,7 @@ function CommodityLine({ name, icon, balances, totalKg, color }: CommodityStock)
       <Art name={getCommodityArt(icon)} size={26} />
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-end gap-x-2">
-          <Text variant="label" className="shrink grow">
+          <Text variant="label" className="max-w-full grow">
             {name}
           </Text>
           <Text variant="label">{formatKg(totalKg)}</Text>

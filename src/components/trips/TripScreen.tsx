@@ -45,7 +45,7 @@ function RouteCard(details: TripDetails): ReactNode {
       )}
       <Text variant="strong">{formatRoute(trip)}</Text>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Text variant="secondary" className="shrink grow">
+        <Text variant="secondary" className="max-w-full grow">
           {joinDetails(trip.vehicle_no, t('trips.driver', { name: trip.driver_name }))}
         </Text>
         <View className="shrink flex-row flex-wrap gap-x-2 gap-y-1">

@@ -34,7 +34,6 @@ export function BatchAmountRow<Output>({
   const excess = amount && calculateExcess(amount, totals.balance);
   return (
     <View className="gap-1 border-b border-border pb-3">
-      {' '}
       <View className="flex-row items-end gap-2">
         <TextField
           control={control}

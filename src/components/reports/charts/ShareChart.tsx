@@ -57,7 +57,7 @@ export function ShareChart({ shares }: { shares: Share[] }): ReactNode {
           data={slices.map(({ value }, index) => ({ value, color: colors[getSeriesColor(index)] }))}
         />
       </View>
-      <View className="shrink grow basis-36">
+      <View className="max-w-full grow basis-36">
         {slices.map(({ label, value }, index) => (
           <View key={index} className="flex-row items-center gap-2">
             <View

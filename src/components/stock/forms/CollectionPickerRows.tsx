@@ -66,7 +66,7 @@ export function CheckRow({
       <Icon name={getCheckIcon(state)} size={26} color={state ? 'accent' : 'text-muted'} />
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-end gap-x-2">
-          <Text variant="strong" className="shrink grow">
+          <Text variant="strong" className="max-w-full grow">
             {title}
           </Text>
           <Text variant="strong">{quantity}</Text>
