@@ -144,6 +144,15 @@ describe('dispatching', () => {
     await expectText('315 kg');
   });
 
+  it('asks before saving a quintal price as the sale rate', async () => {
+    const app = await renderWarehouse('/dispatch');
+    await fillFields({ Quantity: '500', 'Sale rate': '2800' });
+    await pressControl('Save dispatch');
+    await expectText('Is this sale rate right?');
+    await pressControl('Yes, save it');
+    await expectStock(app, '315.00');
+  });
+
   it('saves the buyer and the sale rate', async () => {
     const app = await renderWarehouse('/dispatch');
     await fillFields({ Quantity: '500', 'Sale rate': '28' });

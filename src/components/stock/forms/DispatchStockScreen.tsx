@@ -4,19 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { negateDecimal } from '../../../../domain/decimal';
+import { isUnusualRate } from '../../../../domain/gradeRate';
 import { calculateSaleValue } from '../../../../domain/stock/movement';
-import { formatStockKey, quantityField } from '../../../../domain/stock/stockLine';
+import { formatStockKey, quantityField, type StockKey } from '../../../../domain/stock/stockLine';
 import {
   type DispatchPayload,
   dispatchStockOperation,
   saleFields,
 } from '../../../../domain/stock/stockOperations';
+import { findRate } from '../../../database/repositories/gradeRateRepository';
 import { hasStock } from '../../../database/repositories/stockBalances';
 import { dispatchStock } from '../../../database/repositories/stockRepository';
-import { formatQuintals, formatRatePerQuintal, joinDetails } from '../../../i18n/format';
+import { formatQuintals, formatRatePerKg, formatRatePerQuintal, joinDetails } from '../../../i18n/format';
 import { formatInputNumber, formatRupees } from '../../../i18n/numberFormat';
 import { type ScreenProps, useMainNavigation } from '../../../navigation/routeTypes';
 import { Button } from '../../common/Button';
+import { useConfirmation } from '../../common/ConfirmationProvider';
+import { DetailRow } from '../../common/DetailRow';
 import { EmptyState } from '../../common/EmptyState';
 import { FailureBanner } from '../../common/FailureBanner';
 import { SaveFooter } from '../../common/form/SaveFooter';
@@ -24,12 +28,33 @@ import { SelectField } from '../../common/form/SelectField';
 import { TextField } from '../../common/form/TextField';
 import { useCloseAfterSave } from '../../common/form/useCloseAfterSave';
 import { useSaveForm } from '../../common/form/useSaveForm';
+import { useMemberSession } from '../../common/hooks/useSession';
+import { useToday } from '../../common/hooks/useToday';
 import { IncompleteDataBanner } from '../../common/IncompleteDataBanner';
 import { QueryScreen } from '../../common/QueryScreen';
 import { Screen } from '../../common/Screen';
 import { BalancePreview } from './BalancePreview';
 import { createStockKeyField, findBalance, getDefaultStockKey, getStockOption } from './stockChoice';
 import { type StockFormData, useStockFormData } from './useStockFormData';
+
+/** Returns a function that resolves with true unless the user withdraws a sale rate that is far from the grade rate. */
+function useSaleRateConfirmation(): (stockKey: StockKey, saleRatePerKg: string | null) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { database } = useMemberSession();
+  const today = useToday();
+  const requestConfirmation = useConfirmation();
+  return async ({ commodity_id, grade }, saleRatePerKg) => {
+    if (saleRatePerKg === null) return true;
+    const gradeRate = await database.read((db) => findRate(db, commodity_id, grade, today));
+    if (!isUnusualRate(saleRatePerKg, gradeRate?.rate_per_kg)) return true;
+    return requestConfirmation({
+      title: t('stock.dispatch.unusualRateTitle'),
+      message: t('stock.dispatch.unusualRateMessage'),
+      details: <DetailRow label={t('fields.sale_rate_per_kg')} value={formatRatePerKg(saleRatePerKg)} />,
+      confirmLabel: t('stock.weighing.confirm'),
+    });
+  };
+}
 
 function DispatchForm({
   ids,
@@ -41,6 +66,7 @@ function DispatchForm({
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const rejected = rejectedItem?.payload;
+  const confirmSaleRate = useSaleRateConfirmation();
   const saveForm = useSaveForm({
     schema: z.object({ stock_key: createStockKeyField(balances), qty_kg: quantityField, ...saleFields }),
     defaultValues: {
@@ -49,6 +75,7 @@ function DispatchForm({
       buyer_id: activeBuyers.find(({ id }) => id === rejected?.buyer_id)?.id ?? '',
       sale_rate_per_kg: formatInputNumber(rejected?.sale_rate_per_kg),
     },
+    confirmSave: (fields) => confirmSaleRate(fields.stock_key, fields.sale_rate_per_kg),
     save: (context, { stock_key, ...fields }) => dispatchStock(context, { ...ids, ...stock_key, ...fields }),
     onSaved: useCloseAfterSave(),
   });
