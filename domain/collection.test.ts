@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { calculateCollectionAmount, getVoidError } from './collection';
+import { calculateCollectionAmount, findUnusualBagWeight, getVoidError } from './collection';
 import { convertFromIntegerHundredths } from './decimal';
 
 describe('calculateCollectionAmount', () => {
@@ -38,4 +38,11 @@ describe('getVoidError', () => {
   ])('for a %s collection of "agent" and member "%s" with %j gives %s', (status, id, roles, expectedCode) => {
     expect(getVoidError({ status, agent_id: 'agent' }, { id, roles })?.code).toBe(expectedCode);
   });
+});
+
+it.each([
+  ['800', null],
+  ['800.04', '200.01'],
+])('judges whether %s kg in 4 bags is unusual', (grossKg, expectedBagKg) => {
+  expect(findUnusualBagWeight(grossKg, 4)).toBe(expectedBagKg);
 });

@@ -23,6 +23,7 @@ export type CollectionStatus = (typeof collectionStatuses)[number];
 
 export const MAX_BAG_COUNT = 1000;
 const MAX_GROSS_KG = '20000';
+const MAX_USUAL_BAG_KG = 200;
 const RECEIPT_NUMBER_MAX_LENGTH = 40;
 
 export const bagCountField = z
@@ -56,6 +57,12 @@ export function checkNetWeight(
 
 export function calculateNetWeight({ grossKg, tareKg }: { grossKg: string; tareKg: string }): string {
   return roundToHundredths(new Big(grossKg).minus(tareKg));
+}
+
+/** Returns the mean weight of a bag if it suggests a typing error, such as an extra digit, and otherwise null. */
+export function findUnusualBagWeight(grossKg: string, bagCount: number): string | null {
+  const bagKg = new Big(grossKg).div(bagCount);
+  return bagKg.gt(MAX_USUAL_BAG_KG) ? roundToHundredths(bagKg) : null;
 }
 
 export function calculateCollectionAmount(input: { grossKg: string; tareKg: string; ratePerKg: string }): {

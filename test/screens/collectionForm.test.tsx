@@ -39,6 +39,24 @@ it.each([
   await expectText(expectedMessage);
 });
 
+it('warns of an unusual weight per bag', async () => {
+  await openForm();
+  await fillFields({ Bags: '4', 'Gross weight': '2020' });
+  await expectText('That is 505 kg a bag. Check the bags and the weight.');
+});
+
+it('clears the missing-rate error when another grade is chosen', async () => {
+  const selectGrade = (grade) =>
+    act(async () => fireEvent(screen.getByLabelText('Grade'), 'valueChange', grade));
+  await openForm();
+  await fillFields(typedWeights);
+  await selectGrade('C');
+  await pressControl('Save and issue receipt');
+  await expectText('No rate set for this grade');
+  await selectGrade('A');
+  expect(screen.queryByText('No rate set for this grade')).toBeNull();
+});
+
 it('records one collection for a double tap', async () => {
   const { listRows } = await openForm();
   await fillFields(typedWeights);

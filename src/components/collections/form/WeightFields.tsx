@@ -3,25 +3,36 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { findUnusualBagWeight, weightField } from '../../../../domain/collection';
 import { sumDecimals } from '../../../../domain/decimal';
 import type { DeductionTerms } from '../../../../domain/deductions';
 import { formatKg } from '../../../i18n/format';
 import { formatInputNumber } from '../../../i18n/numberFormat';
+import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
 import { Column } from '../../common/Column';
 import { FieldErrorText } from '../../common/form/FieldFrame';
 import { TextField } from '../../common/form/TextField';
 import { Text } from '../../common/Text';
 import { BagWeightsPage } from './BagWeightsPage';
-import { type CollectionForm, getStandardTare } from './collectionFormSchema';
+import { type CollectionForm, deductionBasisSchema, getStandardTare } from './collectionFormSchema';
 
 const fieldNames = ['bags', 'gross_kg', 'tare_kg'] as const;
+
+function UnusualBagWeightBanner({ bagsText, grossText }: { bagsText: string; grossText: string }): ReactNode {
+  const { t } = useTranslation();
+  const bagCount = deductionBasisSchema.shape.bags.safeParse(bagsText).data;
+  const grossKg = weightField.safeParse(grossText).data;
+  const bagKg = bagCount && grossKg ? findUnusualBagWeight(grossKg, bagCount) : null;
+  if (bagKg === null) return null;
+  return <Banner tone="warning" message={t('collections.unusualBagWeight', { weight: formatKg(bagKg) })} />;
+}
 
 export function WeightFields({ form, terms }: { form: CollectionForm; terms: DeductionTerms }): ReactNode {
   const { t } = useTranslation();
   const { control, setFocus, setValue } = form;
   const { errors, isSubmitted } = useFormState({ control, name: fieldNames });
-  const [bagWeights, bagsText] = useWatch({ control, name: ['bagWeights', 'bags'] });
+  const [bagWeights, bagsText, grossText] = useWatch({ control, name: ['bagWeights', 'bags', 'gross_kg'] });
   const [isWeighingByBag, setIsWeighingByBag] = useState(false);
   const hasBagWeights = bagWeights.length > 0;
   const closeBagWeights = (): void => setIsWeighingByBag(false);
@@ -75,6 +86,7 @@ export function WeightFields({ form, terms }: { form: CollectionForm; terms: Ded
       {fieldNames.map((name) => (
         <FieldErrorText key={name} error={errors[name]} label={t(`fields.${name}`)} />
       ))}
+      <UnusualBagWeightBanner bagsText={bagsText} grossText={grossText} />
       {terms.tare_per_bag_kg && (
         <Text variant="secondary">
           {t('deductions.standardTare', { weight: formatKg(terms.tare_per_bag_kg) })}

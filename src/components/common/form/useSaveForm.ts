@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -43,7 +43,7 @@ export interface SaveForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   submit: () => void;
   isSaving: boolean;
-  /** A failed save that belongs to no field. The input is kept. */
+  /** A failed save that belongs to no field, until the user edits a field. The input is kept. */
   failure: Failure | null;
   /** Present while the form holds a restored draft. It resets the form to `defaultValues`. */
   discardRestoredDraft?: () => void;
@@ -72,6 +72,18 @@ export function useSaveForm<Values extends FieldValues, Output>(
   });
   const hasInput = options.hasInput?.(form.getValues()) ?? form.formState.isDirty;
   const closeDraft = useDraft(form, options.draft, hasInput);
+
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type }) => {
+          if (type === 'change') setFailure(null);
+        },
+      }),
+    [subscribe],
+  );
 
   usePreventRemove(hasInput, async ({ data }) => {
     const mayLeave = isSavedRef.current || (await confirmDiscard());
