@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { setAirplaneMode } from './steps/network';
 
+import { selectChip } from './steps/controls';
+import { setAirplaneMode } from './steps/network';
 import { demoLogins, test } from './support/fixtures';
 
-test('audit log and record history', async ({ app, page, demo, t }) => {
+test('audit log and record history', async ({ app, demo, t }) => {
   const [trip] = await demo.runSql(`SELECT id FROM trips WHERE status = 'delivered' LIMIT 1`);
   const [collection] = await demo.runSql(`SELECT id FROM collections WHERE status <> 'recorded' LIMIT 1`);
   await app.signIn(demoLogins.admin);
   await app.openPath('/audit');
   await app.capture('audit-filled');
-  await page.getByRole('radio', { name: t('audit.tables.trips'), exact: true }).click();
+  await selectChip(app, t('audit.tables.trips'));
   await app.capture('audit-filtered');
   await app.pressButton(t('audit.everyone'));
   await app.capture('audit-member-choice');

@@ -1,4 +1,5 @@
-import { chooseOption, fillWeights, issueReceipt, openCollectionForm } from './steps/collections';
+import { fillWeights, issueReceipt, openCollectionForm } from './steps/collections';
+import { selectOption } from './steps/controls';
 import { setAirplaneMode } from './steps/network';
 import { capturePrintout } from './steps/printouts';
 import { demoLogins, test } from './support/fixtures';
@@ -48,7 +49,7 @@ test('collection form', async ({ app, page, t }) => {
   await app.pressButton(`${t('fields.commodity_id')}:`);
   await app.capture('collection-form-commodity-picker');
   await app.pressButton(app.getName('Wheat'));
-  await chooseOption(app, 'fields.collection_point_id', 'Shirur yard');
+  await selectOption(app, t('fields.collection_point_id'), app.getName('Shirur yard'));
 
   await app.pressButton(t('collections.bagWeights.title'));
   await app.capture('bag-weights-empty');

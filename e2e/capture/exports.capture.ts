@@ -1,6 +1,6 @@
 import { MAX_EXPORT_ROW_COUNT } from '../../domain/exports';
+import { selectChip } from './steps/controls';
 import { setAirplaneMode } from './steps/network';
-import { selectChip } from './steps/stock';
 import { demoLogins, test } from './support/fixtures';
 
 const REGISTER_URL = '**/exports/registers/**';

@@ -1,5 +1,5 @@
-import { findMemberId } from './steps/members';
 import { setAirplaneMode } from './steps/network';
+import { findMemberId } from './steps/rows';
 import { demoLogins, expect, test } from './support/fixtures';
 
 test('member list and form', async ({ app, page, organisation, t }) => {

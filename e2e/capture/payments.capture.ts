@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { selectChip } from './steps/controls';
 import { setAirplaneMode } from './steps/network';
 import { findMostPaidFarmerId, pauseDatabaseOnText, replaceInSyncRequests } from './steps/payments';
 import { capturePrintout } from './steps/printouts';
-import { findRowId, selectChip } from './steps/stock';
+import { findRowId } from './steps/rows';
 import { demoLogins, expect, test } from './support/fixtures';
 
 const A4_WIDTH_PX = 595;

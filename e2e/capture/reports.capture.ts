@@ -1,6 +1,6 @@
 import { addBusinessDays, getBusinessDate } from '../../domain/date';
+import { selectChip } from './steps/controls';
 import { capturePrintout } from './steps/printouts';
-import { selectChip } from './steps/stock';
 import { demoLogins, test } from './support/fixtures';
 
 const ROLL_WIDTH_PX = 220;

@@ -2,15 +2,14 @@ import { getBusinessDate } from '../../domain/date';
 import { reverseEntry } from '../../src/database/repositories/paymentRepository';
 import { addPayment } from '../../test/support/ledgerRecords';
 import { addCollection, addFarmer, addRate } from '../../test/support/records';
+import { findRowId } from './steps/rows';
 import { demoLogins, test } from './support/fixtures';
 
 async function findDemoIds(app, demo) {
-  const findId = async (table, column, value) =>
-    (await demo.listServerRows(table)).find((row) => row[column] === value).id;
   return {
-    farmer_id: await findId('farmers', 'member_code', 'SFP-0001'),
-    commodity_id: await findId('commodities', 'name', app.getName('Wheat')),
-    collection_point_id: await findId('collection_points', 'name', app.getName('Shirur yard')),
+    farmer_id: await findRowId(demo, 'farmers', `member_code = 'SFP-0001'`),
+    commodity_id: await findRowId(demo, 'commodities', `name = '${app.getName('Wheat')}'`),
+    collection_point_id: await findRowId(demo, 'collection_points', `name = '${app.getName('Shirur yard')}'`),
   };
 }
 

@@ -1,8 +1,10 @@
 import { archiveWarehouseOperation } from '../../domain/stock/warehouse';
 import { setArchived } from '../../src/database/repositories/referenceRepository';
 import { addDispatch, addStockedWarehouse } from '../../test/support/stockRecords';
+import { selectChip, selectOption } from './steps/controls';
 import { setAirplaneMode } from './steps/network';
-import { fillWeighedQuantity, findRowId, openRejectedChange, selectChip, selectOption } from './steps/stock';
+import { findRowId } from './steps/rows';
+import { fillWeighedQuantity, openRejectedChange } from './steps/stock';
 import { demoLogins, expect, test } from './support/fixtures';
 
 async function getShirurPath(app, demo) {

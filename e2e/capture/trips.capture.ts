@@ -1,7 +1,9 @@
 import { addDispatch, addStockedWarehouse, addTrip } from '../../test/support/stockRecords';
+import { selectChip, selectOption } from './steps/controls';
 import { setAirplaneMode } from './steps/network';
 import { capturePrintout } from './steps/printouts';
-import { fillWeighedQuantity, findRowId, openRejectedChange, selectChip, selectOption } from './steps/stock';
+import { findRowId } from './steps/rows';
+import { fillWeighedQuantity, openRejectedChange } from './steps/stock';
 import { demoLogins, expect, test } from './support/fixtures';
 
 const A4_WIDTH_PX = 595;

@@ -1,15 +1,12 @@
+import { selectOption } from './controls';
+
 /** Opens the collection form for the demo farmer with `memberCode`, and chooses `commodity` at Shirur yard. */
 export async function openCollectionForm(app, { memberCode = 'SFP-0001', commodity = 'Wheat' } = {}) {
   await app.openPath('/collections/new');
   await app.page.getByRole('searchbox').fill(memberCode);
   await app.pressButton(memberCode);
-  await chooseOption(app, 'fields.commodity_id', commodity);
-  await chooseOption(app, 'fields.collection_point_id', 'Shirur yard');
-}
-
-export async function chooseOption(app, labelKey, demoName) {
-  await app.pressButton(`${app.t(labelKey)}:`);
-  await app.page.getByRole('dialog').getByText(app.getName(demoName), { exact: true }).click();
+  await selectOption(app, app.t('fields.commodity_id'), app.getName(commodity));
+  await selectOption(app, app.t('fields.collection_point_id'), app.getName('Shirur yard'));
 }
 
 /** The `extreme` dataset gets weights near the limits. */
