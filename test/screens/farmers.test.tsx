@@ -41,6 +41,15 @@ it('edits a farmer in place', async () => {
   expect(await listRows(farmers)).toHaveLength(1);
 });
 
+it('does not offer to discard a farmer who is being saved', async () => {
+  const { adapters } = await renderApp({ path: 'farmers/form' });
+  await fillFields(typedFields);
+  jest.spyOn(await adapters.openDatabase(), 'executeStatement').mockReturnValue(new Promise(() => undefined));
+  await pressControl('Save farmer');
+  await pressControl('Back');
+  expect(screen.queryByText('Discard what you entered?')).toBeNull();
+});
+
 it('keeps typed input when the user declines to discard it', async () => {
   await renderApp({ path: 'farmers/form' });
   await fillFields(typedFields);

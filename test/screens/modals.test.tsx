@@ -3,6 +3,7 @@ import { act, render, screen, within } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { Modal, Platform, Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 
 import '../../src/i18n/i18n';
 import { Button } from '../../src/components/common/Button';
@@ -51,6 +52,13 @@ it('keeps showing the toast of a modal that closes', () => {
   act(() => showToast('danger', 'Storage is full'));
   rerender(<Page />);
   expect(screen.getByText('Storage is full')).toBeOnTheScreen();
+});
+
+it('hides a dismissed toast from screen readers', () => {
+  render(<Page />);
+  act(() => showToast('danger', 'Storage is full'));
+  act(() => Toast.hide());
+  expect(screen.queryByText('Storage is full')).toBeNull();
 });
 
 it('shows a confirmation inside the modal that asks', async () => {

@@ -6,10 +6,10 @@ import type { SyncTable } from './syncTable';
 import { syncTables } from './syncTables';
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
-/** A full page is then 1 MB of JSON, which gzips to what a 400 kbit/s link carries in about 5 s. */
-const PAGE_BYTES_PER_ROW = 500;
+/** A full page is then a million characters of JSON, which gzip to what a 400 kbit/s link carries in about 5 s. */
+const PAGE_CHARACTERS_PER_ROW = 500;
 /** A smaller page would take no less time, because the round trip dominates. */
-const MIN_PAGE_BYTE_COUNT = 20_000;
+const MIN_PAGE_CHARACTER_COUNT = 20_000;
 /** Bounds the rows that are read and then left out of a page that is full by size. */
 const QUERY_ROW_COUNT = 300;
 /** The quotes, colon and comma of `"key":"value",`. */
@@ -102,12 +102,12 @@ export async function readChangePage(
   { sinceVersion, position, limit }: { sinceVersion: number; position?: TablePosition; limit: number },
 ): Promise<ChangePage> {
   const page: ChangePage = { rowsByTable: {}, rowCount: 0 };
-  let byteCount = 0;
+  let characterCount = 0;
   for await (const change of iterateChangedRows(transaction, sinceVersion, position)) {
     (page.rowsByTable[change.position.table] ??= []).push(change.row);
     page.rowCount += 1;
-    byteCount += estimateJsonLength(change.row);
-    if (page.rowCount === limit || byteCount >= Math.max(MIN_PAGE_BYTE_COUNT, limit * PAGE_BYTES_PER_ROW))
+    characterCount += estimateJsonLength(change.row);
+    if (page.rowCount === limit || characterCount >= Math.max(MIN_PAGE_CHARACTER_COUNT, limit * PAGE_CHARACTERS_PER_ROW))
       return { ...page, nextPosition: change.position };
   }
   return page;

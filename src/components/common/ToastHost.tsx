@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { shadows } from '../../theme';
 import { Banner } from './Banner';
@@ -18,18 +18,18 @@ export function showToast(tone: ToastTone, message: string): void {
   Toast.show({ type: tone, text1: message, visibilityTime: DURATIONS_MS[tone] });
 }
 
-function renderToast(tone: ToastTone, message: string | undefined): ReactNode {
-  // The width leaves the header's buttons uncovered.
+function renderToast(tone: ToastTone, { text1: message, isVisible }: ToastConfigParams<unknown>): ReactNode {
+  // The width leaves the header's buttons uncovered. A hidden toast stays mounted, above the screen's edge.
   return (
-    <View className={`rounded-2xl ${tone === 'success' ? 'w-[58%]' : 'w-[90%]'}`} style={shadows.floating}>
+    <View aria-hidden={!isVisible} className={`rounded-2xl ${tone === 'success' ? 'w-[58%]' : 'w-[90%]'}`} style={shadows.floating}>
       <Banner tone={tone} message={message} />
     </View>
   );
 }
 
 const config: ToastConfig = {
-  success: ({ text1 }) => renderToast('success', text1),
-  danger: ({ text1 }) => renderToast('danger', text1),
+  success: (params) => renderToast('success', params),
+  danger: (params) => renderToast('danger', params),
 };
 
 function updateHosts(nextSetters: typeof hostSetters): void {

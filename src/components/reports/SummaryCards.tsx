@@ -61,7 +61,7 @@ function SummaryCard({ agentId, title, linkLabel, onPress }: SummaryCardProps): 
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-h-[112px] rounded-2xl bg-accent px-4 py-3 active:opacity-80"
+      className={`rounded-2xl bg-accent px-4 py-3 active:opacity-80 ${isNarrow ? 'min-h-[102px]' : 'min-h-[112px]'}`}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="secondary" color="white">

@@ -85,13 +85,6 @@ export function useSaveForm<Values extends FieldValues, Output>(
     [subscribe],
   );
 
-  usePreventRemove(hasInput, async ({ data }) => {
-    const mayLeave = isSavedRef.current || (await confirmDiscard());
-    if (!mayLeave) return;
-    void closeDraft();
-    navigation.dispatch(data.action);
-  });
-
   async function saveOutput(output: Output): Promise<void> {
     if (options.confirmSave && !(await options.confirmSave(output))) return;
     await session.write(async (context) => {
@@ -122,6 +115,14 @@ export function useSaveForm<Values extends FieldValues, Output>(
     setFailure(null);
     await form.handleSubmit(saveOutput)();
   }, showFailure);
+
+  usePreventRemove(hasInput, async ({ data }) => {
+    // Input that is being saved can no longer be discarded.
+    const mayLeave = isSavedRef.current || (!saving.isRunning && (await confirmDiscard()));
+    if (!mayLeave) return;
+    void closeDraft();
+    navigation.dispatch(data.action);
+  });
 
   async function discardRestoredDraft(): Promise<void> {
     if (!(await confirmDiscard())) return;
