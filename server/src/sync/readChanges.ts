@@ -107,7 +107,10 @@ export async function readChangePage(
     (page.rowsByTable[change.position.table] ??= []).push(change.row);
     page.rowCount += 1;
     characterCount += estimateJsonLength(change.row);
-    if (page.rowCount === limit || characterCount >= Math.max(MIN_PAGE_CHARACTER_COUNT, limit * PAGE_CHARACTERS_PER_ROW))
+    if (
+      page.rowCount === limit ||
+      characterCount >= Math.max(MIN_PAGE_CHARACTER_COUNT, limit * PAGE_CHARACTERS_PER_ROW)
+    )
       return { ...page, nextPosition: change.position };
   }
   return page;

@@ -21,7 +21,11 @@ export function showToast(tone: ToastTone, message: string): void {
 function renderToast(tone: ToastTone, { text1: message, isVisible }: ToastConfigParams<unknown>): ReactNode {
   // The width leaves the header's buttons uncovered. A hidden toast stays mounted, above the screen's edge.
   return (
-    <View aria-hidden={!isVisible} className={`rounded-2xl ${tone === 'success' ? 'w-[58%]' : 'w-[90%]'}`} style={shadows.floating}>
+    <View
+      aria-hidden={!isVisible}
+      className={`rounded-2xl ${tone === 'success' ? 'w-[58%]' : 'w-[90%]'}`}
+      style={shadows.floating}
+    >
       <Banner tone={tone} message={message} />
     </View>
   );
