@@ -20,7 +20,7 @@ const CONNECTION_SETTINGS = `
   PRAGMA cache_size = -16000; -- KiB. It holds the index pages that one pulled page changes.
   PRAGMA temp_store = MEMORY; -- The default of expo-sqlite on Android, set so that every platform behaves alike.
   PRAGMA wal_autocheckpoint = 8000; -- Pages. A long pull then copies each index page to the file less often.
-  PRAGMA journal_size_limit = 4000000; -- Bytes. The WAL file shrinks again after a long pull.
+  PRAGMA journal_size_limit = 48000000; -- Bytes. Above the checkpoint size, because regrowing the WAL file slows commits.
 `;
 
 /** One member's SQLite file. A mutex gives each callback the connection to itself. */
