@@ -1,4 +1,3 @@
-
 import { addFarmer } from '../../test/support/records';
 import { generateFarmerCsv } from '../support/farmerImport';
 import { setAirplaneMode } from './steps/network';
